@@ -1,0 +1,37 @@
+"""Decodes an uploaded photo into an upright BGR array of bounded size."""
+
+import io
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from PIL import Image, ImageOps
+
+from doseleaf.text_reading.errors import NotAnImageError, PhotoTooLargeError
+
+MAX_PIXEL_COUNT = 40_000_000
+MAX_SIDE_LENGTH = 2048
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+TOO_LARGE_MESSAGE = f"The photo has more than {MAX_PIXEL_COUNT} pixels."
+
+
+def decode_photo(photo: bytes) -> MatLike:
+    try:
+        with Image.open(io.BytesIO(photo), formats=ACCEPTED_FORMATS) as image:
+            # `open` has read only the header.
+            if image.width * image.height > MAX_PIXEL_COUNT:
+                raise PhotoTooLargeError(TOO_LARGE_MESSAGE)
+            image.thumbnail((MAX_SIDE_LENGTH, MAX_SIDE_LENGTH), reducing_gap=1)
+            ImageOps.exif_transpose(image, in_place=True)
+            return cv2.cvtColor(np.asarray(_convert_to_rgb(image)), cv2.COLOR_RGB2BGR)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(TOO_LARGE_MESSAGE) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise NotAnImageError("The photo is not a complete JPEG, PNG or WebP image.") from error
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.has_transparency_data:
+        background = Image.new("RGBA", image.size, "white")
+        return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+    return image.convert("RGB")
