@@ -1,0 +1,87 @@
+"""Client of NIH's Dietary Supplement Label Database (DSLD), version 9."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from enum import IntEnum
+
+from doseleaf.providers.json_client import (
+    JsonClient,
+    JsonObject,
+    ProviderResponse,
+    require_objects,
+)
+
+
+class MarketStatus(IntEnum):
+    OFF_MARKET = 0
+    ON_MARKET = 1
+    ANY = 2
+
+
+@dataclass(frozen=True)
+class DsldHit:
+    id: str
+    source: JsonObject
+    """The hit's `_source`, which has no `upcSku` and no `statements`."""
+
+
+@dataclass(frozen=True)
+class DsldPage:
+    hits: list[DsldHit]
+    total: int
+
+
+@dataclass(frozen=True)
+class DsldLabel:
+    record: JsonObject
+    fetched_at: datetime
+
+
+class DsldClient:
+    def __init__(self, json_client: JsonClient) -> None:
+        self._json_client = json_client
+
+    async def search(
+        self,
+        query: str,
+        *,
+        size: int,
+        offset: int = 0,
+        status: MarketStatus = MarketStatus.ANY,
+        brand: str | None = None,
+        product_name: str | None = None,
+    ) -> DsldPage:
+        """Search every label field. Unquoted words in `query` match broadly."""
+        parameters = {
+            "q": query,
+            "size": size,
+            "from": offset or None,
+            "status": status.value,
+            "brand": brand,
+            "product_name": product_name,
+        }
+        return await self._json_client.get("/search-filter", parameters, _parse_page)
+
+    async def get_label(self, label_id: str | int) -> DsldLabel | None:
+        """Return None if DSLD has no label with `label_id`."""
+        return await self._json_client.get(f"/label/{int(label_id)}", {}, _parse_label)
+
+    async def aclose(self) -> None:
+        await self._json_client.aclose()
+
+
+def _parse_page(response: ProviderResponse) -> DsldPage:
+    body = response.parse_json()
+    hits = require_objects(body["hits"])
+    return DsldPage(
+        hits=[DsldHit(str(int(hit["_id"])), dict(hit["_source"])) for hit in hits],
+        total=int(body["stats"]["count"]) if hits else 0,
+    )
+
+
+def _parse_label(response: ProviderResponse) -> DsldLabel | None:
+    # An unknown id gives a 404 or a 200 without a label. A gateway's HTML page raises here.
+    body = response.parse_json()
+    if response.status_code == 404 or not isinstance(body, dict) or "id" not in body:
+        return None
+    return DsldLabel(body, response.fetched_at)

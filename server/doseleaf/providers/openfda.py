@@ -1,0 +1,84 @@
+"""Client of the openFDA API. Build `search` values with `openfda_query`."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Literal
+
+from doseleaf.providers.json_client import (
+    JsonClient,
+    JsonObject,
+    ProviderResponse,
+    require_objects,
+)
+
+OpenFdaEndpoint = Literal["drug/label", "drug/ndc", "drug/enforcement", "food/enforcement"]
+
+
+@dataclass(frozen=True)
+class OpenFdaPage:
+    records: list[JsonObject]
+    total: int
+    last_updated: date | None
+    """None when nothing matched, because openFDA then sends no metadata."""
+    fetched_at: datetime
+
+
+@dataclass(frozen=True)
+class TermCount:
+    term: str
+    count: int
+
+
+class OpenFdaClient:
+    def __init__(self, json_client: JsonClient) -> None:
+        self._json_client = json_client
+
+    async def search(
+        self,
+        endpoint: OpenFdaEndpoint,
+        search: str,
+        *,
+        limit: int,
+        skip: int = 0,
+        sort: str | None = None,
+    ) -> OpenFdaPage:
+        # The enforcement endpoints append " AND product_type:..." without adding parentheses.
+        parameters = {"search": f"({search})", "limit": limit, "skip": skip or None, "sort": sort}
+        return await self._json_client.get(f"/{endpoint}.json", parameters, _parse_page)
+
+    async def count(
+        self, endpoint: OpenFdaEndpoint, field: str, *, search: str | None = None, limit: int
+    ) -> list[TermCount]:
+        """Return the most frequent values of `field`; a `.exact` field counts whole values."""
+        parameters = {"search": search and f"({search})", "count": field, "limit": limit}
+        return await self._json_client.get(f"/{endpoint}.json", parameters, _parse_counts)
+
+    async def aclose(self) -> None:
+        await self._json_client.aclose()
+
+
+def _is_no_match(response: ProviderResponse) -> bool:
+    if response.status_code != 404:
+        return False
+    if response.parse_json()["error"]["code"] != "NOT_FOUND":
+        raise ValueError("a 404 response must have the error code NOT_FOUND")
+    return True
+
+
+def _parse_page(response: ProviderResponse) -> OpenFdaPage:
+    if _is_no_match(response):
+        return OpenFdaPage([], 0, None, response.fetched_at)
+    body = response.parse_json()
+    return OpenFdaPage(
+        records=require_objects(body["results"]),
+        total=int(body["meta"]["results"]["total"]),
+        last_updated=date.fromisoformat(body["meta"]["last_updated"]),
+        fetched_at=response.fetched_at,
+    )
+
+
+def _parse_counts(response: ProviderResponse) -> list[TermCount]:
+    if _is_no_match(response):
+        return []
+    results = require_objects(response.parse_json()["results"])
+    return [TermCount(str(result["term"]), int(result["count"])) for result in results]

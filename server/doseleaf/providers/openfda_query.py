@@ -1,0 +1,58 @@
+"""Builds openFDA `search` expressions in which a value can never act as query syntax."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from typing import Literal
+
+# openFDA answers other characters with a 400, even inside quotes.
+_UNSUPPORTED_CHARACTERS = re.compile(r"[^A-Za-z0-9&@%/',._:()\[\]{}+><=-]+")
+_WORD = re.compile(r"[a-z0-9]+")
+
+
+def sanitize_phrase(text: str) -> str:
+    """Remove accents and replace unsupported characters with a space."""
+    # NFKD would turn a trademark sign into the letters "TM".
+    decomposed = unicodedata.normalize("NFKD", re.sub("[™℠]", " ", text).replace("’", "'"))
+    unaccented = "".join(
+        character for character in decomposed if not unicodedata.combining(character)
+    )
+    return _UNSUPPORTED_CHARACTERS.sub(" ", unaccented).strip()
+
+
+def quote_phrase(text: str) -> str:
+    """Raise ValueError if `text` has no letter or digit: openFDA would drop such a clause."""
+    phrase = sanitize_phrase(text)
+    if not _WORD.search(phrase.lower()):
+        raise ValueError("text must contain a letter or digit")
+    return f'"{phrase}"'
+
+
+def match_phrase(field: str, text: str) -> str:
+    return f"{field}:{quote_phrase(text)}"
+
+
+def match_any_phrase(field: str, texts: Iterable[str]) -> str:
+    return f"{field}:{join_or(quote_phrase(text) for text in texts)}"
+
+
+def match_prefix(field: str, prefix: str) -> str:
+    """Match a word that starts with `prefix`, which must consist of ASCII letters and digits."""
+    if not _WORD.fullmatch(prefix.lower()):
+        raise ValueError("prefix must consist of ASCII letters and digits")
+    return f"{field}:{prefix.lower()}*"
+
+
+def join_or(clauses: Iterable[str]) -> str:
+    return _join_clauses("OR", clauses)
+
+
+def join_and(clauses: Iterable[str]) -> str:
+    return _join_clauses("AND", clauses)
+
+
+def _join_clauses(operator: Literal["AND", "OR"], clauses: Iterable[str]) -> str:
+    unique_clauses = dict.fromkeys(clauses)
+    if not unique_clauses:
+        raise ValueError("clauses must not be empty")
+    return "(" + f" {operator} ".join(unique_clauses) + ")"
