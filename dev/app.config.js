@@ -1,0 +1,11 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  version: expo.version,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+};

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export interface Profile {
+  id: string;
+  name: string;
+  notes: string;
+  isPrimary: boolean;
+  createdAt: Date;
+}
+
+export const MAX_PROFILE_NAME_LENGTH = 60;
+export const MAX_PROFILE_NOTES_LENGTH = 2000;
+
+export const profileDetailsSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name.')
+    .max(MAX_PROFILE_NAME_LENGTH, `Use ${MAX_PROFILE_NAME_LENGTH} characters or fewer.`),
+  notes: z
+    .string()
+    .trim()
+    .max(MAX_PROFILE_NOTES_LENGTH, `Use ${MAX_PROFILE_NOTES_LENGTH} characters or fewer.`),
+});
+
+export type ProfileDetails = z.infer<typeof profileDetailsSchema>;
