@@ -1,0 +1,1 @@
+"""Products of invented makers, in the record formats of openFDA and DSLD."""
