@@ -67,3 +67,11 @@ class Identification(ApiModel):
         default=None,
         description="The name that was searched, after spelling correction or photo reading.",
     )
+    unavailable_sources: list[LabelSource] = Field(
+        default_factory=list,
+        description="Sources that failed, so that `candidates` may lack their products.",
+    )
+    is_truncated: bool = Field(
+        default=False,
+        description="The providers hold more results than were read; a longer query narrows them.",
+    )

@@ -1,0 +1,94 @@
+"""The words of common product, ingredient and maker names."""
+
+from bisect import bisect_left
+from collections import Counter
+from collections.abc import Iterable, Mapping
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from doseleaf.identification.names.words import split_words
+
+_MIN_CORRECTABLE_LENGTH = 4
+_MIN_TWO_EDIT_LENGTH = 9
+_MIN_SPLIT_PART_LENGTH = 3
+_MAX_WORD_LENGTH = 30
+
+
+def get_max_edit_count(word: str) -> int:
+    """Return how many typos `word` may hold and still be recognized."""
+    if len(word) < _MIN_CORRECTABLE_LENGTH:
+        return 0
+    return 2 if len(word) >= _MIN_TWO_EDIT_LENGTH else 1
+
+
+class Vocabulary:
+    """Every `word` parameter is one alphabetic item of `words.split_words`.
+
+    The providers list only their most frequent names, so an absent word may be a real one.
+    """
+
+    def __init__(self, product_names: Mapping[str, int], maker_names: Mapping[str, int]) -> None:
+        """Both mappings go from a name to the number of records that have it."""
+        self._product_words = _count_words(product_names.items())
+        self._maker_words = _count_words(maker_names.items())
+        self._record_counts = self._product_words + self._maker_words
+        self._sorted_words = sorted(self._record_counts)
+
+    def __contains__(self, word: str) -> bool:
+        return word in self._record_counts
+
+    def is_product_word(self, word: str) -> bool:
+        """Return whether `word` occurs in a brand, generic, supplement or ingredient name."""
+        return word in self._product_words
+
+    def is_maker_word(self, word: str) -> bool:
+        """Return whether `word` occurs in a maker's name. Many of those are also surnames."""
+        return word in self._maker_words
+
+    def get_record_count(self, word: str) -> int:
+        return self._record_counts[word]
+
+    def find_completions(self, prefix: str) -> list[str]:
+        """Return the words that start with `prefix`, most frequent first."""
+        start = bisect_left(self._sorted_words, prefix)
+        end = bisect_left(self._sorted_words, prefix + "{")  # "{" follows "z".
+        return sorted(self._sorted_words[start:end], key=self.get_record_count, reverse=True)
+
+    def find_corrections(self, word: str) -> list[str]:
+        """Return the words at the least edit distance from `word`, most frequent first."""
+        neighbors = process.extract(
+            word,
+            self._sorted_words,
+            scorer=OSA.distance,
+            score_cutoff=get_max_edit_count(word),
+            limit=None,
+        )
+        nearest = [neighbor for neighbor, distance, _ in neighbors if distance == neighbors[0][1]]
+        return sorted(nearest, key=self.get_record_count, reverse=True)
+
+    def correct_word(self, word: str) -> str | None:
+        """Return `word` if it is known, else its best correction, else None."""
+        return next(iter(self.find_corrections(word)), None)
+
+    def split_joined_words(self, text: str) -> list[str] | None:
+        """Return the fewest known words that concatenate to `text`, or None if none do."""
+        splits: dict[int, list[str]] = {0: []}
+        for end in range(_MIN_SPLIT_PART_LENGTH, len(text) + 1):
+            options = [
+                [*splits[start], text[start:end]]
+                for start in range(max(0, end - _MAX_WORD_LENGTH), end - _MIN_SPLIT_PART_LENGTH + 1)
+                if start in splits and text[start:end] in self
+            ]
+            if options:
+                splits[end] = min(options, key=len)
+        return splits.get(len(text))
+
+
+def _count_words(name_counts: Iterable[tuple[str, int]]) -> Counter[str]:
+    word_counts: Counter[str] = Counter()
+    for name, record_count in name_counts:
+        for word in set(split_words(name)):
+            if word.isalpha():
+                word_counts[word] += record_count
+    return word_counts
