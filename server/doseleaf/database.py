@@ -1,0 +1,102 @@
+"""The database engine and its migrations, for SQLite and PostgreSQL."""
+
+import sqlite3
+from datetime import UTC, datetime
+
+from alembic import command
+from alembic.config import Config
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import (
+    Connection,
+    DateTime,
+    Dialect,
+    Engine,
+    MetaData,
+    QueuePool,
+    TypeDecorator,
+    create_engine,
+    event,
+    func,
+    make_url,
+    select,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+MIGRATION_LOCK_ID = 0x646F7365
+SQLITE_BUSY_TIMEOUT_SECONDS = 30
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = "sqlite:///doseleaf.sqlite3"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_name)s",
+        }
+    )
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """An instant. SQLite has no zoned type, so both databases store naive UTC."""
+
+    impl = DateTime
+    cache_ok = True
+
+    def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.replace(tzinfo=UTC)
+
+
+def create_database_engine(database_url: str) -> Engine:
+    if make_url(database_url).get_backend_name() == "sqlite":
+        return _create_sqlite_engine(database_url)
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    return create_engine(url, hide_parameters=True, pool_pre_ping=True)
+
+
+def apply_migrations(engine: Engine) -> None:
+    """Upgrades the schema. Processes that start together wait for the first one's transaction."""
+    config = Config()
+    config.set_main_option("script_location", "doseleaf:migrations")
+    with engine.begin() as connection:
+        if connection.dialect.name == "postgresql":
+            connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_ID)))
+        config.attributes["connection"] = connection
+        command.upgrade(config, "head")
+
+
+def _create_sqlite_engine(database_url: str) -> Engine:
+    # SQLite allows one writer, so threads queue for one connection instead of polling its lock.
+    engine = create_engine(
+        database_url,
+        hide_parameters=True,
+        poolclass=QueuePool,
+        pool_size=1,
+        max_overflow=0,
+        connect_args={
+            "check_same_thread": False,
+            "isolation_level": None,
+            "timeout": SQLITE_BUSY_TIMEOUT_SECONDS,
+        },
+    )
+
+    @event.listens_for(engine, "connect")
+    def configure_connection(connection: sqlite3.Connection, _record: object) -> None:
+        connection.execute("PRAGMA foreign_keys = ON")
+        connection.execute("PRAGMA secure_delete = ON")
+
+    @event.listens_for(engine, "begin")
+    def begin_write_transaction(connection: Connection) -> None:
+        # SQLite ignores FOR UPDATE; taking the write lock first gives the same exclusion.
+        connection.exec_driver_sql("BEGIN IMMEDIATE")
+
+    return engine

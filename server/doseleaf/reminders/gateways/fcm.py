@@ -1,0 +1,92 @@
+"""Sends alerts to Android phones through the Firebase Cloud Messaging HTTP v1 API."""
+
+import json
+import time
+from datetime import timedelta
+from http import HTTPStatus
+
+import httpx
+from pydantic import AliasPath, BaseModel, Field, ValidationError
+
+from doseleaf.reminders.gateways.google_oauth import AccessTokenSource, ServiceAccount
+from doseleaf.reminders.push_sender import DeadAddressError, PushActions, PushFailedError
+from doseleaf.schemas import ApiModel
+
+# FCM asks for this delay after a 429 without Retry-After.
+DEFAULT_QUOTA_DELAY = timedelta(minutes=1)
+
+
+class _FieldViolation(BaseModel):
+    field: str = ""
+
+
+class _ErrorDetail(ApiModel):
+    error_code: str = ""
+    field_violations: list[_FieldViolation] = Field(default_factory=list)
+
+    @property
+    def is_dead_address(self) -> bool:
+        # INVALID_ARGUMENT alone can also mean a faulty payload, which is not the phone's fault.
+        return self.error_code == "UNREGISTERED" or any(
+            violation.field == "message.token" for violation in self.field_violations
+        )
+
+
+class _ErrorBody(BaseModel):
+    details: list[_ErrorDetail] = Field(validation_alias=AliasPath("error", "details"))
+
+
+class FcmGateway:
+    def __init__(self, base_url: str, account: ServiceAccount, client: httpx.AsyncClient) -> None:
+        self._send_url = f"{base_url}/v1/projects/{account.project_id}/messages:send"
+        self._client = client
+        self._access_tokens = AccessTokenSource(account, client)
+
+    async def send(self, token: str, title: str, body: str, actions: PushActions) -> None:
+        ttl_seconds = max(0, int(actions.expires_at.timestamp() - time.time()))
+        # With a `notification` block, Android would show the push itself, without the buttons.
+        # These `data` keys are the ones that expo-notifications reads.
+        message = {
+            "token": token,
+            "android": {"priority": "HIGH", "ttl": f"{ttl_seconds}s"},
+            "data": {
+                "title": title,
+                "message": body,
+                "body": json.dumps(actions.data),
+                "categoryId": actions.category,
+                "channelId": actions.channel,
+                "tag": actions.identifier,
+            },
+        }
+        response = await self._client.post(
+            self._send_url,
+            headers={"Authorization": f"Bearer {await self._access_tokens.get_token()}"},
+            json={"message": message},
+        )
+        if response.status_code == HTTPStatus.OK:
+            return
+        if response.status_code == HTTPStatus.UNAUTHORIZED:
+            self._access_tokens.discard_token()
+        details = _read_error_details(response)
+        if any(detail.is_dead_address for detail in details):
+            raise DeadAddressError
+        error_codes = [detail.error_code for detail in details if detail.error_code]
+        raise PushFailedError(
+            " ".join([f"FCM answered {response.status_code}", *error_codes]),
+            retry_after=_read_retry_after(response),
+        )
+
+
+def _read_error_details(response: httpx.Response) -> list[_ErrorDetail]:
+    try:
+        return _ErrorBody.model_validate_json(response.content).details
+    except ValidationError:
+        return []
+
+
+def _read_retry_after(response: httpx.Response) -> timedelta:
+    seconds = response.headers.get("Retry-After", "")
+    if seconds.isdecimal():
+        return timedelta(seconds=int(seconds))
+    is_over_quota = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
+    return DEFAULT_QUOTA_DELAY if is_over_quota else timedelta(0)
