@@ -41,6 +41,9 @@ class Candidate(ApiModel):
     strength: str | None = None
     form: str | None = None
     is_repackager: bool = False
+    package_detail: str | None = Field(
+        default=None, description="An NDC or package size, set when other rows read the same."
+    )
 
 
 class FilterOption(ApiModel):

@@ -1,17 +1,17 @@
 """The words of common product, ingredient and maker names."""
 
 from bisect import bisect_left
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_provider_tokens, split_words
 
 _MIN_CORRECTABLE_LENGTH = 4
 _MIN_TWO_EDIT_LENGTH = 9
-_MIN_SPLIT_PART_LENGTH = 3
+_MIN_PART_LENGTH = 3
 _MAX_WORD_LENGTH = 30
 
 
@@ -32,7 +32,9 @@ class Vocabulary:
         """Both mappings go from a name to the number of records that have it."""
         self._product_words = _count_words(product_names.items())
         self._maker_words = _count_words(maker_names.items())
-        self._record_counts = self._product_words + self._maker_words
+        self._record_counts = self._product_words.copy()
+        self._record_counts.update(self._maker_words)
+        self._spellings = _collect_spellings([*product_names, *maker_names])
         self._sorted_words = sorted(self._record_counts)
 
     def __contains__(self, word: str) -> bool:
@@ -48,6 +50,10 @@ class Vocabulary:
 
     def get_record_count(self, word: str) -> int:
         return self._record_counts[word]
+
+    def get_spellings(self, word: str) -> set[str]:
+        """Return `word` and the provider tokens that hold it, such as "men's" for mens."""
+        return {word, *self._spellings.get(word, ())}
 
     def find_completions(self, prefix: str) -> list[str]:
         """Return the words that start with `prefix`, most frequent first."""
@@ -74,10 +80,10 @@ class Vocabulary:
     def split_joined_words(self, text: str) -> list[str] | None:
         """Return the fewest known words that concatenate to `text`, or None if none do."""
         splits: dict[int, list[str]] = {0: []}
-        for end in range(_MIN_SPLIT_PART_LENGTH, len(text) + 1):
+        for end in range(_MIN_PART_LENGTH, len(text) + 1):
             options = [
                 [*splits[start], text[start:end]]
-                for start in range(max(0, end - _MAX_WORD_LENGTH), end - _MIN_SPLIT_PART_LENGTH + 1)
+                for start in range(max(0, end - _MAX_WORD_LENGTH), end - _MIN_PART_LENGTH + 1)
                 if start in splits and text[start:end] in self
             ]
             if options:
@@ -92,3 +98,12 @@ def _count_words(name_counts: Iterable[tuple[str, int]]) -> Counter[str]:
             if word.isalpha():
                 word_counts[word] += record_count
     return word_counts
+
+
+def _collect_spellings(names: Iterable[str]) -> dict[str, set[str]]:
+    spellings = defaultdict(set)
+    for token in {token for name in names for token in split_provider_tokens(name)}:
+        first_word = split_words(token)[0]
+        if first_word != token and first_word.isalpha() and len(first_word) >= _MIN_PART_LENGTH:
+            spellings[first_word].add(token)
+    return dict(spellings)

@@ -7,23 +7,36 @@ import unicodedata
 _CHARACTER_REPLACEMENTS = str.maketrans(
     dict.fromkeys("®™℠©", " ") | dict.fromkeys("’‘ʼ`´", "'") | dict.fromkeys("µμ", "u")
 )
-_THOUSANDS_SEPARATOR = re.compile(r"(?<=\d),(?=\d{3}(?!\d))")
-_WORD = re.compile(r"\d*\.\d+|\d+|[a-z]+")
+_THOUSANDS_SEPARATOR = re.compile(r"(?<=[0-9]),(?=[0-9]{3}(?![0-9]))")
+_WORD = re.compile(r"[0-9]+(?:\.[0-9]+)?|(?<![a-z])\.[0-9]+|[a-z]+")
+_PROVIDER_TOKEN = re.compile(r"[a-z0-9]+(?:['.][a-z]+)*")
+_FULL_WORDS = {"hcl": "hydrochloride", "hbr": "hydrobromide", "vit": "vitamin"}
 
 
 def fold_text(text: str) -> str:
-    """Return `text` in lower case without accents, trademark signs or curly apostrophes."""
-    decomposed = unicodedata.normalize("NFKD", text.translate(_CHARACTER_REPLACEMENTS))
-    # Mn holds the accents; Cf holds soft hyphens and zero-width characters.
-    return "".join(
-        character for character in decomposed if unicodedata.category(character) not in {"Mn", "Cf"}
-    ).casefold()
+    """Return `text` in lower case without accents, trademark signs or thousands separators."""
+    text = text.translate(_CHARACTER_REPLACEMENTS)
+    if not text.isascii():
+        # Mn holds the accents; Cf holds soft hyphens and zero-width characters.
+        text = "".join(
+            character
+            for character in unicodedata.normalize("NFKD", text)
+            if unicodedata.category(character) not in {"Mn", "Cf"}
+        )
+    return _THOUSANDS_SEPARATOR.sub("", " ".join(text.casefold().split()))
 
 
 def split_words(text: str) -> list[str]:
-    """Return the letter runs and numbers of `text`: "Men's B-12" gives mens, b and 12."""
-    folded = _THOUSANDS_SEPARATOR.sub("", fold_text(text)).replace("'", "")
-    return [word if word.isalpha() else _normalize_number(word) for word in _WORD.findall(folded)]
+    """Return the letter runs and numbers of `text`: "Men's B12" gives mens, b and 12."""
+    return [
+        _FULL_WORDS.get(word, word) if word.isalpha() else _normalize_number(word)
+        for word in _WORD.findall(fold_text(text).replace("'", ""))
+    ]
+
+
+def split_provider_tokens(text: str) -> list[str]:
+    """Return the tokens that the providers index: "Men's B12" gives men's and b12."""
+    return _PROVIDER_TOKEN.findall(fold_text(text))
 
 
 def _normalize_number(number: str) -> str:

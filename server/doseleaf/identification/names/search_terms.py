@@ -1,0 +1,92 @@
+"""Chooses what to send to each provider for a query word.
+
+The choice changes as little as possible while a word is typed, so that the next keystroke finds
+the provider's response in the cache.
+"""
+
+from itertools import pairwise
+from string import ascii_lowercase
+
+from doseleaf.identification.names.query import MIN_PREFIX_LENGTH, NameQuery
+from doseleaf.identification.names.vocabulary import Vocabulary
+
+_MAX_ALTERNATIVE_COUNT = 4
+_MIN_TYPO_PATTERN_LENGTH = 5
+_MAX_TYPO_PATTERN_LENGTH = 24
+# A shorter prefix is sent when it adds few records: at most this many in all, or this factor.
+_SMALL_RECORD_COUNT = 20
+_MAX_RECORD_COUNT_GROWTH = 1.3
+
+
+def list_openfda_patterns(word: str, vocabulary: Vocabulary) -> tuple[str, ...]:
+    """Return wildcard patterns that cover `word`, its completions and its known corrections."""
+    if len(word) < MIN_PREFIX_LENGTH or not word.isalpha():
+        return (word,)
+    words = [word, *_list_corrections(word, vocabulary)]
+    prefixes = {_choose_prefix(item, vocabulary) for item in words}
+    # "men*" finds "men's", which "mens*" does not.
+    prefixes |= {
+        spelling.partition("'")[0]
+        for item in words
+        for spelling in vocabulary.get_spellings(item)
+        if MIN_PREFIX_LENGTH <= spelling.find("'") < len(_choose_prefix(item, vocabulary))
+    }
+    return tuple(
+        f"{prefix}*"
+        for prefix in sorted(prefixes)
+        if not prefix.startswith(tuple(prefixes - {prefix}))
+    )
+
+
+def list_typo_patterns(word: str) -> tuple[str, ...]:
+    """Return patterns that cover every word one edit away from `word`, known or not."""
+    if not _MIN_TYPO_PATTERN_LENGTH <= len(word) <= _MAX_TYPO_PATTERN_LENGTH or not word.isalpha():
+        return ()
+    inner_edits = [f"{word[:index]}*{word[index + 2 :]}" for index in range(1, len(word) - 1)]
+    # A leading wildcard scans the provider's whole index, so first letters are listed instead.
+    first_letter_edits = [letter + rest for letter in ascii_lowercase for rest in (word, word[1:])]
+    return (*inner_edits, *first_letter_edits, word[1:], word[1] + word[0] + word[2:])
+
+
+def list_dsld_tokens(word: str, vocabulary: Vocabulary) -> tuple[str, ...]:
+    """Return whole tokens for `word`, because DSLD documents no prefix or fuzzy search."""
+    words = [word, *_list_corrections(word, vocabulary)]
+    if word not in vocabulary and len(word) >= MIN_PREFIX_LENGTH:
+        words = vocabulary.find_completions(word)[:_MAX_ALTERNATIVE_COUNT] or words
+    return tuple(sorted({token for item in words for token in vocabulary.get_spellings(item)}))
+
+
+def list_dsld_query_tokens(query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
+    """Return tokens for all of `query`. "B 12" and "B12" both give b, 12 and b12."""
+    words = [term.word for term in query.terms]
+    tokens = {token for word in words for token in list_dsld_tokens(word, vocabulary)}
+    tokens |= {token for token in query.provider_tokens if not token.isalpha()}
+    tokens |= {
+        first + second
+        for first, second in pairwise(words)
+        if (first.isalpha() and second.isdigit()) or first + second in vocabulary
+    }
+    return tuple(sorted(tokens))
+
+
+def _list_corrections(word: str, vocabulary: Vocabulary) -> list[str]:
+    if vocabulary.find_completions(word):
+        return []
+    corrections = vocabulary.find_corrections(word) or vocabulary.split_joined_words(word) or []
+    return corrections[:_MAX_ALTERNATIVE_COUNT]
+
+
+def _choose_prefix(word: str, vocabulary: Vocabulary) -> str:
+    """Return the shortest prefix of `word` that matches few more records than `word` does."""
+    max_record_count = max(
+        _SMALL_RECORD_COUNT, _MAX_RECORD_COUNT_GROWTH * _estimate_record_count(word, vocabulary)
+    )
+    return next(
+        word[:length]
+        for length in range(min(MIN_PREFIX_LENGTH, len(word)), len(word) + 1)
+        if _estimate_record_count(word[:length], vocabulary) <= max_record_count
+    )
+
+
+def _estimate_record_count(prefix: str, vocabulary: Vocabulary) -> int:
+    return sum(map(vocabulary.get_record_count, vocabulary.find_completions(prefix)))

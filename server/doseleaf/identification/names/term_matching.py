@@ -1,0 +1,69 @@
+"""Finds the record words that each query term can stand for."""
+
+from collections.abc import Collection
+from enum import Enum
+from itertools import pairwise
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from doseleaf.identification.names.entries import Entry
+from doseleaf.identification.names.query import MIN_PREFIX_LENGTH, NameQuery, Term, TermRole
+from doseleaf.identification.names.vocabulary import Vocabulary, get_max_edit_count
+
+
+class Similarity(float, Enum):
+    EXACT = 1.0
+    VARIANT = 0.95
+    """A plural, or the same letters with other spacing."""
+    PREFIX = 0.8
+    TYPO = 0.75
+    TWO_TYPOS = 0.6
+
+
+TYPO_SIMILARITIES = (Similarity.TYPO, Similarity.TWO_TYPOS)
+WordSimilarities = dict[str, Similarity]
+
+
+def match_terms(
+    query: NameQuery, entries: Collection[Entry], vocabulary: Vocabulary
+) -> dict[Term, WordSimilarities]:
+    record_words = {word for entry in entries for word in entry.word_weights}
+    # A prefix of two joined words would let "vitamind" stand for "vitamin".
+    whole_words = {
+        word for entry in entries for word in entry.word_weights if word not in entry.joined_words
+    }
+    matches: dict[Term, WordSimilarities] = {}
+    for term in query.terms:
+        word = term.word
+        matches[term] = {}
+        if term.role is not TermRole.NUMBER:
+            if word not in whole_words and word not in vocabulary:
+                matches[term] |= _find_typos(word, whole_words)
+            is_unfinished = term is query.terms[-1] and word not in whole_words
+            if len(word) >= MIN_PREFIX_LENGTH or is_unfinished:
+                completions = (other for other in whole_words if other.startswith(word))
+                matches[term] |= dict.fromkeys(completions, Similarity.PREFIX)
+            matches[term] |= dict.fromkeys(_list_number_variants(word), Similarity.VARIANT)
+        matches[term][word] = Similarity.EXACT
+    for first, second in pairwise(query.terms):
+        if (joined_word := first.word + second.word) in record_words and joined_word.isalpha():
+            matches[first][joined_word] = matches[second][joined_word] = Similarity.VARIANT
+    return matches
+
+
+def _find_typos(word: str, record_words: Collection[str]) -> WordSimilarities:
+    neighbors = process.extract(
+        word, record_words, scorer=OSA.distance, score_cutoff=get_max_edit_count(word), limit=None
+    )
+    return {
+        neighbor: Similarity.TYPO if distance == 1 else Similarity.TWO_TYPOS
+        for neighbor, distance, _ in neighbors
+    }
+
+
+def _list_number_variants(word: str) -> list[str]:
+    """Return the singular or plural of `word`."""
+    if len(word) < MIN_PREFIX_LENGTH:
+        return []
+    return [word.removesuffix("s"), f"{word}s"]
