@@ -1,8 +1,26 @@
-"""Fetches and parses official labels."""
+"""Fetches official labels and caches them in parsed form."""
 
-from doseleaf.errors import ApiError
+import asyncio
+import re
+from collections.abc import Callable
+from datetime import datetime
+
+from doseleaf.errors import ApiError, ProviderUnavailableError
+from doseleaf.labels.drugs.parser import parse_drug_label
 from doseleaf.labels.schemas import LabelRecord, LabelReference
+from doseleaf.labels.supplements.parser import parse_supplement_label
 from doseleaf.providers.clients import Providers
+from doseleaf.providers.json_client import JsonObject
+from doseleaf.providers.openfda_query import match_phrase
+from doseleaf.providers.shared_cache import SharedCache
+
+# Measured ratio of a parsed label's memory use to the length of its JSON.
+MEMORY_BYTES_PER_JSON_CHARACTER = 4
+
+_ID_PATTERNS = {
+    "drugLabel": re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"),
+    "supplementLabel": re.compile(r"[1-9][0-9]{0,9}"),
+}
 
 
 class LabelNotFoundError(ApiError):
@@ -11,8 +29,61 @@ class LabelNotFoundError(ApiError):
 
 
 class LabelService:
+    """Returned records are shared between requests and must not be modified."""
+
     def __init__(self, providers: Providers) -> None:
         self._providers = providers
+        self._cache = SharedCache[LabelRecord](
+            max_size=providers.settings.provider_cache_bytes,
+            ttl_seconds=providers.settings.provider_cache_ttl_seconds,
+            get_size=lambda label: len(label.model_dump_json()) * MEMORY_BYTES_PER_JSON_CHARACTER,
+        )
 
     async def get_label(self, reference: LabelReference) -> LabelRecord:
-        raise NotImplementedError
+        label_id = reference.id.lower()
+        if not _ID_PATTERNS[reference.source].fullmatch(label_id):
+            raise LabelNotFoundError(f"id is not a valid {reference.source} id.")
+        label = self._cache.get_cached((reference.source, label_id))
+        if label is None and reference.source == "drugLabel":
+            label = await self._fetch_drug_label(label_id)
+        elif label is None:
+            label = await self._fetch_supplement_label(label_id)
+        if label is None:
+            raise LabelNotFoundError("The provider has no label with this id.")
+        return label
+
+    async def parse_drug_record(self, record: JsonObject, fetched_at: datetime) -> LabelRecord:
+        """Parse a record that a search returned, so that `get_label` need not fetch it again."""
+        return await self._cache.get(
+            ("drugLabel", record["set_id"].lower()),
+            lambda: _parse_in_thread(parse_drug_label, record, fetched_at),
+        )
+
+    async def _fetch_drug_label(self, set_id: str) -> LabelRecord | None:
+        page = await self._providers.openfda.search(
+            "drug/label", match_phrase("set_id", set_id), limit=1
+        )
+        for record in page.records:
+            if record.get("set_id", "").lower() == set_id:
+                return await self.parse_drug_record(record, page.fetched_at)
+        return None
+
+    async def _fetch_supplement_label(self, label_id: str) -> LabelRecord | None:
+        dsld_label = await self._providers.dsld.get_label(label_id)
+        if dsld_label is None:
+            return None
+        return await self._cache.get(
+            ("supplementLabel", label_id),
+            lambda: _parse_in_thread(
+                parse_supplement_label, dsld_label.record, dsld_label.fetched_at
+            ),
+        )
+
+
+async def _parse_in_thread(
+    parse: Callable[[JsonObject, datetime], LabelRecord], record: JsonObject, fetched_at: datetime
+) -> LabelRecord:
+    try:
+        return await asyncio.to_thread(parse, record, fetched_at)
+    except (AttributeError, KeyError, TypeError, ValueError) as error:
+        raise ProviderUnavailableError("The provider sent a malformed label.") from error

@@ -17,6 +17,7 @@ from doseleaf.providers.settings import ProviderSettings
 class Providers:
     openfda: OpenFdaClient
     dsld: DsldClient
+    settings: ProviderSettings
 
     async def aclose(self) -> None:
         await self.openfda.aclose()
@@ -49,7 +50,7 @@ def create_providers(
     dsld_client = create_json_client(
         "DSLD", settings.dsld_base_url, settings.dsld_api_key, _get_dsld_rates(settings)
     )
-    return Providers(OpenFdaClient(openfda_client), DsldClient(dsld_client))
+    return Providers(OpenFdaClient(openfda_client), DsldClient(dsld_client), settings)
 
 
 def _get_openfda_rates(settings: ProviderSettings) -> list[Rate]:

@@ -7,6 +7,7 @@ from enum import IntEnum
 from doseleaf.providers.json_client import (
     JsonClient,
     JsonObject,
+    Parameters,
     ProviderResponse,
     require_objects,
 )
@@ -52,7 +53,7 @@ class DsldClient:
         product_name: str | None = None,
     ) -> DsldPage:
         """Search every label field. Unquoted words in `query` match broadly."""
-        parameters = {
+        parameters: Parameters = {
             "q": query,
             "size": size,
             "from": offset or None,

@@ -22,6 +22,7 @@ logging.getLogger("httpx").setLevel(logging.WARNING)
 CACHE_ENTRY_OVERHEAD_BYTES = 2048
 
 JsonObject = dict[str, Any]
+Parameters = Mapping[str, str | int | None]
 Result = TypeVar("Result")
 
 
@@ -56,7 +57,7 @@ class JsonClient:
     async def get(
         self,
         path: str,
-        parameters: Mapping[str, str | int | None],
+        parameters: Parameters,
         parse_response: Callable[[ProviderResponse], Result],
     ) -> Result:
         """Return the parsed response. `parameters` with the value None are omitted.

@@ -7,6 +7,7 @@ from typing import Literal
 from doseleaf.providers.json_client import (
     JsonClient,
     JsonObject,
+    Parameters,
     ProviderResponse,
     require_objects,
 )
@@ -43,14 +44,23 @@ class OpenFdaClient:
         sort: str | None = None,
     ) -> OpenFdaPage:
         # The enforcement endpoints append " AND product_type:..." without adding parentheses.
-        parameters = {"search": f"({search})", "limit": limit, "skip": skip or None, "sort": sort}
+        parameters: Parameters = {
+            "search": f"({search})",
+            "limit": limit,
+            "skip": skip or None,
+            "sort": sort,
+        }
         return await self._json_client.get(f"/{endpoint}.json", parameters, _parse_page)
 
     async def count(
         self, endpoint: OpenFdaEndpoint, field: str, *, search: str | None = None, limit: int
     ) -> list[TermCount]:
         """Return the most frequent values of `field`; a `.exact` field counts whole values."""
-        parameters = {"search": search and f"({search})", "count": field, "limit": limit}
+        parameters: Parameters = {
+            "search": search and f"({search})",
+            "count": field,
+            "limit": limit,
+        }
         return await self._json_client.get(f"/{endpoint}.json", parameters, _parse_counts)
 
     async def aclose(self) -> None:

@@ -27,13 +27,17 @@ class SharedCache(Generic[Value]):
 
         A failed load is not cached. Cancelling a caller does not cancel the load.
         """
-        value: Value | None = self._values.get(key)
+        value = self.get_cached(key)
         if value is not None:
             return value
         if key not in self._pending:
             self._pending[key] = asyncio.create_task(start_load())
             self._pending[key].add_done_callback(lambda task: self._finish_load(key, task))
         return await asyncio.shield(self._pending[key])
+
+    def get_cached(self, key: Hashable) -> Value | None:
+        value: Value | None = self._values.get(key)
+        return value
 
     def cancel_pending(self) -> None:
         for task in self._pending.values():

@@ -1,0 +1,73 @@
+"""Turns running text into paragraphs and bullets, and blocks back into plain text."""
+
+import re
+from collections.abc import Iterable
+
+from doseleaf.labels.schemas import LabelSection, SectionTopic, TableBlock, TextBlock
+from doseleaf.labels.text.sentences import list_words, split_sentences
+
+Block = TextBlock | TableBlock
+
+TARGET_PARAGRAPH_LENGTH = 360
+
+# "·" also joins formulas and "o" is also a letter, so both need a space on each side.
+# After a number, "o C" is a degree sign.
+BULLET_MARKER = re.compile(
+    r"(?<![A-Z0-9])•|•(?![A-Z0-9])|[▪○■●◾❏□◦‣►\uf0a7\uf0b7]|(?<!\S)(?:[·∙∘⸰・]|o(?! [CF]\b))(?= )"
+)
+
+
+def split_paragraphs(text: str) -> list[TextBlock]:
+    """Group whole sentences into paragraphs of about TARGET_PARAGRAPH_LENGTH characters."""
+    paragraphs: list[str] = []
+    for sentence in split_sentences(text):
+        if paragraphs and len(paragraphs[-1]) + len(sentence) <= TARGET_PARAGRAPH_LENGTH:
+            paragraphs[-1] += f" {sentence}"
+        else:
+            paragraphs.append(sentence)
+    return [TextBlock(type="paragraph", text=paragraph) for paragraph in paragraphs]
+
+
+def create_bullet(text: str) -> list[TextBlock]:
+    """Nothing marks the end of a list, so the rest of a long item becomes paragraphs."""
+    blocks = split_paragraphs(text)
+    if blocks:
+        blocks[0].type = "bullet"
+    return blocks
+
+
+def split_blocks(text: str) -> list[TextBlock]:
+    """Split `text` at its bullet characters, and long passages into paragraphs."""
+    introduction, *items = BULLET_MARKER.split(text)
+    return split_paragraphs(introduction) + [
+        block for item in items for block in create_bullet(item)
+    ]
+
+
+def remove_contained_texts(texts: Iterable[str]) -> list[str]:
+    """Drop each text whose words occur, in sequence, in a text that is kept."""
+    texts_by_key: dict[str, str] = {}
+    for text in texts:
+        texts_by_key.setdefault(f" {' '.join(list_words(text))} ", text)
+    return [
+        text
+        for key, text in texts_by_key.items()
+        if key.strip() and not any(len(key) < len(other) and key in other for other in texts_by_key)
+    ]
+
+
+def format_topic_text(sections: list[LabelSection], *topics: SectionTopic) -> str | None:
+    """Return the plain text of the `sections` with one of `topics`, one block per line."""
+    lines = (
+        format_block(block)
+        for section in sections
+        if section.topic in topics
+        for block in section.blocks
+    )
+    return "\n".join(lines) or None
+
+
+def format_block(block: Block) -> str:
+    if isinstance(block, TableBlock):
+        return "\n".join(" | ".join(cell.replace("\n", " ") for cell in row) for row in block.rows)
+    return f"• {block.text}" if block.type == "bullet" else block.text
