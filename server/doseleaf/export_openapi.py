@@ -10,11 +10,11 @@ from doseleaf.api import create_api
 OPENAPI_PATH = Path(__file__).resolve().parent.parent / "openapi.json"
 
 
-def main() -> None:
+def main(argv: list[str] | None = None) -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--check", action="store_true", help="fail if the file is stale")
     parser.add_argument("--output", type=Path, default=OPENAPI_PATH)
-    arguments = parser.parse_args()
+    arguments = parser.parse_args(argv)
     output_path: Path = arguments.output
 
     document = json.dumps(create_api().openapi(), indent=2) + "\n"

@@ -27,12 +27,14 @@ def configure_logging(stream: TextIO | None = None) -> None:
     logging.captureWarnings(True)
     for name in ("doseleaf", "uvicorn.error"):
         logging.getLogger(name).setLevel(logging.INFO)
+    # It warns whenever a tick is skipped because the previous one is still sending.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
 
 def _describe_exception(exception: traceback.TracebackException) -> list[str]:
     lines = [exception.exc_type.__qualname__]
     lines += [f"  {frame.filename}:{frame.lineno} in {frame.name}" for frame in exception.stack]
-    for cause in exception.exceptions or [exception.__cause__ or exception.__context__]:
+    for cause in (*(exception.exceptions or ()), exception.__cause__ or exception.__context__):
         if cause:
             lines += ["caused by", *_describe_exception(cause)]
     return lines

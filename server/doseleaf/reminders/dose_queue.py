@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import Engine, or_, select
-from sqlalchemy.orm import joinedload, sessionmaker
+from sqlalchemy.orm import selectinload, sessionmaker
 
 from doseleaf.reminders.models import EntryRow
 from doseleaf.reminders.push_sender import DeviceAddress
@@ -13,7 +13,9 @@ from doseleaf.reminders.schedule import Dose
 
 LEASE_DURATION = timedelta(minutes=2)
 
-_SELECT_ENTRIES = select(EntryRow).options(joinedload(EntryRow.registration, innerjoin=True))
+# The registration is read after the entries are locked. A join could return its previous zone
+# together with entries that a concurrent update has just committed.
+_SELECT_ENTRIES = select(EntryRow).options(selectinload(EntryRow.registration))
 
 
 @dataclass(frozen=True)
@@ -45,7 +47,7 @@ class DoseQueue:
             )
             .order_by(EntryRow.due_at)
             .limit(limit)
-            .with_for_update(of=EntryRow, skip_locked=True)
+            .with_for_update(skip_locked=True)
         )
         with self._sessions.begin() as session:
             return [_lease_entry(row, now) for row in session.scalars(statement).all()]
@@ -56,7 +58,7 @@ class DoseQueue:
         statement = (
             _SELECT_ENTRIES.where(EntryRow.id.in_(results_by_row_id))
             .order_by(EntryRow.id)
-            .with_for_update(of=EntryRow)
+            .with_for_update()
         )
         with self._sessions.begin() as session:
             for row in session.scalars(statement).all():

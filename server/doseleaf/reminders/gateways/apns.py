@@ -1,6 +1,7 @@
 """Sends alerts to iPhones through the Apple Push Notification service."""
 
 import time
+from datetime import timedelta
 from http import HTTPStatus
 
 import httpx
@@ -14,6 +15,9 @@ from doseleaf.reminders.push_sender import DeadAddressError, PushActions, PushFa
 
 # APNs rejects a provider token that is older than 60 minutes or replaced within 20.
 PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60
+# APNs asks for this delay after a 5xx response.
+SERVER_ERROR_DELAY = timedelta(minutes=15)
+# DeviceTokenNotForTopic is left out: a wrong APNS_BUNDLE_ID would delete every registration.
 DEAD_ADDRESS_REASONS = {"BadDeviceToken", "ExpiredToken", "Unregistered"}
 
 
@@ -59,7 +63,10 @@ class ApnsGateway:
         reason = _read_reason(response)
         if reason in DEAD_ADDRESS_REASONS:
             raise DeadAddressError
-        raise PushFailedError(f"APNs answered {response.status_code} {reason}")
+        raise PushFailedError(
+            f"APNs answered {response.status_code} {reason}",
+            retry_after=SERVER_ERROR_DELAY if response.is_server_error else timedelta(0),
+        )
 
     def _get_provider_token(self) -> str:
         now = int(time.time())

@@ -24,13 +24,6 @@ class _ErrorDetail(ApiModel):
     error_code: str = ""
     field_violations: list[_FieldViolation] = Field(default_factory=list)
 
-    @property
-    def is_dead_address(self) -> bool:
-        # INVALID_ARGUMENT alone can also mean a faulty payload, which is not the phone's fault.
-        return self.error_code == "UNREGISTERED" or any(
-            violation.field == "message.token" for violation in self.field_violations
-        )
-
 
 class _ErrorBody(BaseModel):
     details: list[_ErrorDetail] = Field(validation_alias=AliasPath("error", "details"))
@@ -68,7 +61,7 @@ class FcmGateway:
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             self._access_tokens.discard_token()
         details = _read_error_details(response)
-        if any(detail.is_dead_address for detail in details):
+        if _is_dead_address(details):
             raise DeadAddressError
         error_codes = [detail.error_code for detail in details if detail.error_code]
         raise PushFailedError(
@@ -82,6 +75,15 @@ def _read_error_details(response: httpx.Response) -> list[_ErrorDetail]:
         return _ErrorBody.model_validate_json(response.content).details
     except ValidationError:
         return []
+
+
+def _is_dead_address(details: list[_ErrorDetail]) -> bool:
+    error_codes = {detail.error_code for detail in details}
+    invalid_fields = {item.field for detail in details for item in detail.field_violations}
+    # INVALID_ARGUMENT that names another field is a fault of the payload, not of the address.
+    return "UNREGISTERED" in error_codes or (
+        "INVALID_ARGUMENT" in error_codes and invalid_fields <= {"message.token"}
+    )
 
 
 def _read_retry_after(response: httpx.Response) -> timedelta:

@@ -1,0 +1,45 @@
+import os
+import secrets
+
+import pytest
+from sqlalchemy import make_url, text
+
+from doseleaf.database import apply_migrations, create_database_engine
+from tests.reminders.reminder_server import ReminderServer
+
+
+@pytest.fixture
+def postgresql_url():
+    """The URL of an empty schema in the database at TEST_DATABASE_URL."""
+    base_url = os.environ.get("TEST_DATABASE_URL")
+    if not base_url:
+        pytest.skip("TEST_DATABASE_URL is not set")
+    schema = f"test_{secrets.token_hex(8)}"
+    engine = create_database_engine(base_url)
+    with engine.begin() as connection:
+        connection.execute(text(f"CREATE SCHEMA {schema}"))
+    url = make_url(base_url).update_query_dict({"options": f"-csearch_path={schema}"})
+    yield url.render_as_string(hide_password=False)
+    with engine.begin() as connection:
+        connection.execute(text(f"DROP SCHEMA {schema} CASCADE"))
+    engine.dispose()
+
+
+@pytest.fixture(params=["sqlite", "postgresql"])
+def database_url(request, tmp_path):
+    if request.param == "postgresql":
+        return request.getfixturevalue("postgresql_url")
+    return f"sqlite:///{tmp_path / 'test.sqlite3'}"
+
+
+@pytest.fixture
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    apply_migrations(engine)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def server(engine):
+    return ReminderServer(engine)
