@@ -67,8 +67,7 @@ class OnnxTextReader:
     def _read_lines(self, image: MatLike, is_sufficient: StopCondition) -> list[TextLine]:
         boxes = self._detector.detect_boxes(image, OVERVIEW_PIXEL_COUNT)
         overview = ReadingPass(self._recognizer, image, boxes, stretch=1)
-        if overview.read_until(is_sufficient):
-            overview.read_possible_ndcs()
+        if overview.read_lines(is_sufficient):
             return overview.lines
 
         settled_boxes = overview.list_settled_boxes()
@@ -78,8 +77,7 @@ class OnnxTextReader:
             if not any(settled.contains_center(box) for settled in settled_boxes)
         ]
         detail = ReadingPass(self._recognizer, image, detail_boxes, stretch=DETAIL_STRETCH)
-        detail.read_until(lambda lines: is_sufficient([*overview.lines, *lines]))
-        detail.read_possible_ndcs()
+        detail.read_lines(lambda lines: is_sufficient([*overview.lines, *lines]))
         return [*overview.lines, *detail.lines]
 
     def _detect_detail_boxes(self, image: MatLike, boxes: Sequence[TextBox]) -> list[TextBox]:

@@ -15,6 +15,8 @@ class TextLine:
     width: float
     center_x: float
     center_y: float
+    digit_confidence: float = 1
+    """The lowest confidence among the digits of `text`."""
 
 
 @dataclass(frozen=True)

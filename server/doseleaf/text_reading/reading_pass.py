@@ -12,9 +12,12 @@ from doseleaf.text_reading.text_box import TextBox, rotate_point
 MIN_CONFIDENCE = 0.5
 MIN_SETTLED_CONFIDENCE = 0.9
 # Recognition time is proportional to a line's aspect ratio, so budgets are sums of aspect ratios.
-BUDGET_PER_STEP = 12
-BUDGET_PER_PASS = 280
-# An NDC is small print of a fixed length, usually near the top of the label.
+MIN_DISPLAY_BUDGET = 30
+MAX_DISPLAY_BUDGET = 100
+STEP_BUDGET = 25
+PASS_BUDGET = 250
+DISPLAY_HEIGHT_RATIO = 0.5
+# An NDC is small print of a fixed length.
 NDC_ASPECT_RATIO_RANGE = (4.5, 9)
 NDC_BOX_COUNT = 3
 
@@ -30,27 +33,23 @@ class ReadingPass:
         largest_first = sorted(boxes, key=lambda box: -box.height)
         self._angle = find_reading_angle(largest_first, self._recognize_box)
         self._unread_boxes = [box.align_direction(self._angle) for box in largest_first]
+        self._spent_budget = 0.0
         self.lines: list[TextLine] = []
 
-    def read_until(self, is_sufficient: StopCondition) -> bool:
+    def read_lines(self, is_sufficient: StopCondition) -> bool:
         """Adds to `lines` and returns whether `is_sufficient` was met."""
-        spent = checked_at = 0.0
-        while self._unread_boxes and spent < BUDGET_PER_PASS:
-            box = self._unread_boxes.pop(0)
-            self._read_line(box)
-            spent += box.aspect_ratio
-            if spent - checked_at >= BUDGET_PER_STEP:
-                checked_at = spent
-                if is_sufficient(self.lines):
-                    return True
-        return is_sufficient(self.lines)
-
-    def read_possible_ndcs(self) -> None:
+        self._read_display_lines()
+        # Small print is read from the top, where labels state the NDC and the active ingredient.
+        self._unread_boxes.sort(key=lambda box: self._locate_center(box)[1])
+        while not is_sufficient(self.lines):
+            if not self._unread_boxes or self._spent_budget >= PASS_BUDGET:
+                return False
+            self._read_boxes(self._spent_budget + STEP_BUDGET)
         low, high = NDC_ASPECT_RATIO_RANGE
-        boxes = [box for box in self._unread_boxes if low <= box.aspect_ratio <= high]
-        boxes.sort(key=lambda box: rotate_point(box.center_x, box.center_y, self._angle)[1])
-        for box in boxes[:NDC_BOX_COUNT]:
+        ndc_boxes = [box for box in self._unread_boxes if low <= box.aspect_ratio <= high]
+        for box in ndc_boxes[:NDC_BOX_COUNT]:
             self._read_line(box)
+        return True
 
     def list_settled_boxes(self) -> list[TextBox]:
         """Returns the boxes that a second reading would not improve."""
@@ -60,15 +59,37 @@ class ReadingPass:
             if reading.confidence >= MIN_SETTLED_CONFIDENCE
         ]
 
+    def _read_display_lines(self) -> None:
+        self._read_boxes(MIN_DISPLAY_BUDGET)
+        max_height = max((line.height for line in self.lines), default=0)
+        self._read_boxes(MAX_DISPLAY_BUDGET, min_height=DISPLAY_HEIGHT_RATIO * max_height)
+
+    def _read_boxes(self, budget: float, min_height: float = 0) -> None:
+        boxes = self._unread_boxes
+        while boxes and boxes[0].height >= min_height and self._spent_budget < budget:
+            self._read_line(boxes.pop(0))
+
+    def _locate_center(self, box: TextBox) -> tuple[float, float]:
+        return rotate_point(box.center_x, box.center_y, self._angle)
+
     def _read_line(self, box: TextBox) -> None:
+        self._spent_budget += box.aspect_ratio
         reading = self._recognize_box(box)
         # Text across the main direction, as on a carton's side, can run either way.
         if reading.confidence < MIN_SETTLED_CONFIDENCE and not box.is_parallel_to(self._angle):
             reversed_reading = self._recognize_box(box.reverse_direction())
             reading = max(reading, reversed_reading, key=lambda option: option.confidence)
         if reading.confidence >= MIN_CONFIDENCE:
-            center = rotate_point(box.center_x, box.center_y, self._angle)
-            self.lines.append(TextLine(*reading, box.height, box.width, *center))
+            center_x, center_y = self._locate_center(box)
+            self.lines.append(
+                TextLine(
+                    **reading._asdict(),
+                    height=box.height,
+                    width=box.width,
+                    center_x=center_x,
+                    center_y=center_y,
+                )
+            )
 
     def _recognize_box(self, box: TextBox) -> Reading:
         if box not in self._readings:

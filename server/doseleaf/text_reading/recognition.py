@@ -19,6 +19,7 @@ BLANK_INDEX = 0
 class Reading(NamedTuple):
     text: str
     confidence: float
+    digit_confidence: float
 
 
 class TextRecognizer:
@@ -44,6 +45,12 @@ class TextRecognizer:
         indices = probabilities.argmax(axis=1)
         is_emitted = (indices != BLANK_INDEX) & (np.diff(indices, prepend=BLANK_INDEX) != 0)
         if not is_emitted.any():
-            return Reading("", 0)
-        text = "".join(self._characters[index] for index in indices[is_emitted])
-        return Reading(text.strip(), float(probabilities[is_emitted].max(axis=1).mean()))
+            return Reading("", 0, 0)
+        characters = [self._characters[index] for index in indices[is_emitted]]
+        confidences = probabilities[is_emitted].max(axis=1)
+        is_digit = [character.isdigit() for character in characters]
+        return Reading(
+            text="".join(characters).strip(),
+            confidence=float(confidences.mean()),
+            digit_confidence=float(confidences[is_digit].min(initial=1)),
+        )
