@@ -1,6 +1,5 @@
 """Evaluates a parsed query with the semantics of Elasticsearch's `query_string`."""
 
-import fnmatch
 import re
 from collections.abc import Iterable
 
@@ -18,7 +17,7 @@ def _unite_sets(sets: Iterable[set[int]]) -> set[int]:
 
 
 def _find_wildcard(postings: Postings, pattern: str) -> set[int]:
-    return _unite_sets(postings[key] for key in fnmatch.filter(postings, pattern))
+    return _unite_sets(postings[key] for key in postings.list_matching_terms(pattern))
 
 
 def _normalize_date(text: str) -> str:

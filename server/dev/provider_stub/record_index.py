@@ -1,6 +1,9 @@
 """Inverted indexes over JSON records, built per field on first use."""
 
+import fnmatch
 import re
+import sys
+from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from functools import cached_property
@@ -11,7 +14,19 @@ from dev.provider_stub.record_files import Record
 # and a hyphen separates tokens.
 _TOKEN = re.compile(r"\w+(?:(?:(?<=[^\W\d])['’.:](?=[^\W\d])|(?<=\d)[.,';](?=\d))\w+)*")
 
-Postings = Mapping[str, set[int]]
+
+class Postings(dict[str, set[int]]):
+    """Record indexes by term."""
+
+    @cached_property
+    def _sorted_terms(self) -> list[str]:
+        return sorted(self)
+
+    def list_matching_terms(self, wildcard_pattern: str) -> list[str]:
+        prefix = wildcard_pattern.partition("*")[0]
+        start = bisect_left(self._sorted_terms, prefix)
+        end = bisect_left(self._sorted_terms, prefix + chr(sys.maxunicode))
+        return fnmatch.filter(self._sorted_terms[start:end], wildcard_pattern)
 
 
 def tokenize_text(text: str) -> list[str]:
@@ -44,7 +59,7 @@ class FieldIndex:
         for record_index, values in self.values_by_record.items():
             for value in values:
                 postings[value].add(record_index)
-        return dict(postings)
+        return Postings(postings)
 
     @cached_property
     def token_postings(self) -> Postings:
@@ -52,7 +67,7 @@ class FieldIndex:
         for record_index, text in self._tokenized_texts.items():
             for token in set(text.split()):
                 postings[token].add(record_index)
-        return dict(postings)
+        return Postings(postings)
 
     def find_phrase(self, tokens: list[str]) -> set[int]:
         """Finds records where `tokens` are adjacent within one value."""

@@ -10,6 +10,11 @@ from doseleaf.schemas import ApiModel
 
 MAX_LABELS_PER_CHECK = 50
 
+MatchKind = Literal["code", "nameAndFirm"]
+NotCheckedReason = Literal[
+    "providerUnavailable", "labelUnavailable", "incompleteData", "noIdentifiers"
+]
+
 
 class RecallCheckRequest(ApiModel):
     labels: list[LabelReference] = Field(min_length=1, max_length=MAX_LABELS_PER_CHECK)
@@ -17,7 +22,7 @@ class RecallCheckRequest(ApiModel):
 
 class Recall(ApiModel):
     recall_number: str
-    matched_by: Literal["code", "nameAndFirm"]
+    matched_by: MatchKind
     is_terminated: bool
     classification: str
     reason: str
@@ -32,9 +37,7 @@ class RecallCheckResult(ApiModel):
     id: str
     status: Literal["found", "noneFound", "notChecked"]
     recalls: list[Recall] = Field(description="Open recalls first, then terminated ones.")
-    not_checked_reason: (
-        Literal["providerUnavailable", "labelUnavailable", "incompleteData", "noIdentifiers"] | None
-    ) = None
+    not_checked_reason: NotCheckedReason | None = None
     data_date: date | None = Field(default=None, description="When FDA last updated its data.")
 
 

@@ -1,0 +1,74 @@
+"""Decides whether a recall names a label's product."""
+
+from collections.abc import Iterable
+
+from doseleaf.recalls.firm_names import FirmName, remove_generic_words
+from doseleaf.recalls.product_identity import ProductIdentity
+from doseleaf.recalls.recall_record import RecallRecord
+from doseleaf.recalls.schemas import MatchKind, Recall
+from doseleaf.recalls.words import contains_words
+
+# One description can list many products, so the words of a name must be near each other.
+_MAX_NAME_GAP = 12
+
+
+def find_recalls(product: ProductIdentity, records: Iterable[RecallRecord]) -> list[Recall]:
+    return [
+        record.describe_match(kind)
+        for record in records
+        if (kind := _match_recall(product, record))
+    ]
+
+
+def _match_recall(product: ProductIdentity, record: RecallRecord) -> MatchKind | None:
+    keys = product.codes.keys
+    if not keys.isdisjoint(record.text_codes.keys):
+        return "code"
+    if not keys.isdisjoint(record.annotated_codes.keys):
+        if not record.text_codes.has_ndc and not record.text_codes.has_upc:
+            return "code"
+        return "nameAndFirm" if _matches_name(product, record) else None
+    if _names_other_code(product, record) or not _matches_name(product, record):
+        return None
+    if _matches_firm(product, record) or _matches_brand(product, record):
+        return "nameAndFirm"
+    return None
+
+
+def _names_other_code(product: ProductIdentity, record: RecallRecord) -> bool:
+    """Whether the recall's codes rule the product out.
+
+    A UPC cannot rule out a drug, because openFDA lacks most UPCs of drug labels.
+    """
+    if product.label.kind == "supplement":
+        return product.codes.has_upc and record.text_codes.has_upc
+    return product.codes.has_ndc and record.text_codes.has_ndc
+
+
+def _matches_name(product: ProductIdentity, record: RecallRecord) -> bool:
+    words = product.name_words
+    # The substring test rejects almost every record before the slower word comparison.
+    if not words or words[0] not in record.joined_description:
+        return False
+    return contains_words(record.description_words, words, max_gap=_MAX_NAME_GAP)
+
+
+def _matches_firm(product: ProductIdentity, record: RecallRecord) -> bool:
+    description = record.description_words
+    texts = [description, remove_generic_words(description), *record.firm_names]
+    return any(
+        any(contains_words(text, name, max_gap=0) for text in texts)
+        or any(_starts_with(name, recalling_name) for recalling_name in record.firm_names)
+        for name in product.firm_names
+    )
+
+
+def _starts_with(name: FirmName, prefix: FirmName) -> bool:
+    """A label can add a product line or a division to the firm's name."""
+    return name[: len(prefix)] == prefix
+
+
+def _matches_brand(product: ProductIdentity, record: RecallRecord) -> bool:
+    """A retailer, or the brand's former owner, can recall a product without naming its maker."""
+    names_ingredient = not product.ingredient_words.isdisjoint(record.description_words)
+    return product.has_brand and (names_ingredient or not record.names_maker)

@@ -1,0 +1,46 @@
+"""Keeps all recalls that are not terminated in memory, where spelling cannot hide a code."""
+
+import asyncio
+
+from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
+from doseleaf.providers.shared_cache import SharedCache
+from doseleaf.recalls.recall_pages import ENFORCEMENT_ENDPOINTS, RecallSet, fetch_recall_set
+
+# FDA updates its data weekly.
+CACHE_TTL_SECONDS = 6 * 60 * 60
+# The negation includes any status that FDA adds later.
+_OPEN_RECALLS_SEARCH = '_exists_:product_type AND NOT status:"terminated"'
+
+
+class _IncompleteSetError(Exception):
+    """Passes a partial result to the callers without storing it in the cache."""
+
+    def __init__(self, recall_set: RecallSet) -> None:
+        self.recall_set = recall_set
+
+
+class OpenRecalls:
+    def __init__(self, openfda: OpenFdaClient) -> None:
+        self._openfda = openfda
+        self._cache = SharedCache[RecallSet](
+            max_size=len(ENFORCEMENT_ENDPOINTS), ttl_seconds=CACHE_TTL_SECONDS, get_size=lambda _: 1
+        )
+
+    async def get_sets(self, deadline: float) -> list[RecallSet]:
+        return await asyncio.gather(
+            *(self._get_set(endpoint, deadline) for endpoint in ENFORCEMENT_ENDPOINTS)
+        )
+
+    async def _get_set(self, endpoint: OpenFdaEndpoint, deadline: float) -> RecallSet:
+        try:
+            return await self._cache.get(endpoint, lambda: self._fetch_set(endpoint, deadline))
+        except _IncompleteSetError as error:
+            return error.recall_set
+
+    async def _fetch_set(self, endpoint: OpenFdaEndpoint, deadline: float) -> RecallSet:
+        recall_set = await fetch_recall_set(
+            self._openfda, endpoint, _OPEN_RECALLS_SEARCH, deadline=deadline
+        )
+        if recall_set.failure:
+            raise _IncompleteSetError(recall_set)
+        return recall_set
