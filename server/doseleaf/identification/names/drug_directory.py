@@ -18,7 +18,7 @@ from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
 from doseleaf.providers.openfda_query import join_and, join_or, match_any_phrase, match_phrase
 
 PatternGroups = tuple[tuple[str, ...], ...]
-"""A record must match one pattern of every group. Patterns hold only letters, digits, . and *."""
+"""A record must match one pattern of every group. A pattern is openFDA query syntax."""
 
 MAX_PAGE_SIZE = 1000
 _MAX_PAGE_COUNT = 4

@@ -40,6 +40,7 @@ _NUMBER = re.compile(r"[0-9.]+")
 class Entry:
     candidate: Candidate
     name_words: tuple[str, ...]
+    generic_words: tuple[str, ...]
     maker_words: tuple[str, ...]
     word_weights: Mapping[str, float]
     """Every word that a term can match, with the weight of the field that holds it."""
@@ -127,6 +128,7 @@ def _create_entry(
     return Entry(
         candidate=candidate,
         name_words=name_words,
+        generic_words=_split_name(candidate.generic_name or ""),
         maker_words=maker_words,
         word_weights=dict.fromkeys(other_words, _OTHER_FIELD_WEIGHT)
         | dict.fromkeys(name_words, _NAME_WEIGHT),

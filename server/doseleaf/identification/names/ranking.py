@@ -21,6 +21,7 @@ _ROLE_WEIGHTS = {
     TermRole.FORM: 0.3,
 }
 _NAME_COVERAGE_WEIGHT = 0.6
+_GENERIC_COVERAGE_WEIGHT = 0.5
 _AMOUNT_WEIGHT = 0.7
 _CONFLICT_PENALTY = 0.2
 _MIN_PARTIAL_RESULT_COUNT = 20
@@ -102,8 +103,12 @@ def _score_entry(
         for match in word_matches.values()
         for word in entry.joined_words.get(match.word, (match.word,))
     )
-    name_coverage = _compute_name_coverage(entry, matched_words)
-    score += _NAME_COVERAGE_WEIGHT * name_coverage - _CONFLICT_PENALTY * has_conflict
+    name_coverage = _compute_coverage(entry.name_words, matched_words)
+    score += max(
+        _NAME_COVERAGE_WEIGHT * name_coverage,
+        _GENERIC_COVERAGE_WEIGHT * _compute_coverage(entry.generic_words, matched_words),
+    )
+    score -= _CONFLICT_PENALTY * has_conflict
     return RankedEntry(
         entry=entry,
         score=round(score, 3),
@@ -119,11 +124,11 @@ def _score_entry(
     )
 
 
-def _compute_name_coverage(entry: Entry, matched_words: frozenset[str]) -> float:
+def _compute_coverage(name_words: tuple[str, ...], matched_words: frozenset[str]) -> float:
     # People leave out the salt: "metformin" is all of "Metformin Hydrochloride".
     words = [
         word
-        for index, word in enumerate(entry.name_words)
+        for index, word in enumerate(name_words)
         if word in matched_words or index == 0 or word not in SALT_WORDS
     ]
     return sum(word in matched_words for word in words) / max(len(words), 1)

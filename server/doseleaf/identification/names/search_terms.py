@@ -9,6 +9,7 @@ from string import ascii_lowercase
 
 from doseleaf.identification.names.query import MIN_PREFIX_LENGTH, NameQuery
 from doseleaf.identification.names.vocabulary import Vocabulary
+from doseleaf.providers.openfda_query import quote_phrase
 
 _MAX_ALTERNATIVE_COUNT = 4
 _MIN_TYPO_PATTERN_LENGTH = 5
@@ -19,23 +20,21 @@ _MAX_RECORD_COUNT_GROWTH = 1.3
 
 
 def list_openfda_patterns(word: str, vocabulary: Vocabulary) -> tuple[str, ...]:
-    """Return wildcard patterns that cover `word`, its completions and its known corrections."""
+    """Return patterns that cover `word`, its completions and its known corrections."""
     if len(word) < MIN_PREFIX_LENGTH or not word.isalpha():
         return (word,)
     words = [word, *_list_corrections(word, vocabulary)]
-    prefixes = {_choose_prefix(item, vocabulary) for item in words}
-    # "men*" finds "men's", which "mens*" does not.
-    prefixes |= {
-        spelling.partition("'")[0]
-        for item in words
-        for spelling in vocabulary.get_spellings(item)
-        if MIN_PREFIX_LENGTH <= spelling.find("'") < len(_choose_prefix(item, vocabulary))
-    }
-    return tuple(
-        f"{prefix}*"
-        for prefix in sorted(prefixes)
-        if not prefix.startswith(tuple(prefixes - {prefix}))
-    )
+    patterns = set()
+    for item in words:
+        prefix = _choose_prefix(item, vocabulary)
+        patterns.add(f"{prefix}*")
+        # "mens*" does not find "men's", and "colde*" does not find "cold-eeze".
+        patterns |= {
+            quote_phrase(spelling)
+            for spelling in vocabulary.get_spellings(item)
+            if not spelling.startswith(prefix)
+        }
+    return tuple(sorted(patterns))
 
 
 def list_typo_patterns(word: str) -> tuple[str, ...]:

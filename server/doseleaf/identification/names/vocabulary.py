@@ -1,5 +1,6 @@
 """The words of common product, ingredient and maker names."""
 
+import re
 from bisect import bisect_left
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping
@@ -7,12 +8,13 @@ from collections.abc import Iterable, Mapping
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from doseleaf.identification.names.words import split_provider_tokens, split_words
+from doseleaf.identification.names.words import fold_text, split_provider_tokens, split_words
 
 _MIN_CORRECTABLE_LENGTH = 4
 _MIN_TWO_EDIT_LENGTH = 9
 _MIN_PART_LENGTH = 3
 _MAX_WORD_LENGTH = 30
+_HYPHENATED_WORD = re.compile(r"\b[a-z]+(?:-[a-z]+)+")
 
 
 def get_max_edit_count(word: str) -> int:
@@ -52,7 +54,7 @@ class Vocabulary:
         return self._record_counts[word]
 
     def get_spellings(self, word: str) -> set[str]:
-        """Return `word` and the provider tokens that hold it, such as "men's" for mens."""
+        """Return `word` and the providers' spellings of it, such as "men's" or "cold-eeze"."""
         return {word, *self._spellings.get(word, ())}
 
     def find_completions(self, prefix: str) -> list[str]:
@@ -101,9 +103,12 @@ def _count_words(name_counts: Iterable[tuple[str, int]]) -> Counter[str]:
 
 
 def _collect_spellings(names: Iterable[str]) -> dict[str, set[str]]:
+    text = " ".join(names)
     spellings = defaultdict(set)
-    for token in {token for name in names for token in split_provider_tokens(name)}:
+    for token in set(split_provider_tokens(text)):
         first_word = split_words(token)[0]
         if first_word != token and first_word.isalpha() and len(first_word) >= _MIN_PART_LENGTH:
             spellings[first_word].add(token)
+    for compound in set(_HYPHENATED_WORD.findall(fold_text(text))):
+        spellings[compound.replace("-", "")].add(compound)
     return dict(spellings)
