@@ -31,11 +31,11 @@ _SUBSECTION_START = re.compile(
 _CROSS_REFERENCE = re.compile(r"(?:\b(?:see|under|and|or)|[•▪■●]) $", re.IGNORECASE)
 _COLON_INTRODUCTION = re.compile(
     r"(?:due to|includes?|including|minor|if you|takes?|for|of|with|signs of stomach bleeding"
-    r"|allergies|cold|symptoms|taking|temporarily|relieves) ?: ",
+    r"|allergies|cold|symptoms|taking|temporarily|relieves) ?: "
 )
 
 
-def parse_drug_facts_text(text: str) -> list[TextBlock]:
+def parse_drug_facts_warnings(text: str) -> list[TextBlock]:
     return [block for part in _split_subsections(text) for block in _parse_subsection(part)]
 
 
@@ -62,18 +62,18 @@ def _split_subsections(text: str) -> list[str]:
 def _parse_subsection(text: str) -> list[TextBlock]:
     if title := _WARNING_TITLE.match(text):
         subheading = TextBlock(type="subheading", text=title.group())
-        return [subheading, *_parse_passage(text[title.end() :].strip())]
+        return [subheading, *parse_drug_facts_passage(text[title.end() :].strip())]
     if introduction := _LIST_INTRODUCTION.match(text):
         end = _find_introduction_end(text, introduction.end())
-        blocks = _parse_passage(text[end:].strip())
+        blocks = parse_drug_facts_passage(text[end:].strip())
         if any(block.type == "bullet" for block in blocks):
             return [TextBlock(type="subheading", text=text[:end]), *blocks]
         return split_paragraphs(text)
-    return _parse_passage(text)
+    return parse_drug_facts_passage(text)
 
 
 def _find_introduction_end(text: str, index: int) -> int:
-    """ "You have" belongs to the introduction unless a later item has a subject of its own."""
+    """The subject "you have" belongs to the introduction unless a later item has its own."""
     subject = _INTRODUCTION_SUBJECT.match(text, index)
     if subject is None:
         return index
@@ -83,7 +83,7 @@ def _find_introduction_end(text: str, index: int) -> int:
     return subject.end() if is_marked or not has_own_subject else index
 
 
-def _parse_passage(text: str) -> list[TextBlock]:
+def parse_drug_facts_passage(text: str) -> list[TextBlock]:
     if BULLET_MARKER.search(text):
         return split_blocks(text)
     items = split_unmarked_items(text)

@@ -5,10 +5,9 @@ import re
 from doseleaf.labels.drugs.fields import get_openfda_values, get_texts
 from doseleaf.labels.drugs.section_definitions import DESCRIPTION, strip_heading
 from doseleaf.labels.text.blocks import BULLET_MARKER
-from doseleaf.labels.text.sentences import list_words, split_sentences
+from doseleaf.labels.text.sentences import NEGATION, list_words, split_sentences
 from doseleaf.providers.json_client import JsonObject
 
-NEGATION = re.compile(r"\b(?:no(?!\.? ?#?\d|\.)|not|non|none|free|without)\b", re.IGNORECASE)
 INACTIVE_INGREDIENT_CUE = re.compile(
     r"\b(?:inactives?|excipients?|(?:other|inert|non-?medicinal) ingredients?)\b", re.IGNORECASE
 )

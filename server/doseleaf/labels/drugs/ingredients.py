@@ -6,7 +6,6 @@ from doseleaf.labels.display_names import format_display_name
 from doseleaf.labels.drugs.fields import get_openfda_values, get_texts
 from doseleaf.labels.drugs.ingredient_statements import (
     INACTIVE_INGREDIENT_CUE,
-    NEGATION,
     list_description_statements,
     list_notice_statements,
     list_product_data_statements,
@@ -17,7 +16,7 @@ from doseleaf.labels.drugs.section_definitions import (
     strip_heading,
 )
 from doseleaf.labels.ingredient_list import IngredientList
-from doseleaf.labels.text.sentences import list_words, split_at, split_sentences
+from doseleaf.labels.text.sentences import NEGATION, list_words, split_at, split_sentences
 from doseleaf.providers.json_client import JsonObject
 
 MAX_NAME_LENGTH = 80
@@ -32,7 +31,8 @@ _INVERTED_NAME = re.compile(
 _COMMON_EXCIPIENT = re.compile(
     r"""water|alcohol|\w*cellulose|hypromelloses?|starch|stear\w+|sucrose|lactose|dextrose|mannitol
     |sorbitol|polysorbate|\w*povidones?|dioxide|talc|gelatin|glycerin|glycol|petrolatum|paraffin
-    |\w*paraben|edetate|hydroxide|hydrochloric|citric|histidine|albumin|trehalose|norflurane""",
+    |\w*paraben|edetate|hydroxide|hydrochloric|citric|histidine|albumin|trehalose|norflurane
+    |phosphate|\w*siloxane""",
     re.VERBOSE,
 )
 
@@ -62,15 +62,17 @@ def collect_drug_ingredients(record: JsonObject) -> IngredientList:
 def has_inactive_ingredient_data(record: JsonObject) -> bool:
     if any(not _REFERRAL.match(text) for text in _get_inactive_texts(record)):
         return True
-    description = " ".join(list_description_statements(record))
-    if INACTIVE_INGREDIENT_CUE.search(description):
+    statements = list_description_statements(record)
+    if any(map(INACTIVE_INGREDIENT_CUE.search, statements)):
         return True
-    # The product data marks no ingredient as inactive, and some labels list only active ones.
+    # Other lists mark no ingredient as inactive, and some labels list only active ones.
     active_texts = get_texts(record, "active_ingredient") + get_openfda_values(
         record, "substance_name", "generic_name", "brand_name"
     )
-    listed_words = set(list_words(" ".join(get_texts(record, "spl_product_data_elements"))))
-    other_words = listed_words - set(list_words(" ".join(active_texts)))
+    listing_texts = get_texts(record, "spl_product_data_elements") + [
+        text for text in statements if "contains" in text and not NEGATION.search(text)
+    ]
+    other_words = set(list_words(" ".join(listing_texts))) - set(list_words(" ".join(active_texts)))
     return any(_COMMON_EXCIPIENT.fullmatch(word) for word in other_words)
 
 

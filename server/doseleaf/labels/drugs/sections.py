@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from functools import partial
 
-from doseleaf.labels.drugs.drug_facts import parse_drug_facts_text
+from doseleaf.labels.drugs.drug_facts import parse_drug_facts_passage, parse_drug_facts_warnings
 from doseleaf.labels.drugs.fields import get_openfda_values, get_texts, is_prescription_label
 from doseleaf.labels.drugs.ingredient_statements import list_description_statements
 from doseleaf.labels.drugs.prescribing_text import parse_boxed_warning, parse_prescribing_text
@@ -15,6 +15,7 @@ from doseleaf.labels.drugs.section_definitions import (
 )
 from doseleaf.labels.schemas import LabelSection, TextBlock
 from doseleaf.labels.text.blocks import Block, remove_contained_texts, split_blocks
+from doseleaf.labels.text.sentences import list_words
 from doseleaf.labels.text.table_placement import place_tables
 from doseleaf.labels.text.tables import parse_table
 from doseleaf.providers.json_client import JsonObject
@@ -60,9 +61,10 @@ def _select_text_parser(
     if definition.topic == "ingredients":
         return split_blocks
     if not is_prescription_label(record):
-        return parse_drug_facts_text
+        is_warning = definition.topic == "warnings"
+        return parse_drug_facts_warnings if is_warning else parse_drug_facts_passage
     names = get_openfda_values(record, "brand_name", "generic_name")
-    product_words = frozenset(name.lower().split()[0].rstrip(",") for name in names)
+    product_words = frozenset(list_words(" ".join(names))) - {"and"}
     return partial(
         parse_prescribing_text, section_number=section_number, product_words=product_words
     )

@@ -51,4 +51,4 @@ def _find_strength(name_word: str, text: str) -> str | None:
     if unit == "%":
         return f"{number}%"
     amount = f"{number} {unit if unit == 'IU' else unit.lower()}"
-    return f"{amount}/{volumes.pop()}" if volumes else amount
+    return f"{amount}/{volumes.pop().replace('gram', 'g')}" if volumes else amount

@@ -14,6 +14,7 @@ _NUTRITION_LINE = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 _UNIT_SYMBOLS = {"Gram(s)": "g", "grams": "g", "Calorie(s)": "", "{Calories}": ""}
+_OPERATOR_SYMBOLS = {"=": "", "<=": "≤", ">=": "≥"}
 _UNSTATED_UNITS = (None, "NP", "Not Present")
 
 
@@ -48,7 +49,8 @@ def format_entry(entry: JsonObject) -> str:
 def format_amount(quantity: JsonObject) -> str:
     if quantity.get("unit") in _UNSTATED_UNITS or quantity.get("quantity") is None:
         return ""
-    operator = (quantity.get("operator") or "").removeprefix("=")
+    operator = quantity.get("operator") or ""
+    operator = _OPERATOR_SYMBOLS.get(operator, operator)
     return f"{operator}{format_number(quantity['quantity'])} {format_unit(quantity)}".strip()
 
 

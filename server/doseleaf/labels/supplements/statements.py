@@ -2,19 +2,24 @@
 
 import re
 
-from doseleaf.labels.text.sentences import normalize_whitespace, split_sentences
+from doseleaf.labels.text.sentences import NEGATION, normalize_whitespace, split_sentences
 from doseleaf.providers.json_client import JsonObject
 
-ALLERGY_TYPE = "Precautions re: Allergies"
+# A longer "Formula re: Contains" sentence is usually marketing about a nutrient in general.
+MAX_FORMULA_SENTENCE_WORD_COUNT = 8
 
 _PRESENCE_CUE = re.compile(
-    r"""(?<!not\ )(?<!n['’]t\ )(?<!it\ )(?<!never\ )\bcontains?\b
-        (?!:?\ (?:no|none|zero|absolutely\ no)\b)
-    |(?<!not\ )\b(?:derived|made|sourced|extracted|obtained)\ (?:from|with)\b(?!\ no\b)
-    |\bfacility\b|\bequipment\b|\btraces?\ (?:of|amounts)\b|\ballerg(?:ic|y|ies)\ to\b
-    |\b(?:ingredients?|allergens?|allergen\ \w+|source)\ ?:""",
+    r"""(?<!not\ )(?<!n['’]t\ )(?<!never\ )\bcontains?\b(?!:?\ (?:no|none|zero|absolutely\ no)\b)
+    |\bfacility\b|\bequipment\b|\btraces?\ (?:of|amounts)\b|\ballerg(?:ic|y|ies)\ to\b""",
     re.IGNORECASE | re.VERBOSE,
 )
+# Declares a presence only if no negation precedes it: "no ingredients derived from corn".
+_SOURCE_CUE = re.compile(
+    r"\b(?:derived|made|sourced|extracted|obtained) (?:from|with)\b(?! no\b)"
+    r"|\b(?:ingredients?|allergens?|allergen \w+|source) ?:",
+    re.IGNORECASE,
+)
+_EXCLUSION = re.compile(rf"{NEGATION.pattern}|\bexclud", re.IGNORECASE)
 
 
 def get_statements(record: JsonObject, *type_prefixes: str) -> list[str]:
@@ -39,9 +44,24 @@ def split_lines(statement: str) -> list[str]:
 
 def list_ingredient_statements(record: JsonObject) -> list[str]:
     """Return the allergy precautions, and the sentences of any type that declare a presence."""
-    allergy_sentences = _list_sentences(get_statements(record, ALLERGY_TYPE))
-    all_sentences = _list_sentences(get_statements(record, ""))
-    return allergy_sentences + list(filter(_PRESENCE_CUE.search, all_sentences))
+    formula_sentences = _list_sentences(get_statements(record, "Formula re: Contains"))
+    return [
+        *_list_sentences(get_statements(record, "Precautions re: Allergies")),
+        *filter(_declares_presence, _list_sentences(get_statements(record, ""))),
+        *(
+            sentence
+            for sentence in formula_sentences
+            if len(sentence.split()) <= MAX_FORMULA_SENTENCE_WORD_COUNT
+            and not _EXCLUSION.search(sentence)
+        ),
+    ]
+
+
+def _declares_presence(sentence: str) -> bool:
+    source_cue = _SOURCE_CUE.search(sentence)
+    return bool(_PRESENCE_CUE.search(sentence)) or (
+        source_cue is not None and not _EXCLUSION.search(sentence, 0, source_cue.start())
+    )
 
 
 def _list_sentences(statements: list[str]) -> list[str]:

@@ -2,6 +2,9 @@
 
 import re
 
+# The "No." of a dye's number is no negation.
+NEGATION = re.compile(r"\b(?:no(?!\.? ?#?\d|\.)|not|non|none|free|without)\b", re.IGNORECASE)
+
 _INVISIBLE_CHARACTERS = re.compile("[\u200b\u200c\u200d\ufeff\u00ad]")
 _SENTENCE_END = re.compile(r"[.!?][)\]”\"*]{0,3} (?=[A-Z“\"*]|\d+(?:\.\d+)? [A-Za-z])")
 # The period of an abbreviation or an initial ("Red No. 40", "S. aureus") ends no sentence.

@@ -55,21 +55,28 @@ def parse_table(markup: str) -> ParsedTable | None:
 
 
 def _mark_up_text(table: Element) -> None:
-    """Write line breaks, bullets and superscripts into the elements' text."""
+    """Write spaces, line breaks, bullets and superscripts into the elements' text."""
     for element in table.iter():
-        text = element.text or ""
+        text, tail = element.text or "", element.tail or ""
+        # openFDA trims the text around an element, which would join two words or numbers.
         if element.tag == "item":
-            for caption in element.findall("caption"):
-                if not list_words("".join(caption.itertext()).replace("o", "")):
-                    caption.text = None
+            _remove_bullet_caption(element)
             element.text = f"{_LINE_BREAK}• {text}"
-        elif element.tag == "sup":
-            is_number = text.strip().isdigit()
-            element.text = text.strip().translate(_SUPERSCRIPT_DIGITS) if is_number else f" {text}"
-        elif element.tag in ("paragraph", "list", "br"):
-            element.tail = _LINE_BREAK + (element.tail or "")
-        elif element.tag in ("td", "th", "caption"):
-            element.tail = " " + (element.tail or "")
+        elif element.tag == "sup" and text.strip().isdigit():
+            element.text = text.strip().translate(_SUPERSCRIPT_DIGITS)
+        elif element.tag != "sub" and text[:1].isalnum():
+            element.text = f" {text}"
+        if element.tag in ("paragraph", "list", "br"):
+            element.tail = _LINE_BREAK + tail
+        elif not tail or tail[0].isalnum():
+            element.tail = f" {tail}"
+
+
+def _remove_bullet_caption(item: Element) -> None:
+    """An item's caption is its marker. Only a number or a letter other than "o" is kept."""
+    for caption in item.findall("caption"):
+        if list_words("".join(caption.itertext())) in ([], ["o"]):
+            caption.text = None
 
 
 def _extract_footnotes(table: Element) -> list[str]:
