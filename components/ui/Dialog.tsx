@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { OpenDialog } from '@/stores/overlayStore';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+export function Dialog({ dialog }: { dialog: OpenDialog }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(dialog.title);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dialog.close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dialog]);
+
+  return (
+    <View style={[styles.backdrop, { paddingVertical: insets.top + spacing.page }]}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={dialog.title}
+        onAccessibilityEscape={() => dialog.close()}
+        style={styles.card}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {dialog.title}
+          </Text>
+          {!!dialog.message && <Text isSecondary>{dialog.message}</Text>}
+          <View style={styles.choices}>
+            {dialog.choices.map((choice, index) => (
+              <Button
+                key={choice.label}
+                label={choice.label}
+                variant={choice.variant}
+                onPress={() => dialog.close(index)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.page,
+    backgroundColor: colors.backdrop,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 360,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  choices: { gap: spacing.sm, marginTop: spacing.md },
+}));
