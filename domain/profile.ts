@@ -24,3 +24,12 @@ export const profileDetailsSchema = z.object({
 });
 
 export type ProfileDetails = z.infer<typeof profileDetailsSchema>;
+
+/** Reminders name the person, so two profiles must not share a name. */
+export function createProfileDetailsSchema(otherProfiles: Profile[]): typeof profileDetailsSchema {
+  const takenNames = otherProfiles.map(({ name }) => name.toLowerCase());
+  return profileDetailsSchema.refine(({ name }) => !takenNames.includes(name.toLowerCase()), {
+    path: ['name'],
+    message: 'Someone already has this name. Add an initial to tell them apart.',
+  });
+}

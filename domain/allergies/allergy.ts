@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export interface Allergy {
+  id: string;
+  profileId: string;
+  name: string;
+  normalized: string;
+}
+
+export const MAX_ALLERGY_NAME_LENGTH = 80;
+
+export const allergyNameSchema = z
+  .string()
+  .transform((name) => name.replace(/\s+/g, ' ').trim())
+  .pipe(
+    z
+      .string()
+      .min(1, 'Type an allergy first.')
+      .max(MAX_ALLERGY_NAME_LENGTH, `Use ${MAX_ALLERGY_NAME_LENGTH} characters or fewer.`)
+      .refine(
+        (name) => /[a-z]/i.test(name.normalize('NFKD')),
+        'Type the name in English letters, as it would appear on a label.',
+      ),
+  );
+
+export function normalizeAllergyName(name: string): string {
+  return name.trim().toLowerCase();
+}
