@@ -37,7 +37,17 @@ const layerRules = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['services/api/', 'db/migrations/', 'server/', '**/dist/', '**/.expo/', 'ios/', 'android/'] },
+  {
+    ignores: [
+      'services/api/',
+      'db/migrations/',
+      'server/',
+      '**/dist/',
+      '**/.expo/',
+      'ios/',
+      'android/',
+    ],
+  },
   expoConfig,
   {
     rules: {

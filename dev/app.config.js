@@ -8,4 +8,5 @@ module.exports = {
   version: expo.version,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
+  extra: { serverPort: process.env.PORT },
 };

@@ -1,0 +1,1 @@
+export { TourReplayScreen as default } from '@/components/onboarding/TourScreens';

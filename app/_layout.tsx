@@ -1,0 +1,2 @@
+export { FailureScreen as ErrorBoundary } from '@/components/shell/FailureScreen';
+export { RootLayout as default } from '@/components/shell/RootLayout';

@@ -1,0 +1,43 @@
+import { ScrollView, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/layout';
+import { createThemedStyles, useIsCompact } from '@/hooks/useTheme';
+
+import type { TourCardContent } from './tourCards';
+import { TourPicture } from './TourPicture';
+
+const MAX_PICTURE_SIZE = 220;
+
+export function TourCard({ card, height }: { card: TourCardContent; height: number }) {
+  const styles = useStyles();
+  const pictureSize = Math.min(MAX_PICTURE_SIZE, height * (useIsCompact() ? 0.28 : 0.42));
+  return (
+    <View style={[styles.card, { height }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Animated.View key={card.picture} entering={ZoomIn.duration(250)} style={styles.picture}>
+          <TourPicture picture={card.picture} size={pictureSize} />
+        </Animated.View>
+        <Text role="heading" variant="headline" isCentered>
+          {card.title}
+        </Text>
+        <Text isSecondary isCentered>
+          {card.message}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radius.header, backgroundColor: colors.surface },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.page,
+  },
+  picture: { marginBottom: spacing.sm },
+}));

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import { goBack } from '@/components/ui/Screen';
+
+import { Tour } from './Tour';
+
+export function WelcomeScreen() {
+  return <Tour finishLabel="Create profile" onFinish={() => router.push('/create-profile')} />;
+}
+
+export function TourReplayScreen() {
+  return <Tour finishLabel="Done" onFinish={goBack} />;
+}

@@ -1,0 +1,35 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import type { LabelRecord, LabelSummary } from '@/domain/label';
+
+import type { Connection } from './database';
+import { labelRecords } from './schema/labels';
+
+export async function upsertLabel(connection: Connection, label: LabelRecord): Promise<void> {
+  const { sections, purpose, directions, warnings, fetchedAt, ...summary } = label;
+  const row = {
+    summary,
+    quotes: { sections, purpose, directions, warnings },
+    fetchedAt: new Date(fetchedAt),
+  };
+  await connection
+    .insert(labelRecords)
+    .values({ id: label.id, ...row })
+    .onConflictDoUpdate({ target: labelRecords.id, set: row });
+}
+
+export async function selectLabel(connection: Connection, id: string): Promise<LabelRecord | null> {
+  const [row] = await connection.select().from(labelRecords).where(eq(labelRecords.id, id));
+  return row ? { ...row.summary, ...row.quotes, fetchedAt: row.fetchedAt.toISOString() } : null;
+}
+
+export async function selectLabelSummaries(
+  connection: Connection,
+  ids: string[],
+): Promise<Map<string, LabelSummary>> {
+  const rows = await connection
+    .select({ summary: labelRecords.summary })
+    .from(labelRecords)
+    .where(inArray(labelRecords.id, ids));
+  return new Map(rows.map(({ summary }) => [summary.id, summary]));
+}

@@ -1,0 +1,1 @@
+export { DeviceDateTimePicker as BrowserDateTimePicker } from '@/device/dateTimePicker';

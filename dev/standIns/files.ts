@@ -1,0 +1,1 @@
+export { deviceFiles as browserFiles } from '@/device/files';

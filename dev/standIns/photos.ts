@@ -1,0 +1,1 @@
+export { devicePhotos as browserPhotos } from '@/device/photos';

@@ -1,0 +1,9 @@
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+
+export interface Dictation {
+  getIsSupported(): boolean;
+}
+
+export const deviceDictation: Dictation = {
+  getIsSupported: () => ExpoSpeechRecognitionModule.supportsOnDeviceRecognition(),
+};

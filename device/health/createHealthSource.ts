@@ -1,0 +1,5 @@
+import type { HealthSource } from './healthSource';
+
+export function createHealthSource(): HealthSource {
+  return { getIsAvailable: async () => false };
+}

@@ -1,0 +1,3 @@
+export interface HealthSource {
+  getIsAvailable(): Promise<boolean>;
+}
