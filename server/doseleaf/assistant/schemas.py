@@ -55,7 +55,8 @@ class Answer(ApiModel):
     text: str = Field(description="The complete answer as plain text, including any quotes.")
     source_ref: str | None = Field(default=None, description="Source, sections and date.")
     introduction: str | None = Field(
-        default=None, description="Set with `quotes`. A chat shows it and them instead of `text`."
+        default=None,
+        description="Set for an answer from a label. A chat shows it and `quotes` in place of `text`.",
     )
     quotes: list[LabelQuote] = []
     action: AnswerAction | None = None

@@ -1,0 +1,86 @@
+"""Parses a label question into the section that it requests and the subjects that it names."""
+
+from dataclasses import dataclass
+from functools import cache
+
+from pydantic import BaseModel
+
+from doseleaf.assistant.data_files import read_toml
+from doseleaf.assistant.patterns import compile_pattern
+from doseleaf.assistant.question_text import normalize_question
+from doseleaf.assistant.words import STOP_WORDS, split_words, stem_phrase
+
+_MAX_SYNONYM_WORD_COUNT = 3
+
+
+class SectionRequest(BaseModel, extra="forbid"):
+    name: str
+    pattern: str
+    selector: str
+    fallback_selector: str | None = None
+    is_about_contents: bool = False
+
+
+@dataclass(frozen=True)
+class Term:
+    text: str
+    """As the user typed it."""
+    stemmed_phrases: frozenset[str]
+    """A passage mentions the term if it contains any of these."""
+
+
+@dataclass(frozen=True)
+class LabelQuestion:
+    section_request: SectionRequest | None
+    terms: list[Term]
+
+
+def parse_label_question(question: str) -> LabelQuestion:
+    text = normalize_question(question)
+    requests = [
+        request for request in _load_requests() if compile_pattern(request.pattern).search(text)
+    ]
+    request_words = {
+        word
+        for request in requests
+        for match in compile_pattern(request.pattern).finditer(text)
+        for word in match[0].split()
+    }
+    terms = _extract_terms(split_words(question), _load_frame_words() | request_words)
+    return LabelQuestion(section_request=requests[0] if requests else None, terms=terms)
+
+
+def _extract_terms(words: list[str], ignored_words: frozenset[str]) -> list[Term]:
+    """Takes the longest phrase that has synonyms, or else one word, until no word is left."""
+    synonyms = _load_synonyms()
+    terms = []
+    while words:
+        for word_count in range(_MAX_SYNONYM_WORD_COUNT, 0, -1):
+            typed = " ".join(words[:word_count])
+            normalized = normalize_question(typed)
+            if stem_phrase(normalized) in synonyms:
+                break
+        words = words[word_count:]
+        phrases = synonyms.get(stem_phrase(normalized), frozenset())
+        if phrases or not ignored_words.issuperset(normalized.split()):
+            terms.append(Term(typed, phrases | {stem_phrase(typed), stem_phrase(normalized)}))
+    return terms
+
+
+@cache
+def _load_requests() -> list[SectionRequest]:
+    return [SectionRequest(**fields) for fields in read_toml("label_requests.toml").values()]
+
+
+@cache
+def _load_frame_words() -> frozenset[str]:
+    return STOP_WORDS.union(read_toml("label_terms.toml")["frame_words"].split())
+
+
+@cache
+def _load_synonyms() -> dict[str, frozenset[str]]:
+    return {
+        stem_phrase(question_phrase): frozenset(map(stem_phrase, label_phrases.split(",")))
+        for question_phrases, label_phrases in read_toml("label_terms.toml")["synonyms"].items()
+        for question_phrase in question_phrases.split(",")
+    }

@@ -1,0 +1,67 @@
+"""Finds the passages that mention a question's terms."""
+
+from dataclasses import dataclass
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from doseleaf.assistant.retrieval.label_question import Term
+from doseleaf.assistant.retrieval.passages import Passage
+from doseleaf.assistant.retrieval.ranking import DocumentIndex
+
+_MIN_LENGTH_FOR_TYPO = 6
+# The sections that a reader needs first outrank trial data that repeats a word more often.
+_TOPIC_WEIGHTS = {"boxedWarning": 10.0, "warnings": 1.5, "directions": 1.5}
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    passages: list[Passage]
+    """Best first."""
+    missing_terms: list[Term]
+
+
+def search_passages(passages: list[Passage], terms: list[Term]) -> SearchResult:
+    """Ranks by the number of terms mentioned, then by BM25."""
+    matches = {term: _find_mentions(passages, term.stemmed_phrases) for term in terms}
+    missing_terms = [term for term in terms if not matches[term]]
+    stems = {stem for term in terms for phrase in term.stemmed_phrases for stem in phrase.split()}
+    for term in missing_terms:
+        similar_stems = _find_similar_stems(passages, term)
+        matches[term] = _find_mentions(passages, similar_stems)
+        stems |= similar_stems
+
+    term_counts = {
+        passage: term_count
+        for passage in passages
+        if (term_count := sum(passage in mentions for mentions in matches.values()))
+    }
+    if not term_counts:
+        return SearchResult([], missing_terms)
+    index = DocumentIndex([passage.stemmed_text.split() for passage in term_counts])
+    ranks = {
+        passage: (term_counts[passage], score * _TOPIC_WEIGHTS.get(passage.section.topic, 1))
+        for passage, score in zip(term_counts, index.score_documents(sorted(stems)), strict=True)
+    }
+    return SearchResult(sorted(ranks, key=ranks.__getitem__, reverse=True), missing_terms)
+
+
+def _find_mentions(passages: list[Passage], stemmed_phrases: frozenset[str]) -> set[Passage]:
+    return {
+        passage
+        for passage in passages
+        if any(f" {phrase} " in passage.stemmed_text for phrase in stemmed_phrases)
+    }
+
+
+def _find_similar_stems(passages: list[Passage], term: Term) -> frozenset[str]:
+    """Returns the label's stems within one edit, so that a typo does not hide an ingredient."""
+    if len(term.text) < _MIN_LENGTH_FOR_TYPO:
+        return frozenset()
+    label_stems = list({stem for passage in passages for stem in passage.stemmed_text.split()})
+    return frozenset(
+        stem
+        for phrase in term.stemmed_phrases
+        if len(phrase) >= _MIN_LENGTH_FOR_TYPO
+        for stem, _, _ in process.extract(phrase, label_stems, scorer=OSA.distance, score_cutoff=1)
+    )

@@ -1,0 +1,78 @@
+"""Multinomial logistic regression over the words and concepts of a normalized question."""
+
+from collections.abc import Sequence
+from itertools import combinations, pairwise
+from typing import get_args
+
+import numpy as np
+from numpy.typing import NDArray
+
+from doseleaf.assistant.patterns import find_concepts
+from doseleaf.assistant.schemas import AnswerKind
+from doseleaf.assistant.words import stem_words
+
+_KINDS: tuple[AnswerKind, ...] = get_args(AnswerKind)
+_ITERATION_COUNT = 120
+_LEARNING_RATE = 20.0
+_MOMENTUM = 0.9
+_WEIGHT_DECAY = 3e-5
+_WORD_PAIR_VALUE = 0.7
+_CONCEPT_PAIR_VALUE = 0.4
+
+
+class QuestionClassifier:
+    """Trains on construction. Training is deterministic and needs no stored model."""
+
+    def __init__(self, examples: Sequence[tuple[str, AnswerKind]]) -> None:
+        self._feature_indexes: dict[str, int] = {}
+        entries = [
+            (row, self._feature_indexes.setdefault(feature, len(self._feature_indexes)), value)
+            for row, (text, _) in enumerate(examples)
+            for feature, value in _extract_features(text).items()
+        ]
+        rows, columns, values = (np.array(part) for part in zip(*entries, strict=True))
+        targets = np.array([[kind == target for _, target in examples] for kind in _KINDS])
+        self._weights = _fit_weights(rows, columns, values, targets)
+
+    def predict_probabilities(self, text: str) -> dict[AnswerKind, float]:
+        scores = np.zeros(len(_KINDS))
+        for feature, value in _extract_features(text).items():
+            if feature in self._feature_indexes:
+                scores += value * self._weights[:, self._feature_indexes[feature]]
+        return dict(zip(_KINDS, _apply_softmax(scores).tolist(), strict=True))
+
+
+def _extract_features(text: str) -> dict[str, float]:
+    """Concepts let an unseen drug or symptom count like the ones in the examples."""
+    stems = stem_words(["0" if word.isdigit() else word for word in text.split()])
+    concepts = [f"<{name}>" for name in find_concepts(text)]
+    word_pairs = [" ".join(pair) for pair in pairwise(["^", *stems, "$"])]
+    features = dict.fromkeys(word_pairs, _WORD_PAIR_VALUE)
+    features.update(dict.fromkeys(["^", *stems, *concepts], 1.0))
+    features.update(("".join(pair), _CONCEPT_PAIR_VALUE) for pair in combinations(concepts, 2))
+    scale = len(features) ** -0.25
+    return {feature: value * scale for feature, value in features.items()}
+
+
+def _fit_weights(
+    rows: NDArray[np.intp],
+    columns: NDArray[np.intp],
+    values: NDArray[np.float64],
+    targets: NDArray[np.bool_],
+) -> NDArray[np.float64]:
+    """Gradient descent with momentum on a sparse example-by-feature matrix in coordinate form."""
+    weights = np.zeros((len(_KINDS), columns.max() + 1))
+    velocity = np.zeros_like(weights)
+    for _ in range(_ITERATION_COUNT):
+        scores = np.array([np.bincount(rows, values * row[columns]) for row in weights])
+        errors = (_apply_softmax(scores) - targets) / targets.shape[1]
+        gradient = np.array([np.bincount(columns, values * row[rows]) for row in errors])
+        velocity = _MOMENTUM * velocity - _LEARNING_RATE * (gradient + _WEIGHT_DECAY * weights)
+        weights += velocity
+    return weights
+
+
+def _apply_softmax(scores: NDArray[np.float64]) -> NDArray[np.float64]:
+    exponentials = np.exp(scores - scores.max(axis=0))
+    probabilities: NDArray[np.float64] = exponentials / exponentials.sum(axis=0)
+    return probabilities

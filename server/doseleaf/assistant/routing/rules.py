@@ -1,0 +1,40 @@
+"""The rule sets in data/rules."""
+
+from functools import cache
+
+from pydantic import BaseModel
+
+from doseleaf.assistant.data_files import read_toml
+from doseleaf.assistant.patterns import compile_pattern
+
+# Not a word character, so no pattern matches across a masked span.
+_MASK = "|"
+
+
+class Rule(BaseModel, extra="forbid"):
+    """Matches when every pattern of `all` and no pattern of `none` occurs in the text."""
+
+    all: list[str]
+    none: list[str] = []
+
+    def matches(self, text: str) -> bool:
+        return all(compile_pattern(pattern).search(text) for pattern in self.all) and not any(
+            compile_pattern(pattern).search(text) for pattern in self.none
+        )
+
+
+class RuleSet(BaseModel, extra="forbid"):
+    """Spans that match `ignore` are masked first; the rest of the question is still tested."""
+
+    ignore: list[str] = []
+    rules: dict[str, Rule]
+
+    def matches(self, text: str) -> bool:
+        for pattern in self.ignore:
+            text = compile_pattern(pattern).sub(_MASK, text)
+        return any(rule.matches(text) for rule in self.rules.values())
+
+
+@cache
+def load_rule_set(name: str) -> RuleSet:
+    return RuleSet(**read_toml(f"rules/{name}.toml"))
