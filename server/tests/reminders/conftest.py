@@ -1,9 +1,8 @@
 import os
-import secrets
 
 import pytest
-from sqlalchemy import make_url, text
 
+from dev.temporary_schema import open_temporary_schema
 from doseleaf.database import apply_migrations, create_database_engine
 from tests.reminders.reminder_server import ReminderServer
 
@@ -14,15 +13,8 @@ def postgresql_url():
     base_url = os.environ.get("TEST_DATABASE_URL")
     if not base_url:
         pytest.skip("TEST_DATABASE_URL is not set")
-    schema = f"test_{secrets.token_hex(8)}"
-    engine = create_database_engine(base_url)
-    with engine.begin() as connection:
-        connection.execute(text(f"CREATE SCHEMA {schema}"))
-    url = make_url(base_url).update_query_dict({"options": f"-csearch_path={schema}"})
-    yield url.render_as_string(hide_password=False)
-    with engine.begin() as connection:
-        connection.execute(text(f"DROP SCHEMA {schema} CASCADE"))
-    engine.dispose()
+    with open_temporary_schema(base_url) as url:
+        yield url
 
 
 @pytest.fixture(params=["sqlite", "postgresql"])
