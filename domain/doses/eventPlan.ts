@@ -1,0 +1,50 @@
+import { addDays, type LocalDate, toLocalDateTime, type WallClock } from '@/domain/wallClock';
+
+import { compareByTime, type DoseEvent, isOpen } from './doseEvent';
+import {
+  getProjectionStart,
+  listOpenEventsBefore,
+  projectDoses,
+  type ScheduleState,
+} from './projection';
+
+/** Today and the 13 days after it. */
+const STORED_DAY_COUNT = 14;
+
+export interface EventPlan {
+  additions: WallClock[];
+  removals: DoseEvent[];
+}
+
+export function getLastStoredDate(today: LocalDate): LocalDate {
+  return addDays(today, STORED_DAY_COUNT - 1);
+}
+
+/**
+ * Returns the changes that make the item's events match its schedule from `from` on. Applying them
+ * and planning again gives no change. The next dose is stored even if it is more than 14 days away.
+ */
+export function planEvents(state: ScheduleState, from: WallClock, today: LocalDate): EventPlan {
+  const { item, events, takenCount } = state;
+  const start = getProjectionStart(item, from);
+  const lastDate = getLastStoredDate(today);
+  const unclaimed = new Map(
+    events
+      .filter((event) => isOpen(event) && compareByTime(event, start) >= 0)
+      .map((event) => [toLocalDateTime(event), event]),
+  );
+  const additions: WallClock[] = [];
+  const replaced: DoseEvent[] = [];
+
+  let hasFutureDose = false;
+  for (const { date, time, replaces } of projectDoses(state, from)) {
+    if (date > lastDate && hasFutureDose) break;
+    hasFutureDose ||= date > today;
+    if (!unclaimed.delete(toLocalDateTime({ date, time }))) additions.push({ date, time });
+    if (replaces) replaced.push(replaces);
+  }
+
+  const allowedOpenCount = Math.max(0, (item.courseDoseCount ?? Infinity) - takenCount);
+  const surplus = listOpenEventsBefore(events, start).slice(allowedOpenCount);
+  return { additions, removals: [...unclaimed.values(), ...replaced, ...surplus] };
+}

@@ -1,0 +1,120 @@
+import { selectReminderSettings, updateReminderSettings } from '@/db/reminderSettingsRepository';
+import type { Handover } from '@/domain/reminders/doseWindow';
+import { toEntryId } from '@/domain/reminders/notification';
+import type { ReminderSettings, SyncFailure } from '@/domain/reminders/reminderSettings';
+import { toLocalDateTime } from '@/domain/wallClock';
+import {
+  deleteReminderRegistration,
+  putReminderRegistration,
+  type ReminderRegistration,
+} from '@/services/api';
+import { ApiError } from '@/services/apiClient';
+
+import { getReminderRuntime } from './reminderRuntime';
+import type { ReminderServices } from './reminderServices';
+
+type RegistrationContent = Pick<ReminderRegistration, 'timeZone' | 'items'>;
+
+/** Returns the JSON that the server should hold, or null when the phone covers every dose. */
+export function serializeRegistration(handovers: Handover[], timeZone: string): string | null {
+  if (handovers.length === 0) return null;
+  const items = handovers.map(({ item, firstDose, lastDose }) => ({
+    entryId: toEntryId(item.id),
+    itemName: item.name,
+    times: item.times,
+    daysOfWeek: item.daysOfWeek,
+    courseEnd: item.courseEnd,
+    intervalDays: item.intervalDays,
+    pushStartAt: toLocalDateTime(firstDose),
+    pushEndAt: lastDose && toLocalDateTime(lastDose),
+  }));
+  return JSON.stringify({ timeZone, items } satisfies RegistrationContent);
+}
+
+function storeSettings(
+  { database }: ReminderServices,
+  changes: Partial<ReminderSettings>,
+): Promise<void> {
+  return database.write((connection) => updateReminderSettings(connection, changes));
+}
+
+async function getOrCreateSecret({
+  createId,
+  registrationSecretStore,
+}: ReminderServices): Promise<string> {
+  const storedSecret = await registrationSecretStore.getSecret();
+  if (storedSecret) return storedSecret;
+  const secret = `${createId()}${createId()}`.replace(/-/g, '');
+  await registrationSecretStore.setSecret(secret);
+  return secret;
+}
+
+function toSyncFailure(error: unknown): SyncFailure {
+  const code = error instanceof ApiError ? error.code : null;
+  return code === 'offline' || code === 'pushUnavailable' ? code : 'serverError';
+}
+
+/** Stores that a request is starting, unless the user has switched the server off meanwhile. */
+function beginUpload({ database }: ReminderServices): Promise<boolean> {
+  return database.write(async (connection) => {
+    if ((await selectReminderSettings(connection)).serverReminders !== 'on') return false;
+    // The server can apply a request whose response is then lost.
+    await updateReminderSettings(connection, { confirmedRegistration: null, mayBeOnServer: true });
+    return true;
+  });
+}
+
+function confirmUpload({ database }: ReminderServices, registration: string): Promise<void> {
+  return database.write(async (connection) => {
+    const isOn = (await selectReminderSettings(connection)).serverReminders === 'on';
+    await updateReminderSettings(connection, {
+      confirmedRegistration: isOn ? registration : null,
+      syncFailure: null,
+    });
+  });
+}
+
+async function uploadRegistration(services: ReminderServices, registration: string): Promise<void> {
+  const address = await services.notifications.getPushAddress().catch(() => null);
+  if (!address) return storeSettings(services, { syncFailure: 'noPushAddress' });
+  const auth = await getOrCreateSecret(services);
+  if (!(await beginUpload(services))) return;
+
+  const body = { ...address, ...(JSON.parse(registration) as RegistrationContent) };
+  await putReminderRegistration({ client: services.api, auth, body, throwOnError: true });
+  await confirmUpload(services, registration);
+}
+
+async function removeRegistration(services: ReminderServices): Promise<void> {
+  await storeSettings(services, { confirmedRegistration: null });
+  const auth = await getOrCreateSecret(services);
+  await deleteReminderRegistration({ client: services.api, auth, throwOnError: true });
+  const deletionConfirmedAt = services.clock.getNow();
+  await storeSettings(services, { mayBeOnServer: false, syncFailure: null, deletionConfirmedAt });
+}
+
+/**
+ * Makes the server hold the planned registration, or nothing. A failure is stored in the settings,
+ * not thrown. Without `retriesRefusal`, a registration that the server refused is not sent again.
+ */
+export function syncRegistration(
+  services: ReminderServices,
+  retriesRefusal: boolean,
+): Promise<void> {
+  return getReminderRuntime(services).serverMutex.runExclusive(async () => {
+    const settings = await services.database.read(selectReminderSettings);
+    const { plannedRegistration: planned, confirmedRegistration, mayBeOnServer } = settings;
+    if (planned === null ? !mayBeOnServer : planned === confirmedRegistration) return;
+    if (planned !== null && settings.syncFailure === 'pushUnavailable' && !retriesRefusal) return;
+    if (!(await services.network.getIsOnline()))
+      return storeSettings(services, { syncFailure: 'offline' });
+
+    try {
+      await (planned === null
+        ? removeRegistration(services)
+        : uploadRegistration(services, planned));
+    } catch (error) {
+      await storeSettings(services, { syncFailure: toSyncFailure(error) });
+    }
+  });
+}
