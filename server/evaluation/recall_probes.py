@@ -7,8 +7,10 @@ from uuid import NAMESPACE_OID, uuid5
 
 from dev.provider_stub.record_files import Record
 
-_CODE_KEYWORD = re.compile(r"NDC|UPC|\d{4,5}-\d{3,4}-\d{1,2}\b")
-_NDC_LENGTHS = ([4, 4, 2], [5, 3, 2], [5, 4, 1])
+_CODE_KEYWORD = re.compile(
+    r"(?:NDC|UPC)[^\d|]{0,20}(?<![A-Z])\d{3}|UPC\D{0,20}\d[ -]\d|\d{4,5}-\d{3,4}-\d{1,2}\b"
+)
+_NDC_LENGTHS = ([4, 4, 2], [5, 3, 2], [5, 4, 1], [5, 4, 2])
 _MAX_NAME_WORD_COUNT = 5
 
 
@@ -83,7 +85,8 @@ def _iterate_ndcs(text: str) -> Iterator[str]:
     spellings += re.findall(r"NDC\D{0,12}(\d{10,11}|\d{4,5}[-. ]+\d{3,4}[-. ]+\d{1,2})\b", text)
     spellings += re.findall(r"NDC\D{0,12}(\d{8}-\d\d)\b", text)
     # A product NDC has no package segment, so the probe gets an arbitrary one.
-    spellings += [f"{ndc}-01" for ndc in re.findall(r"NDC\D{0,12}(\d{5}-\d{3})(?![\d-])", text)]
+    product_ndcs = re.findall(r"NDC\D{0,12}(\d{5}-\d{3,4})\b(?!- ?\d)", text)
+    spellings += [f"{ndc}-01" for ndc in product_ndcs]
     for spelling in spellings:
         segments = re.findall(r"\d+", spelling)
         digits = "".join(segments)
@@ -104,9 +107,9 @@ def _remove_padding(segments: list[str]) -> list[str]:
 
 
 def _iterate_upcs(text: str) -> Iterator[str]:
-    for spelling in re.findall(r"UPC\D{0,20}(\d[\d\s-]*)", text):
+    for spelling in re.findall(r"UPC\D{0,20}(\d[\d\s-]*)\b", text):
         digits = re.sub(r"\D", "", spelling)
-        readings = [digits[:12], digits[:13], digits[:14]]
+        readings = [digits[:14], digits[:13], digits[:12]] if len(digits) <= 14 else [digits[:12]]
         if len(digits) == 10:
             readings = [_append_check_digit(f"0{digits}")]
         elif len(digits) == 11:

@@ -10,6 +10,8 @@ from doseleaf.recalls.words import contains_words
 
 # One description can list many products, so the words of a name must be near each other.
 _MAX_NAME_GAP = 12
+# Allows for salts and connecting words between the ingredients of a generic name.
+_MAX_GENERIC_NAME_GAP = 3
 
 
 def find_recalls(product: ProductIdentity, records: Iterable[RecallRecord]) -> list[Recall]:
@@ -20,6 +22,18 @@ def find_recalls(product: ProductIdentity, records: Iterable[RecallRecord]) -> l
     ]
 
 
+def can_rule_out_recalls(product: ProductIdentity, records: Iterable[RecallRecord]) -> bool:
+    """Whether the label says enough for the absence of a match to mean that none applies."""
+    if product.name_words and product.firm_names:
+        return True
+    # A label that is no longer marketed can have an NDC but no firm.
+    return bool(product.codes.keys) and not any(
+        _is_name_candidate(product, record)
+        for record in records
+        if not record.details.is_terminated
+    )
+
+
 def _match_recall(product: ProductIdentity, record: RecallRecord) -> MatchKind | None:
     keys = product.codes.keys
     if not keys.isdisjoint(record.text_codes.keys):
@@ -28,11 +42,17 @@ def _match_recall(product: ProductIdentity, record: RecallRecord) -> MatchKind |
         if not record.text_codes.has_ndc and not record.text_codes.has_upc:
             return "code"
         return "nameAndFirm" if _matches_name(product, record) else None
-    if _names_other_code(product, record) or not _matches_name(product, record):
-        return None
-    if _matches_firm(product, record) or _matches_brand(product, record):
+    if _is_name_candidate(product, record) and (
+        _matches_firm(product, record) or _matches_brand(product, record)
+    ):
         return "nameAndFirm"
     return None
+
+
+def _is_name_candidate(product: ProductIdentity, record: RecallRecord) -> bool:
+    return not _names_other_code(product, record) and (
+        _matches_name(product, record) or _starts_with_generic_name(product, record)
+    )
 
 
 def _names_other_code(product: ProductIdentity, record: RecallRecord) -> bool:
@@ -40,9 +60,11 @@ def _names_other_code(product: ProductIdentity, record: RecallRecord) -> bool:
 
     A UPC cannot rule out a drug, because openFDA lacks most UPCs of drug labels.
     """
-    if product.label.kind == "supplement":
-        return product.codes.has_upc and record.text_codes.has_upc
-    return product.codes.has_ndc and record.text_codes.has_ndc
+    codes = record.text_codes
+    if product.label.kind == "drug":
+        return product.codes.has_ndc and codes.has_ndc
+    is_drug_recall = codes.has_ndc and "supplement" not in record.joined_description
+    return is_drug_recall or (product.codes.has_upc and codes.has_upc)
 
 
 def _matches_name(product: ProductIdentity, record: RecallRecord) -> bool:
@@ -51,6 +73,14 @@ def _matches_name(product: ProductIdentity, record: RecallRecord) -> bool:
     if not words or words[0] not in record.joined_description:
         return False
     return contains_words(record.description_words, words, max_gap=_MAX_NAME_GAP)
+
+
+def _starts_with_generic_name(product: ProductIdentity, record: RecallRecord) -> bool:
+    """Later in a description, a generic name is the ingredient of a differently named product."""
+    words = product.generic_name_words
+    if not words or not record.joined_description.startswith(words[0]):
+        return False
+    return contains_words(record.description_words, words, max_gap=_MAX_GENERIC_NAME_GAP)
 
 
 def _matches_firm(product: ProductIdentity, record: RecallRecord) -> bool:
@@ -70,5 +100,7 @@ def _starts_with(name: FirmName, prefix: FirmName) -> bool:
 
 def _matches_brand(product: ProductIdentity, record: RecallRecord) -> bool:
     """A retailer, or the brand's former owner, can recall a product without naming its maker."""
+    if not product.has_brand or not _matches_name(product, record):
+        return False
     names_ingredient = not product.ingredient_words.isdisjoint(record.description_words)
-    return product.has_brand and (names_ingredient or not record.names_maker)
+    return names_ingredient or not record.names_maker

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 
 from doseleaf.providers.json_client import JsonObject
-from doseleaf.recalls.code_keys import CodeKeys, create_label_keys, extract_recall_keys
+from doseleaf.recalls.code_extraction import extract_recall_keys
+from doseleaf.recalls.code_keys import CodeKeys, create_label_keys
 from doseleaf.recalls.firm_names import FirmName, parse_firm_names
 from doseleaf.recalls.schemas import MatchKind, Recall
 from doseleaf.recalls.words import split_words

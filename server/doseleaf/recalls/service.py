@@ -8,7 +8,7 @@ from doseleaf.errors import ApiError, ProviderUnavailableError
 from doseleaf.labels.schemas import LabelReference
 from doseleaf.labels.service import LabelService
 from doseleaf.providers.clients import Providers
-from doseleaf.recalls.matching import find_recalls
+from doseleaf.recalls.matching import can_rule_out_recalls, find_recalls
 from doseleaf.recalls.open_recalls import OpenRecalls
 from doseleaf.recalls.product_identity import ProductIdentity, create_product_identity
 from doseleaf.recalls.recall_pages import RecallSet
@@ -81,14 +81,14 @@ def _create_result(
     if not isinstance(product, ProductIdentity):
         result.not_checked_reason = product
         return result
-    records = (record for recall_set in recall_sets for record in recall_set.records)
+    records = [record for recall_set in recall_sets for record in recall_set.records]
     result.recalls = _sort_recalls(find_recalls(product, records))
     result.data_date = min(filter(None, (item.data_date for item in recall_sets)), default=None)
     if any(not recall.is_terminated for recall in result.recalls):
         result.status = "found"
     elif failed_sets := [item for item in recall_sets if item.failure]:
         result.not_checked_reason = failed_sets[0].failure
-    elif not product.has_identifiers:
+    elif not can_rule_out_recalls(product, records):
         result.not_checked_reason = "noIdentifiers"
     else:
         result.status = "noneFound"

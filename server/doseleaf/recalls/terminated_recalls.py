@@ -60,7 +60,7 @@ def _iterate_clauses(product: ProductIdentity) -> Iterator[str]:
 def _list_spellings(code: str) -> list[str]:
     """A phrase matches its digit groups whether spaces or hyphens separate them."""
     if re.fullmatch(r"[0-9]{12,14}", code):
-        return _list_upc_spellings(code[-12:])
+        return _list_gtin_spellings(code.zfill(13)[-13:])
     if not re.fullmatch(r"[0-9]{4,5}-[0-9]{3,4}(-[0-9]{1,2})?", code):
         return []
     product_ndc = get_product_ndc(code)
@@ -72,7 +72,8 @@ def _list_spellings(code: str) -> list[str]:
     return [*spellings, billing_digits, upc, upc[1:11], f"{upc[1:6]} {upc[6:11]}"]
 
 
-def _list_upc_spellings(upc: str) -> list[str]:
-    """Includes the forms without the first or the last digit, and with leading zeros."""
+def _list_gtin_spellings(gtin13: str) -> list[str]:
+    """Includes the UPC-A without its first or last digit."""
+    upc = gtin13[1:]
     grouped = [f"{upc[1:6]} {upc[6:11]}", f"{upc[:6]} {upc[6:]}"]
-    return [*grouped, upc[1:11], upc[:11], upc[1:], upc, upc.zfill(13), upc.zfill(14)]
+    return [*grouped, upc[1:11], upc[:11], upc[1:], upc, gtin13, gtin13.zfill(14)]

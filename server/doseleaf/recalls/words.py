@@ -9,13 +9,15 @@ from doseleaf.providers.openfda_query import sanitize_phrase
 # "B-12" is one word, like "B12". "200mg" is two, like "200 mg".
 _WORD = re.compile(r"\b[a-z]-\d+|[a-z][a-z0-9]*|\d+")
 _INITIALISM_PERIOD = re.compile(r"(?<=\b[a-z])\.(?=[a-z]\b)")
+_LIST_MARKER = re.compile(r"(?<![^ ])[a-z]\.?\)(?= ?\d)")
 _MIN_PLURAL_LENGTH = 4
 
 
 def split_words(text: str) -> list[str]:
-    """Ignores case, accents, punctuation, possessives and plurals."""
-    plain_text = _INITIALISM_PERIOD.sub("", sanitize_phrase(text).lower().replace("'s", ""))
-    words = (word.replace("-", "") for word in _WORD.findall(plain_text.replace("'", "")))
+    """Ignores case, accents, punctuation, possessives, plurals and list markers: "a) 30"."""
+    plain_text = sanitize_phrase(text).lower().replace("'s", "").replace("'", "")
+    plain_text = _LIST_MARKER.sub("", _INITIALISM_PERIOD.sub("", plain_text))
+    words = (word.replace("-", "") for word in _WORD.findall(plain_text))
     # A lone "s" is a possessive whose apostrophe FDA's data lost.
     return [_remove_plural(word) for word in words if word != "s"]
 

@@ -48,6 +48,8 @@ def test_firm_can_be_the_distributor_in_the_description():
     [
         ("Metformin Hydrochloride", "METFORMIN HCl Tablets"),
         ("Fast-Max Cold and Flu", "FASTMAX CAPLETS COLD FLU"),
+        ("Losartan Potassium", "Losartan 50 mg"),
+        ("All Day Relief", "Naproxen Tablets"),
         ("Fastmax Cold", "Fast Max Cold"),
         ("Children's Pain Relief", "Pain Relief for children"),
         ("Acme Eye Drops 15 mL", "Eye drop"),
@@ -65,7 +67,9 @@ def test_name_matches_across_spellings(product_name, description):
     [
         ("Naproxen Sodium", "Ibuprofen Tablets"),
         ("Ibuprofen PM", "Ibuprofen Tablets"),
-        ("Vitamin A", "Vitamin C Tablets"),
+        ("Vitamin A", "Vitamin C Tablets, a) 30 count, b) 60 count"),
+        ("A 8,000 IU", "Eye drops in a bottle"),
+        ("All Day Relief", "Sinus and Cold (naproxen sodium, pseudoephedrine)"),
         ("Iron", "Spironolactone Tablets"),
         ("Sleep Aid", "Sleep Mask SKU 1, " + "Hand Soap SKU 2, " * 4 + "First Aid Kit SKU 3"),
     ],
@@ -99,6 +103,22 @@ def test_firms_that_share_only_a_first_word_do_not_match():
 )
 def test_brand_matches_without_the_firm(description):
     assert get_match_kind(BRANDED_LABEL, description) == "nameAndFirm"
+
+
+def test_brand_matches_although_the_ingredient_list_repeats_it():
+    label = create_label(product_name="Zorvex", ingredients=["Zorvex Tablets: talc"])
+
+    assert get_match_kind(label, "ZORVEX 24 CT") == "nameAndFirm"
+
+
+def test_brand_does_not_match_another_firms_generic():
+    assert get_match_kind(BRANDED_LABEL, "Naproxen Sodium Tablets") is None
+
+
+def test_supplement_does_not_match_a_drug_of_the_same_store_brand():
+    label = create_supplement(product_name="Zinc")
+
+    assert get_match_kind(label, "Nature's Acre Zinc Oxide Ointment, NDC 12345-111-11") is None
 
 
 def test_brand_does_not_match_an_unrelated_product_of_another_maker():

@@ -108,6 +108,18 @@ async def test_terminated_recall_is_listed_but_not_found(create_service, descrip
     assert [recall.is_terminated for recall in result.recalls] == [True]
 
 
+@pytest.mark.parametrize(
+    ("description", "gtin13"),
+    [("UPC 0 36000 29145 2", "0036000291452"), ("EAN 4006381333931", "4006381333931")],
+)
+async def test_terminated_recall_is_listed_by_barcode(create_service, description, gtin13):
+    recalls = [create_recall(description, status="Terminated")]
+
+    result = await check_label(create_service(recalls, [create_label(product_codes=[gtin13])]))
+
+    assert [recall.matched_by for recall in result.recalls] == ["code"]
+
+
 async def test_recall_on_a_later_page_is_found(create_service):
     assert (await check_label(create_service([*FULL_PAGE, NAMING_RECALL]))).status == "found"
 
@@ -190,6 +202,18 @@ async def test_label_without_code_or_firm_gives_not_checked(create_service):
     service = create_service(labels=[create_label(maker=None, product_codes=[])])
 
     assert (await check_label(service)).not_checked_reason == "noIdentifiers"
+
+
+@pytest.mark.parametrize(
+    ("description", "expected_status"),
+    [("Naproxen Sodium, ALL NDCs", "notChecked"), ("Soap, ALL NDCs", "noneFound")],
+)
+async def test_label_without_firm_cannot_rule_out_a_recall_of_its_name(
+    create_service, description, expected_status
+):
+    service = create_service([create_recall(description)], [create_label(maker=None)])
+
+    assert (await check_label(service)).status == expected_status
 
 
 async def test_label_with_many_codes_stays_under_the_url_limit(create_service):

@@ -3,7 +3,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from doseleaf.product_codes import NDC_LAYOUTS, compute_check_digit, convert_to_billing_ndc
-from doseleaf.recalls.code_keys import create_label_keys, extract_recall_keys
+from doseleaf.recalls.code_extraction import extract_recall_keys
+from doseleaf.recalls.code_keys import create_label_keys
 
 seeded = settings(derandomize=True, deadline=None, database=None)
 
@@ -40,6 +41,7 @@ prose = st.text("abcxyz ,;:()#/", max_size=40)
         ("NDC 12345-678-01 (another package size)", "12345-678-90"),
         ("NDC 012345-678-90", "12345-678-90"),
         ("NDC 555-1054-86", "0555-1054-86"),
+        ("NDC 12345-01", "12345-001-90"),
         ("00555-1054-86", "0555-1054-86"),
         ("NDC: a) 00054353244, b) 00555105486", "0555-1054-86"),
         ("NDCs 11111-2222-3\t12345-6789-0", "12345-6789-0"),
@@ -61,6 +63,7 @@ def test_ndc_is_found_in_each_spelling(text, ndc):
         "UPC 03600029145",
         "UPC 36000-29145",
         "UPC 0 36000 29145 9 (mistyped check digit)",
+        "UPC 0 360000 29145 2 (stray digit)",
         "GTIN 10036000291459",
         "UPC: 0100036000291452",
         "UPCs 6 48575 01013 2 0 36000 29145 2 12 count",
