@@ -25,7 +25,7 @@ class PhotoService:
     async def identify_photo(self, photo: bytes) -> Identification:
         """Only a code that the rest of the photo agrees with gives a match."""
         collector = EvidenceCollector(await self._names.get_vocabulary())
-        text = await self._text_reader.read_text(photo, collector.has_product_name)
+        text = await self._text_reader.read_text(photo, collector.is_sufficient)
         if text.is_blurry:
             return Identification(status="unidentified", reason="blurry")
         if not text.lines and not text.barcodes:

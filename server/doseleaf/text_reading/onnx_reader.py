@@ -1,10 +1,8 @@
 """The TextReader that runs PP-OCRv4 on onnxruntime."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 import cv2
-import numpy as np
 from cv2.typing import MatLike
 
 from doseleaf.text_reading.barcode_decoding import decode_barcodes
@@ -18,7 +16,7 @@ from doseleaf.text_reading.model_files import (
     read_model_file,
 )
 from doseleaf.text_reading.reader import PhotoText, StopCondition, TextLine, TextReader
-from doseleaf.text_reading.reading_pass import ReadingPass
+from doseleaf.text_reading.reading_pass import CONDENSED_STRETCH, ReadingPass
 from doseleaf.text_reading.recognition import TextRecognizer
 from doseleaf.text_reading.settings import TextReadingSettings
 from doseleaf.text_reading.sharpness import (
@@ -27,13 +25,11 @@ from doseleaf.text_reading.sharpness import (
     is_legible,
     measure_sharpness,
 )
-from doseleaf.text_reading.text_box import TextBox
+from doseleaf.text_reading.text_region import convert_to_photo_box, find_text_region
 from doseleaf.text_reading.worker_pool import WorkerPool
 
 OVERVIEW_PIXEL_COUNT = 640 * 480
 DETAIL_PIXEL_COUNT = 960 * 720
-DETAIL_STRETCH = 1.4
-DETAIL_MARGIN_RATIO = 0.15
 
 
 class OnnxTextReader:
@@ -70,30 +66,15 @@ class OnnxTextReader:
         if overview.read_lines(is_sufficient):
             return overview.lines
 
-        settled_boxes = overview.list_settled_boxes()
+        region = find_text_region(boxes, overview.angle, image.shape[1], image.shape[0])
         detail_boxes = [
-            box
-            for box in self._detect_detail_boxes(image, boxes)
-            if not any(settled.contains_center(box) for settled in settled_boxes)
+            convert_to_photo_box(box, region)
+            for box in self._detector.detect_boxes(region.crop_image(image), DETAIL_PIXEL_COUNT)
         ]
-        detail = ReadingPass(self._recognizer, image, detail_boxes, stretch=DETAIL_STRETCH)
+        detail = ReadingPass(self._recognizer, image, detail_boxes, stretch=CONDENSED_STRETCH)
+        detail.skip_boxes(overview.list_settled_boxes())
         detail.read_lines(lambda lines: is_sufficient([*overview.lines, *lines]))
         return [*overview.lines, *detail.lines]
-
-    def _detect_detail_boxes(self, image: MatLike, boxes: Sequence[TextBox]) -> list[TextBox]:
-        """Detects at a higher resolution, in the part of `image` that surrounds `boxes`."""
-        left = top = 0
-        if boxes:
-            centers = np.array([(box.center_x, box.center_y) for box in boxes])
-            margin = DETAIL_MARGIN_RATIO * max(image.shape)
-            radii = np.array([[box.width / 2 + margin] for box in boxes])
-            left, top = (centers - radii).min(axis=0).clip(min=0).astype(int).tolist()
-            right, bottom = np.ceil((centers + radii).max(axis=0)).astype(int).tolist()
-            image = image[top:bottom, left:right]
-        return [
-            replace(box, center_x=box.center_x + left, center_y=box.center_y + top)
-            for box in self._detector.detect_boxes(image, DETAIL_PIXEL_COUNT)
-        ]
 
 
 def create_text_reader(settings: TextReadingSettings) -> TextReader:

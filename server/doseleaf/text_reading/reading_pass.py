@@ -12,7 +12,7 @@ from doseleaf.text_reading.text_box import TextBox, rotate_point
 MIN_CONFIDENCE = 0.5
 MIN_SETTLED_CONFIDENCE = 0.9
 # Recognition time is proportional to a line's aspect ratio, so budgets are sums of aspect ratios.
-MIN_DISPLAY_BUDGET = 30
+MIN_DISPLAY_BUDGET = 36
 MAX_DISPLAY_BUDGET = 100
 STEP_BUDGET = 25
 PASS_BUDGET = 250
@@ -20,6 +20,11 @@ DISPLAY_HEIGHT_RATIO = 0.5
 # An NDC is small print of a fixed length.
 NDC_ASPECT_RATIO_RANGE = (4.5, 9)
 NDC_BOX_COUNT = 3
+MIN_CODE_DIGIT_COUNT = 8
+MIN_SETTLED_DIGIT_CONFIDENCE = 0.9
+# Widening a line gives the recognizer more steps per character.
+CONDENSED_STRETCH = 1.4
+CODE_STRETCH = 1.6
 
 
 class ReadingPass:
@@ -31,8 +36,8 @@ class ReadingPass:
         self._stretch = stretch
         self._readings: dict[TextBox, Reading] = {}
         largest_first = sorted(boxes, key=lambda box: -box.height)
-        self._angle = find_reading_angle(largest_first, self._recognize_box)
-        self._unread_boxes = [box.align_direction(self._angle) for box in largest_first]
+        self.angle = find_reading_angle(largest_first, self._recognize_box)
+        self._unread_boxes = [box.align_direction(self.angle) for box in largest_first]
         self._spent_budget = 0.0
         self.lines: list[TextLine] = []
 
@@ -50,6 +55,13 @@ class ReadingPass:
         for box in ndc_boxes[:NDC_BOX_COUNT]:
             self._read_line(box)
         return True
+
+    def skip_boxes(self, boxes: Sequence[TextBox]) -> None:
+        self._unread_boxes = [
+            unread
+            for unread in self._unread_boxes
+            if not any(box.contains_center(unread) for box in boxes)
+        ]
 
     def list_settled_boxes(self) -> list[TextBox]:
         """Returns the boxes that a second reading would not improve."""
@@ -70,15 +82,21 @@ class ReadingPass:
             self._read_line(boxes.pop(0))
 
     def _locate_center(self, box: TextBox) -> tuple[float, float]:
-        return rotate_point(box.center_x, box.center_y, self._angle)
+        return rotate_point(box.center_x, box.center_y, self.angle)
 
     def _read_line(self, box: TextBox) -> None:
         self._spent_budget += box.aspect_ratio
         reading = self._recognize_box(box)
         # Text across the main direction, as on a carton's side, can run either way.
-        if reading.confidence < MIN_SETTLED_CONFIDENCE and not box.is_parallel_to(self._angle):
+        if reading.confidence < MIN_SETTLED_CONFIDENCE and not box.is_parallel_to(self.angle):
             reversed_reading = self._recognize_box(box.reverse_direction())
             reading = max(reading, reversed_reading, key=lambda option: option.confidence)
+        if _is_doubtful_code(reading):
+            second_reading = self._recognizer.recognize_line(
+                box.crop_image(self._image), CODE_STRETCH
+            )
+            if _count_digits(second_reading) >= MIN_CODE_DIGIT_COUNT:
+                reading = max(reading, second_reading, key=lambda option: option.digit_confidence)
         if reading.confidence >= MIN_CONFIDENCE:
             center_x, center_y = self._locate_center(box)
             self.lines.append(
@@ -96,3 +114,14 @@ class ReadingPass:
             strip = box.crop_image(self._image)
             self._readings[box] = self._recognizer.recognize_line(strip, self._stretch)
         return self._readings[box]
+
+
+def _count_digits(reading: Reading) -> int:
+    return sum(map(str.isdigit, reading.text))
+
+
+def _is_doubtful_code(reading: Reading) -> bool:
+    return (
+        _count_digits(reading) >= max(MIN_CODE_DIGIT_COUNT, len(reading.text) / 2)
+        and reading.digit_confidence < MIN_SETTLED_DIGIT_CONFIDENCE
+    )

@@ -12,8 +12,8 @@ SIDE_LENGTH = 640
 # Below the first value a photo is rejected unread. Below the second its text must prove legible.
 MIN_SHARPNESS = 1.45
 MIN_TRUSTED_SHARPNESS = 1.8
-MIN_LEGIBLE_CONFIDENCE = 0.9
-MIN_LEGIBLE_CHARACTER_COUNT = 20
+MIN_LEGIBLE_CONFIDENCE = 0.97
+MIN_LEGIBLE_CHARACTER_COUNT = 7
 # Four directions, because motion blur leaves the edges along the motion sharp.
 DIFFERENCE_KERNELS = np.array(
     [

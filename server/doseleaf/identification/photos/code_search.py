@@ -1,11 +1,17 @@
 """Looks up the barcodes and NDCs in a photo, and checks them against its other text."""
 
 import asyncio
+from collections import Counter
 from dataclasses import dataclass
 
 from doseleaf.identification.barcode_service import BarcodeService
 from doseleaf.identification.photos.evidence import Evidence
-from doseleaf.identification.photos.printed_codes import find_barcode_digits, find_ndcs
+from doseleaf.identification.photos.package_words import VARIANT_WORDS
+from doseleaf.identification.photos.printed_codes import (
+    find_barcode_digits,
+    find_ndcs,
+    has_unreadable_ndc,
+)
 from doseleaf.identification.photos.results import list_candidates, merge_candidates
 from doseleaf.identification.photos.scoring import compare_strength, score_candidate
 from doseleaf.identification.schemas import Candidate, Identification
@@ -61,6 +67,7 @@ async def search_codes(
     is_certain = (
         matches
         and not has_several_products
+        and not has_unreadable_ndc(text.lines)
         and len({row.id for row in candidates}) == 1
         and not _is_contradicted(matches[0], evidence)
     )
@@ -69,15 +76,20 @@ async def search_codes(
 
 def _is_name_printed(candidate: Candidate, evidence: Evidence) -> bool:
     scored = score_candidate(candidate, evidence)
-    return scored.is_plausible and not scored.missing_name_words
+    title_words = {word for line in evidence.title_lines for word in line.words}
+    other_variants = (title_words & VARIANT_WORDS).difference(scored.printed_name_words)
+    return scored.is_plausible and not scored.missing_name_words and not other_variants
 
 
 def _is_contradicted(match: Identification, evidence: Evidence) -> bool:
-    """Returns whether large print shows another product, variant or strength."""
+    """Returns whether large print shows another product or strength."""
     label = match.label
     assert label is not None
+    amounts = {amount for line in evidence.title_lines for amount in line.amounts}
+    strength_count = max(Counter(amount.unit for amount in amounts).values(), default=0)
     return (
-        bool(evidence.list_other_names(_describe_label(label)))
+        strength_count > max(1, len(label.active_ingredients))
+        or bool(evidence.list_other_names(_describe_label(label)))
         or compare_strength(list_candidates(match)[0], evidence) < 0
     )
 

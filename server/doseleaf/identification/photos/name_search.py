@@ -6,6 +6,7 @@ from collections.abc import Iterable
 from doseleaf.identification.name_service import NameService
 from doseleaf.identification.names.listing import PAGE_SIZE
 from doseleaf.identification.photos.evidence import Evidence
+from doseleaf.identification.photos.package_words import COMMON_WORDS
 from doseleaf.identification.photos.queries import (
     build_candidate_query,
     build_keyword_query,
@@ -42,7 +43,7 @@ class PhotoNameSearch:
         ranked = await self._rank_results()
         query = build_candidate_query(ranked[0], self._evidence)
         page = await self._search_name(query)
-        rows = [item.candidate for item in await self._rank_results()]
+        rows = _list_related_candidates(await self._rank_results())
         page_rows = list_candidates(page)
         is_pageable = (page.total or 0) > len(page_rows) and rows[0] in page_rows
         if is_pageable and not other_product_rows:
@@ -80,3 +81,15 @@ class PhotoNameSearch:
     def _rank_candidates(self, candidates: Iterable[Candidate]) -> list[ScoredCandidate]:
         scored = (score_candidate(candidate, self._evidence) for candidate in candidates)
         return sorted((item for item in scored if item.is_plausible), key=lambda item: -item.score)
+
+
+def _list_related_candidates(ranked: list[ScoredCandidate]) -> list[Candidate]:
+    """Drops the candidates that only a stray word connects with the photo."""
+    best_words = {*ranked[0].printed_name_words, *ranked[0].printed_generic_words} - COMMON_WORDS
+    return [
+        item.candidate
+        for item in ranked
+        if item is ranked[0]
+        or item.is_name_complete
+        or not best_words.isdisjoint([*item.printed_name_words, *item.printed_generic_words])
+    ]

@@ -8,15 +8,19 @@ from doseleaf.identification.names.word_classes import (
 )
 
 _PACKAGING_TEXT = """
-about active added all amount antioxidant are artificial away benefits bonus bottle calories
+about active added all amount antioxidant artificial away benefits billion bonus bottle calories
 carbohydrate carton certified cfu cholesterol clinically container contains directions dispense
-distributed doctor dosage dose drowsy drug each easy established every exp expiration facts fat
-faster flavored free from gluten gmo guaranteed guide help helps herbal inactive indoor information
-ingredient ingredients keep lot manufactured may mcg medication million billion net non not only
-open organisms other outdoor pack package per percent pharmacist pharmacy pocket prescription
-promotes proven provides purpose quality read recommended relieves safety sealed see serving
-servings size standardized sterile store sugar sugars supports take that this two use uses usual
-value values verified vial warning warnings weight works you your
+distributed doctor dosage dose drowsy drug each easy established every exp expiration facts faster
+fat flavored fluid free from gluten gmo guaranteed guide help helps herbal inactive indoor
+information ingredient ingredients keep large less lot manufactured mcg medication medium million
+net non only open organisms other ounce ounces outdoor pack package per percent pharmacist pharmacy
+pocket prescription promotes proven provides purpose quality read recommended relieves safety
+sealed see serving servings size small standardized sterile store sugar sugars supports two uses
+usual value values verified vial warning warnings weight works
+"""
+_SENTENCE_TEXT = """
+any apply are as ask at be been before cause caused do does due has have if is it may not of or
+such take taking than that the this to use used using when which while will you your
 """
 _DESCRIPTIVE_TEXT = """
 ache aches acid aid allergy analgesic antacid anti antibiotic antidiarrheal antifungal
@@ -29,9 +33,15 @@ plus premium pure rinse root runny severe sinus skin sleep sore stomach support 
 throat total triple ultra upset vanilla whole women womens
 """
 
+# A line with one of these is prose, in which a product word is seldom the product's name.
+SENTENCE_WORDS = frozenset(_SENTENCE_TEXT.split())
 # Instructions, claims and units. They are never searched.
-PACKAGING_WORDS = STOP_WORDS.union(_PACKAGING_TEXT.split())
+PACKAGING_WORDS = STOP_WORDS.union(_PACKAGING_TEXT.split(), SENTENCE_WORDS)
 # These include what a product treats, whom it is for and how it tastes, which refine a search.
 COMMON_WORDS = PACKAGING_WORDS.union(
     _DESCRIPTIVE_TEXT.split(), MODIFIER_WORDS, CORPORATE_WORDS, FORM_BY_WORD
+)
+# In large print, these tell a product from its siblings of the same brand.
+VARIANT_WORDS = frozenset(
+    {"childrens", "daytime", "dm", "infants", "junior", "kids", "nighttime", "pe", "pm"}
 )

@@ -10,6 +10,9 @@ from doseleaf.identification.names.word_classes import FORM_BY_WORD
 from doseleaf.identification.photos.layout import is_next_line, is_same_row
 from doseleaf.identification.photos.line_parsing import ParsedLine
 
+# No product word that is also a person's name is this long.
+MIN_GENERIC_NAME_LENGTH = 12
+
 _PHARMACY_PHRASE = re.compile(
     r"rx(?:no|number)?\d{4}|refills|norefill|refill(?:by|before|until|\d)|qty|quantity\d|bymouth"
     r"|prescriber|prescribedby|datefilled|filldate|filledon|^patient|prohibits(?:the)?transfer"
@@ -41,7 +44,14 @@ def select_medicine_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
             for other in bare_strength_lines
         )
     ]
-    return list(dict.fromkeys([*medicine_lines, *name_lines]))
+    generic_name_lines = [
+        line
+        for line in lines
+        if len(line.tokens) == 1
+        and line.words == line.tokens
+        and len(line.letters) >= MIN_GENERIC_NAME_LENGTH
+    ]
+    return list(dict.fromkeys([*medicine_lines, *name_lines, *generic_name_lines]))
 
 
 def select_maker_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:

@@ -11,6 +11,7 @@ _DIGITS_BY_LOOKALIKE = str.maketrans("OoIlSB", "001158")
 _DIGIT = "[0-9OoIlSB]"
 _SEPARATOR = "[-–—·.:_ ]{1,3}"
 _NDC_PREFIX = re.compile(r"N[DO0]C[ #:.]{0,3}(?:No\.? ?)?", re.IGNORECASE)
+_NDC_START = re.compile(rf"{_NDC_PREFIX.pattern}(?P<digits>[0-9]{{4}})", re.IGNORECASE)
 _PREFIXED_NDC = re.compile(
     rf"{_DIGIT}{{4,5}}{_SEPARATOR}{_DIGIT}{{3,4}}{_SEPARATOR}{_DIGIT}{{1,2}}|[0-9]{{10,11}}(?![0-9])"
 )
@@ -31,6 +32,13 @@ def find_ndcs(lines: Sequence[TextLine]) -> list[PrintedNdc]:
         for code in filter(list_ndc_readings, _find_ndc_patterns(line.text)):
             ndcs.setdefault(code.replace("-", ""), PrintedNdc(code, line.digit_confidence))
     return list(ndcs.values())
+
+
+def has_unreadable_ndc(lines: Sequence[TextLine]) -> bool:
+    """Returns whether a line starts an NDC that is incomplete and unlike every complete one."""
+    labeler_codes = {ndc.code[:4] for ndc in find_ndcs(lines)}
+    starts = (_NDC_START.search(line.text) for line in lines)
+    return any(start and start["digits"] not in labeler_codes for start in starts)
 
 
 def find_barcode_digits(lines: Sequence[TextLine]) -> list[str]:

@@ -8,23 +8,18 @@ from doseleaf.identification.photos.evidence import Evidence
 from doseleaf.identification.photos.package_words import PACKAGING_WORDS
 from doseleaf.identification.photos.scoring import ScoredCandidate
 
-MIN_TITLE_PROMINENCE = 0.45
 MAX_KEYWORD_COUNT = 4
 MAX_WORD_COUNT = 10
 MAX_WORD_TEXT_LENGTH = 160
 MIN_TITLE_LETTER_COUNT = 6
+MIN_MILLIGRAMS = 0.2
 _UNIT_NAMES = {"iu": " IU", "meq": " mEq", "mg": " mg", "%": "%"}
 
 
 def build_title_query(evidence: Evidence) -> str | None:
     """Returns the keywords and the other large words, or None if they could name no product."""
     title_words = [
-        word
-        for line in evidence.name_lines
-        if line.line.height >= MIN_TITLE_PROMINENCE * evidence.max_height
-        and not line.may_be_person_name
-        for word in line.words
-        if word not in PACKAGING_WORDS
+        word for line in evidence.title_lines for word in line.words if word not in PACKAGING_WORDS
     ]
     if not evidence.keywords:
         name_words = [word for word in title_words if word.isalpha() and word not in FORM_BY_WORD]
@@ -59,6 +54,6 @@ def _format_query(words: Iterable[str], evidence: Evidence) -> str:
 
 
 def _format_amount(amount: Amount) -> str:
-    if amount.unit == "mg" and amount.value < 0.2:
+    if amount.unit == "mg" and amount.value < MIN_MILLIGRAMS:
         return f"{(amount.value * 1000).normalize():f} mcg"
     return f"{amount.value.normalize():f}{_UNIT_NAMES[amount.unit]}"

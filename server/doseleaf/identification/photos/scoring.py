@@ -16,17 +16,19 @@ from doseleaf.identification.names.word_classes import (
 )
 from doseleaf.identification.names.words import split_words
 from doseleaf.identification.photos.evidence import Evidence
-from doseleaf.identification.photos.package_words import COMMON_WORDS
+from doseleaf.identification.photos.package_words import COMMON_WORDS, VARIANT_WORDS
 from doseleaf.identification.schemas import Candidate
 
 COMMON_WORD_WEIGHT = 0.4
 PRINTED_WORD_SCORE = 0.4
 MISSING_WORD_PENALTY = 0.4
-GENERIC_NAME_WEIGHT = 0.4
+OTHER_INGREDIENT_PENALTY = 1.5
+GENERIC_NAME_WEIGHT = 0.6
 MAKER_WEIGHT = 1.0
 STRENGTH_WEIGHT = 0.5
 FORM_WEIGHT = 0.2
 MIN_NAME_COVERAGE = 0.5
+MIN_COMMON_NAME_COVERAGE = 0.75
 
 
 @dataclass(frozen=True)
@@ -35,6 +37,7 @@ class ScoredCandidate:
     score: float
     is_plausible: bool
     """The photo shows the candidate's brand, its generic name or most of its name."""
+    is_name_complete: bool
     printed_name_words: list[str]
     printed_generic_words: list[str]
     printed_maker_words: list[str]
@@ -54,8 +57,13 @@ def score_candidate(candidate: Candidate, evidence: Evidence) -> ScoredCandidate
         * (PRINTED_WORD_SCORE + prominence if prominence else -MISSING_WORD_PENALTY)
         for word, prominence in name.items()
     )
+    # An unprinted ingredient in the name itself means another combination of drugs.
+    has_other_ingredient = any(
+        not name[word] and _get_weight(word) == 1 for word in name.keys() & generic_name.keys()
+    )
     score = (
         name_score
+        - OTHER_INGREDIENT_PENALTY * has_other_ingredient
         + GENERIC_NAME_WEIGHT * _compute_coverage(generic_name)
         + MAKER_WEIGHT * maker_coverage**2
         + STRENGTH_WEIGHT * compare_strength(candidate, evidence)
@@ -63,10 +71,13 @@ def score_candidate(candidate: Candidate, evidence: Evidence) -> ScoredCandidate
     )
     has_brand = any(word in evidence.keywords for word in list(name)[:1])
     coverage = max(_compute_coverage(name), _compute_coverage(generic_name))
+    has_keyword = not evidence.keywords.keys().isdisjoint(name | generic_name)
+    min_coverage = MIN_NAME_COVERAGE if has_keyword else MIN_COMMON_NAME_COVERAGE
     return ScoredCandidate(
         candidate=candidate,
         score=round(score, 2),
-        is_plausible=has_brand or coverage >= MIN_NAME_COVERAGE,
+        is_plausible=has_brand or coverage >= min_coverage,
+        is_name_complete=all(name.values()),
         printed_name_words=_list_printed_words(name),
         printed_generic_words=_list_printed_words(generic_name),
         printed_maker_words=_list_printed_words(maker) if maker_coverage > 0.5 else [],
@@ -83,7 +94,7 @@ def compare_strength(candidate: Candidate, evidence: Evidence) -> int:
     """Returns 1 if the photo shows the candidate's strength, -1 if only others, else 0."""
     strengths = list_strengths(candidate)
     units = {strength.unit for strength in strengths}
-    printed = {amount for amount in evidence.amounts if amount.unit in units}
+    printed = {amount for line in evidence.lines for amount in line.amounts if amount.unit in units}
     if not printed:
         return 0
     return -1 if printed.isdisjoint(strengths) else 1
@@ -110,7 +121,7 @@ def _compute_coverage(prominences: dict[str, float]) -> float:
 
 def _get_weight(word: str) -> float:
     is_common = word in COMMON_WORDS or word in SALT_WORDS or not word.isalpha()
-    return COMMON_WORD_WEIGHT if is_common else 1
+    return COMMON_WORD_WEIGHT if is_common and word not in VARIANT_WORDS else 1
 
 
 def _list_printed_words(prominences: dict[str, float]) -> list[str]:
