@@ -54,20 +54,24 @@ function getPushToken(): Promise<Expo.DevicePushToken> {
 }
 
 export function createExpoNotifications(): Notifications {
-  const configuration = configureNotifications();
+  let isConfigured = false;
+  const ensureConfigured = async () => {
+    if (!isConfigured) await configureNotifications();
+    isConfigured = true;
+  };
 
   return {
     async getPermission() {
-      await configuration;
+      await ensureConfigured();
       return toPermission(await Expo.getPermissionsAsync());
     },
     async requestPermission() {
       // Android 13 shows its prompt only after a channel exists.
-      await configuration;
+      await ensureConfigured();
       return toPermission(await Expo.requestPermissionsAsync());
     },
     async schedule(notification) {
-      await configuration;
+      await ensureConfigured();
       await Expo.scheduleNotificationAsync({
         identifier: notification.identifier,
         content: {

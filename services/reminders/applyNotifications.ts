@@ -13,11 +13,19 @@ import type { ReminderServices } from './reminderServices';
 
 /** The OS rejects or drops a trigger that has passed by the time it is stored. */
 const MIN_TRIGGER_DELAY_MS = 2000;
+const FIRING_MARGIN_MS = 10_000;
 
 function isPlannedIdentifier(identifier: string): boolean {
   if (identifier === OPEN_APP_IDENTIFIER || identifier.startsWith(REFILL_IDENTIFIER_PREFIX))
     return true;
   return parseDoseIdentifier(identifier) !== null;
+}
+
+function listObsolete(identifiers: string[], expected: LocalNotification[]): string[] {
+  const expectedIdentifiers = new Set(expected.map(({ identifier }) => identifier));
+  return identifiers.filter(
+    (identifier) => isPlannedIdentifier(identifier) && !expectedIdentifiers.has(identifier),
+  );
 }
 
 /** Schedules `notification`, as soon as possible if its time has passed. */
@@ -39,28 +47,32 @@ export async function applyNotifications(
   { upcoming, elapsed }: Pick<ReminderPlan, 'upcoming' | 'elapsed'>,
   reschedulesAll: boolean,
 ): Promise<void> {
-  const { notifications } = services;
-  const pending = new Map(
-    (await notifications.listPending()).map((entry) => [entry.identifier, entry.fingerprint]),
-  );
-  // An elapsed alert that is still pending is a late inexact alarm, or was moved by a zone change.
-  const expected = [...upcoming, ...elapsed.filter(({ identifier }) => pending.has(identifier))];
+  const { clock, notifications } = services;
+  const isPermitted = (await notifications.getPermission()) === 'granted';
+  const pendingEntries = await notifications.listPending();
+  const pending = new Map(pendingEntries.map((entry) => [entry.identifier, entry.fingerprint]));
+  const presented = await notifications.listPresented();
 
-  const expectedIdentifiers = new Set(expected.map(({ identifier }) => identifier));
-  for (const identifier of pending.keys()) {
-    if (isPlannedIdentifier(identifier) && !expectedIdentifiers.has(identifier))
-      await notifications.cancel(identifier);
-  }
-  const elapsedIdentifiers = new Set(elapsed.map(({ identifier }) => identifier));
-  for (const identifier of await notifications.listPresented()) {
-    if (isPlannedIdentifier(identifier) && !elapsedIdentifiers.has(identifier))
-      await notifications.dismiss(identifier);
-  }
+  // An alert can fire between planning and here. Scheduling it again would repeat it.
+  const getMsUntilTrigger = ({ triggerAt }: LocalNotification) => +triggerAt - +clock.getNow();
+  const isFiring = (notification: LocalNotification) =>
+    Math.abs(getMsUntilTrigger(notification)) <= FIRING_MARGIN_MS;
+  const fired = [...elapsed, ...upcoming.filter((entry) => getMsUntilTrigger(entry) <= 0)];
+  const expected = [
+    ...upcoming.filter((notification) => !fired.includes(notification)),
+    // One that is still pending is a late inexact alarm, or was moved by a zone change.
+    ...fired.filter(({ identifier }) => pending.has(identifier)),
+  ];
 
-  if ((await notifications.getPermission()) !== 'granted') return;
+  for (const identifier of listObsolete([...pending.keys()], expected))
+    await notifications.cancel(identifier);
+  for (const identifier of listObsolete(presented, fired)) await notifications.dismiss(identifier);
+  if (!isPermitted) return;
+
   const outdated = expected.filter(
     (notification) =>
-      reschedulesAll || pending.get(notification.identifier) !== getFingerprint(notification),
+      pending.get(notification.identifier) !== getFingerprint(notification) ||
+      (reschedulesAll && !isFiring(notification)),
   );
   // One refused notification must not cost the others.
   const results = await Promise.allSettled(
