@@ -4,7 +4,8 @@ import asyncio
 from itertools import accumulate, pairwise
 
 from doseleaf.identification.barcode_candidates import build_dsld_candidate
-from doseleaf.identification.schemas import Identification
+from doseleaf.identification.schemas import Candidate, Identification
+from doseleaf.labels.dates import parse_date
 from doseleaf.labels.schemas import LabelReference
 from doseleaf.labels.service import LabelService
 from doseleaf.labels.supplements.parser import list_supplement_codes
@@ -40,33 +41,39 @@ class SupplementCodeLookup:
 
     async def identify(self, code: str, gtins: list[str]) -> Identification | None:
         """Return None if no label confirms one of `gtins`, the readings of the scanned `code`."""
-        pages = [await self.search_usual_spelling(code, gtins)]
-        hits = await self._confirm_hits(pages, gtins)
-        if not hits:
-            # DSLD documents single phrases only, so the bare digits get a request of their own.
-            _, bare_digits, *rare_spellings = _list_spellings(code, gtins)
-            pages = list(
-                await asyncio.gather(
-                    self._search_phrases([bare_digits]), self._search_phrases(rare_spellings)
-                )
-            )
-            hits = await self._confirm_hits(pages, gtins)
+        usual_page = await self.search_usual_spelling(code, gtins)
+        # Another label can store the same code in another spelling, so a hit ends no search.
+        usual_hits, other_hits = await asyncio.gather(
+            self._confirm_hits(usual_page.hits, gtins),
+            self._search_other_spellings(code, gtins, has_usual_hits=bool(usual_page.hits)),
+        )
+        confirmed_hits = usual_hits + await self._confirm_hits(other_hits, gtins)
+        hits = list({hit.id: hit for hit in confirmed_hits}.values())
         if not hits:
             return None
-        if len(hits) == 1 and all(page.total == len(page.hits) for page in pages):
+        if len(hits) == 1 and usual_page.total == len(usual_page.hits):
             reference = LabelReference(source="supplementLabel", id=hits[0].id)
             label = await self._labels.get_label(reference)
             return Identification(status="match", label=label, confidence="high")
         hits.sort(key=_get_recency, reverse=True)
-        candidates = [build_dsld_candidate(hit) for hit in hits]
+        candidates = [_build_candidate(hit) for hit in hits]
         return Identification(status="candidates", candidates=candidates, total=len(candidates))
+
+    async def _search_other_spellings(
+        self, code: str, gtins: list[str], *, has_usual_hits: bool
+    ) -> list[DsldHit]:
+        # DSLD documents only single phrases. The bare digits, the next most common spelling,
+        # therefore get their own request when the result depends on them.
+        _, *spellings = _list_spellings(code, gtins)
+        queries = [spellings] if has_usual_hits else [spellings[:1], spellings[1:]]
+        pages = await asyncio.gather(*map(self._search_phrases, queries))
+        return [hit for page in pages for hit in page.hits]
 
     async def _search_phrases(self, phrases: list[str]) -> DsldPage:
         query = " ".join(f'"{phrase}"' for phrase in phrases)
         return await self._dsld.search(query, size=MAX_HIT_COUNT)
 
-    async def _confirm_hits(self, pages: list[DsldPage], gtins: list[str]) -> list[DsldHit]:
-        hits = list({hit.id: hit for page in pages for hit in page.hits}.values())
+    async def _confirm_hits(self, hits: list[DsldHit], gtins: list[str]) -> list[DsldHit]:
         labels = await asyncio.gather(*(self._dsld.get_label(hit.id) for hit in hits))
         return [
             hit
@@ -91,6 +98,19 @@ def _list_spellings(code: str, gtins: list[str]) -> list[str]:
 
 def _group_digits(digits: str, group_sizes: tuple[int, ...]) -> str:
     return " ".join(digits[start:end] for start, end in pairwise([0, *accumulate(group_sizes)]))
+
+
+def _build_candidate(hit: DsldHit) -> Candidate:
+    """Labels that share a barcode are usually revisions with one name, so each gets its date."""
+    sizes = [contents.get("display") for contents in hit.source.get("netContents") or []]
+    entry_date = parse_date(hit.source.get("entryDate"))
+    details = [
+        *sizes[:1],
+        entry_date and f"listed {entry_date:%B %Y}",
+        "no longer sold" if hit.source.get("offMarket") else None,
+    ]
+    package_detail = ", ".join(filter(None, details)) or None
+    return build_dsld_candidate(hit).model_copy(update={"package_detail": package_detail})
 
 
 def _get_recency(hit: DsldHit) -> tuple[bool, str]:

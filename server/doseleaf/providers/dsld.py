@@ -81,8 +81,10 @@ def _parse_page(response: ProviderResponse) -> DsldPage:
 
 
 def _parse_label(response: ProviderResponse) -> DsldLabel | None:
-    # An unknown id gives a 404 or a 200 without a label. A gateway's HTML page raises here.
+    # An unknown id gives a 404 or an empty 200. A gateway's HTML page raises here.
     body = response.parse_json()
-    if response.status_code == 404 or not isinstance(body, dict) or "id" not in body:
+    if response.status_code == 404 or not body:
         return None
+    if "id" not in body:
+        raise ValueError("a non-empty 200 response must be a label")
     return DsldLabel(body, response.fetched_at)

@@ -2,6 +2,7 @@
 
 import math
 import time
+from collections.abc import Callable
 from contextvars import ContextVar
 
 from cachetools import TTLCache
@@ -26,46 +27,56 @@ class ClientQuotaError(ProviderUnavailableError):
 
 
 class ProviderQuota:
-    def __init__(self, rates: list[Rate], client_share: float) -> None:
-        self._bucket = InMemoryBucket(rates)
+    def __init__(
+        self, rates: list[Rate], client_share: float, get_time: Callable[[], float] = time.monotonic
+    ) -> None:
+        self._get_time = get_time
+        # One bucket per rate: a bucket with several rates restricts how their limits relate.
+        self._buckets = [InMemoryBucket([rate]) for rate in rates]
         self._client_rates = [
             Rate(math.ceil(rate.limit * client_share), rate.interval) for rate in rates
         ]
-        self._client_buckets: TTLCache[str, InMemoryBucket] = TTLCache(
-            MAX_TRACKED_CLIENT_COUNT, ttl=max(rate.interval for rate in rates) / 1000
+        self._buckets_by_client: TTLCache[str, list[InMemoryBucket]] = TTLCache(
+            MAX_TRACKED_CLIENT_COUNT,
+            ttl=max(rate.interval for rate in rates) / 1000,
+            timer=get_time,
         )
 
     def acquire(self) -> None:
         """Count one request, or raise without waiting. A refused request is not counted."""
-        item = RateItem("request", int(time.monotonic() * 1000))
-        client_key = current_client_key.get()
-        client_bucket = None if client_key is None else self._get_client_bucket(client_key)
-        if client_bucket is not None and (wait_seconds := _add_item(client_bucket, item)):
+        now_ms = int(self._get_time() * 1000)
+        client_buckets = self._get_client_buckets()
+        if wait_seconds := _get_wait_seconds(client_buckets, now_ms):
             raise ClientQuotaError(
                 "This client has used its share of the provider quota.",
                 retry_after_seconds=wait_seconds,
             )
-        if wait_seconds := _add_item(self._bucket, item):
-            if client_bucket is not None:
-                client_bucket.items.pop()
+        if wait_seconds := _get_wait_seconds(self._buckets, now_ms):
             raise ProviderQuotaError(
                 "The provider quota is exhausted.", retry_after_seconds=wait_seconds
             )
+        item = RateItem("request", now_ms)
+        for bucket in client_buckets + self._buckets:
+            bucket.put(item)
 
-    def _get_client_bucket(self, client_key: str) -> InMemoryBucket:
-        bucket: InMemoryBucket | None = self._client_buckets.get(client_key)
-        if bucket is None:
-            bucket = InMemoryBucket(self._client_rates)
+    def _get_client_buckets(self) -> list[InMemoryBucket]:
+        client_key = current_client_key.get()
+        if client_key is None:
+            return []
+        buckets: list[InMemoryBucket] = self._buckets_by_client.get(client_key) or [
+            InMemoryBucket([rate]) for rate in self._client_rates
+        ]
         # Reinserting restarts the entry's TTL.
-        self._client_buckets[client_key] = bucket
-        return bucket
+        self._buckets_by_client[client_key] = buckets
+        return buckets
 
 
-def _add_item(bucket: InMemoryBucket, item: RateItem) -> int:
-    """Return 0 if `bucket` accepts `item`, otherwise the seconds until it would."""
-    bucket.leak(item.timestamp)
-    if bucket.put(item):
-        return 0
-    wait_milliseconds = bucket.waiting(item)
-    assert isinstance(wait_milliseconds, int)
-    return max(1, math.ceil(wait_milliseconds / 1000))
+def _get_wait_seconds(buckets: list[InMemoryBucket], now_ms: int) -> int:
+    """Return the seconds until each of `buckets` accepts a request; 0 if all do now."""
+    wait_ms = 0
+    for bucket in buckets:
+        bucket.leak(now_ms)
+        [rate] = bucket.rates
+        if blocking_item := bucket.peek(rate.limit - 1):
+            wait_ms = max(wait_ms, blocking_item.timestamp + rate.interval + 1 - now_ms)
+    return math.ceil(wait_ms / 1000)

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Callable, Coroutine, Hashable
+from contextlib import suppress
 from typing import Any, Generic, TypeVar
 
 from cachetools import TTLCache
@@ -13,8 +14,6 @@ class SharedCache(Generic[Value]):
     def __init__(
         self, *, max_size: int, ttl_seconds: float, get_size: Callable[[Value], int]
     ) -> None:
-        self._max_size = max_size
-        self._get_size = get_size
         self._values: TTLCache[Hashable, Value] = TTLCache(
             max_size, ttl=ttl_seconds, getsizeof=get_size
         )
@@ -47,5 +46,6 @@ class SharedCache(Generic[Value]):
         del self._pending[key]
         if task.cancelled() or task.exception() is not None:
             return
-        if self._get_size(task.result()) <= self._max_size:
+        # TTLCache raises ValueError for a value that is larger than the whole cache.
+        with suppress(ValueError):
             self._values[key] = task.result()

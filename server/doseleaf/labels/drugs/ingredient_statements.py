@@ -9,7 +9,8 @@ from doseleaf.labels.text.sentences import NEGATION, list_words, split_sentences
 from doseleaf.providers.json_client import JsonObject
 
 INACTIVE_INGREDIENT_CUE = re.compile(
-    r"\b(?:inactives?|excipients?|(?:other|inert|non-?medicinal) ingredients?)\b", re.IGNORECASE
+    r"\b(?:inactives|excipients?|(?:inactive|other|inert|non-?medicinal) (?:ingredient|component))",
+    re.IGNORECASE,
 )
 
 # Excipients and materials that labels declare in notices outside their ingredient lists.

@@ -15,14 +15,14 @@ from doseleaf.labels.drugs.section_definitions import (
     INACTIVE_INGREDIENTS,
     strip_heading,
 )
-from doseleaf.labels.ingredient_list import IngredientList
+from doseleaf.labels.ingredient_list import ABSENCE_COMPOUND, IngredientList
 from doseleaf.labels.text.sentences import NEGATION, list_words, split_at, split_sentences
 from doseleaf.providers.json_client import JsonObject
 
 MAX_NAME_LENGTH = 80
 
 _UNCERTAIN_PRESENCE = re.compile(r"may (?:also )?contain|one or more", re.IGNORECASE)
-_PROSE = re.compile(r"\bcontains?\b|\bfacility\b|:", re.IGNORECASE)
+_PROSE = re.compile(r"\bcontains?\b|\bfacility\b|:|\bfree\W{0,3}$", re.IGNORECASE)
 _LIST_PUNCTUATION = re.compile(r"[(\[)\]]|[;•]|,(?!\d)| - ")
 _REFERRAL = re.compile(r"(?:please )?(?:see|refer)\b|n/?a\b|not a", re.IGNORECASE)
 _INVERTED_NAME = re.compile(
@@ -95,7 +95,9 @@ def _add_inactive_text(ingredients: IngredientList, text: str) -> None:
 
 
 def _is_prose(text: str) -> bool:
-    return bool(NEGATION.search(text) or _PROSE.search(text))
+    """A claim within one name, as in "dye-free flavor", leaves the rest of a list intact."""
+    remainder = re.sub(r"(?i)\bnon-\w+", "", ABSENCE_COMPOUND.sub("", text))
+    return bool(NEGATION.search(remainder) or _PROSE.search(text))
 
 
 def _split_list(text: str) -> list[str]:

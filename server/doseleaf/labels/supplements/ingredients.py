@@ -18,12 +18,6 @@ from doseleaf.providers.json_client import JsonObject
 
 _LIST_HEADING = re.compile(r"(?:contains?|less than|\d% or less)\b", re.IGNORECASE)
 _UNCERTAIN_HEADING = re.compile(r"may (?:also )?contain", re.IGNORECASE)
-# "Free form" and "free fatty acids" describe a molecule and claim no absence.
-_ABSENCE_CLAIM = re.compile(
-    r"\b\w+(?:-free|(?<!\d) free(?![- ](?:form|acid|base|fatty|amino|range)))\b"
-    r"|\bfree (?:of|from) [^)]*|\b(?:without|(?-i:no|No)(?![.\d]| \d)) [^)]*|\bnon[- ]dairy\b",
-    re.IGNORECASE,
-)
 _NONSPECIFIC_GROUP = re.compile(r"blend|header|unspecified|tbd|color|flavor|coating", re.I)
 _NOTE_MARKUP_WORDS = frozenset(["form", "forms", "as", "from", "and", "alt", "name", "note"])
 
@@ -73,15 +67,12 @@ def _add_entry(ingredients: IngredientList, entry: JsonObject, *, is_ingredient:
 
 
 def _add_name(ingredients: IngredientList, entry: JsonObject) -> None:
-    printed_name = get_name(entry)
-    name = _remove_absence_claims(printed_name)
-    if name != printed_name:
-        ingredients.add_statement(printed_name)
+    name = get_name(entry)
     ingredients.add_name(name)
     for alternate_name in entry.get("alternateNames") or []:
-        ingredients.add_synonym(name, _remove_absence_claims(alternate_name))
+        ingredients.add_synonym(name, normalize_whitespace(alternate_name))
     # DSLD's group gives the common name of a trade or Latin name.
-    group = _remove_absence_claims(entry.get("ingredientGroup") or "")
+    group = normalize_whitespace(entry.get("ingredientGroup") or "")
     if not _NONSPECIFIC_GROUP.search(group) and not set(list_words(group)) <= set(list_words(name)):
         ingredients.add_synonym(name, group)
 
@@ -94,7 +85,3 @@ def _add_notes(ingredients: IngredientList, entry: JsonObject) -> None:
         note = normalize_whitespace(entry.get(key) or "")
         if any(word.isalpha() and word not in known_words for word in list_words(note)):
             ingredients.add_statement(note)
-
-
-def _remove_absence_claims(name: str) -> str:
-    return normalize_whitespace(_ABSENCE_CLAIM.sub("", name).replace("()", "")).strip(" ,:")
