@@ -19,7 +19,8 @@ _MAX_CODE_LENGTH = 16
 _DASHES = str.maketrans(dict.fromkeys("‐‑‒–—−", "-"))
 _NDC_KEYWORD = r"(?<![a-z])NDC"
 _UPC_KEYWORD = r"(?<![a-z])(?:UPC|GTIN|EAN(?![a-z])|bar ?code)"
-_KEYWORD_GAP = r"[^0-9]{0,20}"
+# In "ALL NDCs | Lot 12345-678", the number is not the keyword's value.
+_KEYWORD_GAP = r"(?:(?!\blot|\bbatch)[^0-9|]){0,20}"
 _SEPARATOR = r"[ .-]{1,3}"
 
 _HYPHENATED_NDC = re.compile(r"(?<!\d)(\d{3,6}) ?- ?(\d{3,4}) ?- ?(\d{1,2})(?!\d)", re.ASCII)
@@ -75,6 +76,8 @@ def _iterate_possible_gtins(text: str) -> Iterator[str]:
     if _has_keyword(text, _NDC_KEYWORD) and not _has_keyword(text, _UPC_KEYWORD):
         text = _NDC_DIGITS.sub("/", text)
     for digit_run in _DIGIT_GROUPS.findall(_HYPHENATED_NDC.sub("/", text)):
+        if len(digit_run) < PACKAGE_KEY_LENGTH:
+            continue
         groups = re.split(_SEPARATOR, digit_run)
         for start in range(len(groups)):
             prefixes = _list_prefixes(groups[start : start + _MAX_CODE_LENGTH])

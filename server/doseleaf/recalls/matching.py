@@ -28,9 +28,7 @@ def can_rule_out_recalls(product: ProductIdentity, records: Iterable[RecallRecor
         return True
     # A label that is no longer marketed can have an NDC but no firm.
     return bool(product.codes.keys) and not any(
-        _is_name_candidate(product, record)
-        for record in records
-        if not record.details.is_terminated
+        _is_name_candidate(product, record) for record in records if not record.is_terminated
     )
 
 

@@ -9,7 +9,7 @@ import orjson
 from doseleaf.errors import ProviderUnavailableError
 from doseleaf.providers.json_client import JsonObject
 from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint, OpenFdaPage
-from doseleaf.recalls.recall_record import RecallRecord, parse_recall_record
+from doseleaf.recalls.recall_record import RecallRecord
 from doseleaf.recalls.schemas import NotCheckedReason
 
 ENFORCEMENT_ENDPOINTS: tuple[OpenFdaEndpoint, ...] = ("drug/enforcement", "food/enforcement")
@@ -55,4 +55,4 @@ async def fetch_recall_set(
 
 
 def _parse_records(records: list[JsonObject]) -> list[RecallRecord]:
-    return [parse_recall_record(record) for record in records]
+    return [RecallRecord(record) for record in records]

@@ -1,15 +1,16 @@
-"""An enforcement report, parsed once for comparison with many labels."""
+"""An enforcement report, parsed for comparison with many labels."""
 
 import re
-from dataclasses import dataclass
-from datetime import date
+from functools import cached_property
 
+from doseleaf.labels.dates import parse_date
+from doseleaf.product_codes import get_product_ndc
 from doseleaf.providers.json_client import JsonObject
 from doseleaf.recalls.code_extraction import extract_recall_keys
 from doseleaf.recalls.code_keys import CodeKeys, create_label_keys
 from doseleaf.recalls.firm_names import FirmName, parse_firm_names
 from doseleaf.recalls.schemas import MatchKind, Recall
-from doseleaf.recalls.words import split_words
+from doseleaf.recalls.words import join_characters, split_words
 
 # FDA cuts `code_info` a little above this length, even inside a lot number.
 _CUT_CODE_INFO_LENGTH = 32_000
@@ -19,63 +20,53 @@ _MAKER_STATEMENT = re.compile(
 )
 
 
-@dataclass(frozen=True)
 class RecallRecord:
-    details: Recall
-    """`matched_by` is provisional; `describe_match` sets it."""
-    text_codes: CodeKeys
-    annotated_codes: CodeKeys
-    """From the `openfda` block, which describes a whole label and not the recalled item."""
-    description_words: list[str]
-    joined_description: str
-    firm_names: list[FirmName]
-    names_maker: bool
+    """The properties are lazy, because few records get past the code and substring tests."""
+
+    def __init__(self, record: JsonObject) -> None:
+        self._record = record
+        self._description = self._get_text("product_description")
+        self._code_info = self._join_code_info()
+        self.is_terminated = self._get_text("status").lower() == "terminated"
+        self.joined_description = join_characters(self._description)
+        self.text_codes = extract_recall_keys(f"{self._description} | {self._code_info}")
+        self.annotated_codes = _read_annotated_codes(record.get("openfda") or {})
+
+    @cached_property
+    def description_words(self) -> list[str]:
+        return split_words(self._description)
+
+    @cached_property
+    def firm_names(self) -> list[FirmName]:
+        return parse_firm_names(self._get_text("recalling_firm"))
+
+    @cached_property
+    def names_maker(self) -> bool:
+        return bool(_MAKER_STATEMENT.search(self._description))
 
     def describe_match(self, kind: MatchKind) -> Recall:
-        return self.details.model_copy(update={"matched_by": kind})
+        return Recall(
+            recall_number=self._get_text("recall_number"),
+            matched_by=kind,
+            is_terminated=self.is_terminated,
+            classification=self._get_text("classification"),
+            reason=self._get_text("reason_for_recall"),
+            recalling_firm=self._get_text("recalling_firm"),
+            product_description=self._description,
+            code_info=self._code_info,
+            initiation_date=parse_date(self._get_text("recall_initiation_date")),
+        )
+
+    def _get_text(self, field: str) -> str:
+        return str(self._record.get(field) or "")
+
+    def _join_code_info(self) -> str:
+        code_info = self._get_text("code_info")
+        separator = "" if len(code_info) > _CUT_CODE_INFO_LENGTH else " "
+        return (code_info + separator + self._get_text("more_code_info")).strip()
 
 
-def parse_recall_record(record: JsonObject) -> RecallRecord:
-    details = Recall(
-        recall_number=_get_text(record, "recall_number"),
-        matched_by="code",
-        is_terminated=_get_text(record, "status").lower() == "terminated",
-        classification=_get_text(record, "classification"),
-        reason=_get_text(record, "reason_for_recall"),
-        recalling_firm=_get_text(record, "recalling_firm"),
-        product_description=_get_text(record, "product_description"),
-        code_info=_join_code_info(record),
-        initiation_date=_parse_date(_get_text(record, "recall_initiation_date")),
-    )
-    annotations = record.get("openfda") or {}
-    description_words = split_words(details.product_description)
-    return RecallRecord(
-        details=details,
-        text_codes=extract_recall_keys(f"{details.product_description} | {details.code_info}"),
-        annotated_codes=create_label_keys(
-            code
-            for field in ("product_ndc", "package_ndc", "upc")
-            for code in annotations.get(field) or []
-        ),
-        description_words=description_words,
-        joined_description="".join(description_words),
-        firm_names=parse_firm_names(details.recalling_firm),
-        names_maker=bool(_MAKER_STATEMENT.search(details.product_description)),
-    )
-
-
-def _get_text(record: JsonObject, field: str) -> str:
-    return str(record.get(field) or "")
-
-
-def _join_code_info(record: JsonObject) -> str:
-    code_info = _get_text(record, "code_info")
-    separator = "" if len(code_info) > _CUT_CODE_INFO_LENGTH else " "
-    return (code_info + separator + _get_text(record, "more_code_info")).strip()
-
-
-def _parse_date(text: str) -> date | None:
-    try:
-        return date.fromisoformat(text)
-    except ValueError:
-        return None
+def _read_annotated_codes(openfda: JsonObject) -> CodeKeys:
+    """The `openfda` block describes a whole label, and not only the recalled item."""
+    ndcs = [*openfda.get("product_ndc", []), *openfda.get("package_ndc", [])]
+    return create_label_keys({*map(get_product_ndc, ndcs), *openfda.get("upc", [])})

@@ -10,6 +10,7 @@ from doseleaf.providers.openfda_query import sanitize_phrase
 _WORD = re.compile(r"\b[a-z]-\d+|[a-z][a-z0-9]*|\d+")
 _INITIALISM_PERIOD = re.compile(r"(?<=\b[a-z])\.(?=[a-z]\b)")
 _LIST_MARKER = re.compile(r"(?<![^ ])[a-z]\.?\)(?= ?\d)")
+_NON_ALPHANUMERIC = re.compile(r"[^a-z0-9]+")
 _MIN_PLURAL_LENGTH = 4
 
 
@@ -20,6 +21,12 @@ def split_words(text: str) -> list[str]:
     words = (word.replace("-", "") for word in _WORD.findall(plain_text))
     # A lone "s" is a possessive whose apostrophe FDA's data lost.
     return [_remove_plural(word) for word in words if word != "s"]
+
+
+def join_characters(text: str) -> str:
+    """Returns the letters and digits of `text`. Each word of `split_words` is a substring."""
+    ascii_text = text if text.isascii() else sanitize_phrase(text)
+    return _NON_ALPHANUMERIC.sub("", ascii_text.lower())
 
 
 def _remove_plural(word: str) -> str:

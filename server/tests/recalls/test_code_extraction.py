@@ -94,7 +94,16 @@ def test_similar_number_is_not_the_code(text, code):
 
 
 @pytest.mark.parametrize(
-    "text", ["Lot 1000422360", "Tel 800-476-7496", "UPC: PHF-C023", "NDC 8277-01", "Exp 2026-01-31"]
+    "text",
+    [
+        "Lot 1000422360",
+        "ALL NDCs | 12345-678",
+        "NDC: N/A, Lot 1000422360",
+        "Tel 800-476-7496",
+        "UPC: PHF-C023",
+        "NDC 8277-01",
+        "Exp 2026-01-31",
+    ],
 )
 def test_other_numbers_do_not_count_as_a_named_code(text):
     codes = extract_recall_keys(text)

@@ -2,14 +2,14 @@ import pytest
 
 from doseleaf.recalls.matching import find_recalls
 from doseleaf.recalls.product_identity import create_product_identity
-from doseleaf.recalls.recall_record import parse_recall_record
+from doseleaf.recalls.recall_record import RecallRecord
 from tests.recalls.factories import create_label, create_recall, create_supplement
 
 BRANDED_LABEL = create_label(product_name="Zorvex Extra Strength")
 
 
 def get_match_kind(label, description, **recall_fields):
-    record = parse_recall_record(create_recall(description, **recall_fields))
+    record = RecallRecord(create_recall(description, **recall_fields))
     recalls = find_recalls(create_product_identity(label), [record])
     return recalls[0].matched_by if recalls else None
 
