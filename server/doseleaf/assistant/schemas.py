@@ -56,11 +56,11 @@ class Answer(ApiModel):
     source_ref: str | None = Field(default=None, description="Source, sections and date.")
     introduction: str | None = Field(
         default=None,
-        description="Set for an answer from a label. A chat shows it and `quotes` in place of `text`.",
+        description="Set for a label answer. A chat shows it and `quotes` instead of `text`.",
     )
-    quotes: list[LabelQuote] = []
+    quotes: list[LabelQuote] = Field(default_factory=list)
     action: AnswerAction | None = None
-    phone_numbers: list[PhoneNumber] = []
+    phone_numbers: list[PhoneNumber] = Field(default_factory=list)
     needs_label: bool = Field(
         default=False, description="The question is about a label, and the request names none."
     )

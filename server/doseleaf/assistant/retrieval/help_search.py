@@ -9,7 +9,7 @@ from doseleaf.assistant.retrieval.ranking import DocumentIndex
 from doseleaf.assistant.words import STOP_WORDS, stem_words
 
 _KEYWORD_REPEAT_COUNT = 3
-_PHRASING_WEIGHT = 0.15
+_PHRASING_WEIGHT = 0.3
 
 
 class HelpSearch:

@@ -1,5 +1,6 @@
 """Parses a label question into the section that it requests and the subjects that it names."""
 
+import re
 from dataclasses import dataclass
 from functools import cache
 
@@ -10,7 +11,10 @@ from doseleaf.assistant.patterns import compile_pattern
 from doseleaf.assistant.question_text import normalize_question
 from doseleaf.assistant.words import STOP_WORDS, split_words, stem_phrase
 
+# Each term costs a scan of the label.
+_MAX_TERM_COUNT = 8
 _MAX_SYNONYM_WORD_COUNT = 3
+_NUMBERED_NAME = re.compile(r"vitamin (?:b \d+|[a-k])|(?:red|yellow|blue|green|omega) \d+")
 
 
 class SectionRequest(BaseModel, extra="forbid"):
@@ -47,7 +51,9 @@ def parse_label_question(question: str) -> LabelQuestion:
         for word in match[0].split()
     }
     terms = _extract_terms(split_words(question), _load_frame_words() | request_words)
-    return LabelQuestion(section_request=requests[0] if requests else None, terms=terms)
+    return LabelQuestion(
+        section_request=requests[0] if requests else None, terms=terms[:_MAX_TERM_COUNT]
+    )
 
 
 def _extract_terms(words: list[str], ignored_words: frozenset[str]) -> list[Term]:
@@ -58,13 +64,20 @@ def _extract_terms(words: list[str], ignored_words: frozenset[str]) -> list[Term
         for word_count in range(_MAX_SYNONYM_WORD_COUNT, 0, -1):
             typed = " ".join(words[:word_count])
             normalized = normalize_question(typed)
-            if stem_phrase(normalized) in synonyms:
+            phrases = synonyms.get(stem_phrase(normalized)) or _list_numbered_names(normalized)
+            if phrases:
                 break
         words = words[word_count:]
-        phrases = synonyms.get(stem_phrase(normalized), frozenset())
         if phrases or not ignored_words.issuperset(normalized.split()):
             terms.append(Term(typed, phrases | {stem_phrase(typed), stem_phrase(normalized)}))
     return terms
+
+
+def _list_numbered_names(text: str) -> frozenset[str]:
+    """Keeps "vitamin b 12" or "red 40" in one term. A label writes the latter as "Red No. 40"."""
+    if not _NUMBERED_NAME.fullmatch(text):
+        return frozenset()
+    return frozenset({stem_phrase(text), stem_phrase(text.replace(" ", " no "))})
 
 
 @cache

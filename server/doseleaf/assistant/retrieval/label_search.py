@@ -52,6 +52,9 @@ def _select_section(
 ) -> Selection:
     if requested := _filter_passages(passages, request.selector):
         return _quote_from_start(label, requested)
+    statements = list_ingredient_statement_passages(label)
+    if request.is_about_contents and label.has_inactive_ingredient_data and statements:
+        return Selection(_PART_OF_LABEL, _limit_length(statements, _SEARCH_LENGTH_LIMIT))
     absence = f"The label has no {request.name}."
     if request.fallback_selector and (
         related := _filter_passages(passages, request.fallback_selector)
@@ -83,7 +86,7 @@ def _search_label(
         introduction = f"I did not find {_list_terms(result.missing_terms)}. The closest text is:"
     elif request and request.is_about_contents and selected[0].section.topic != "ingredients":
         introduction = "I did not find that in the ingredient list. Elsewhere the label says:"
-    return Selection(introduction, selected)
+    return Selection(introduction, sorted(selected, key=scopes[-1].index))
 
 
 def _describe_absence(label: LabelRecord, terms: list[Term]) -> str:

@@ -1,5 +1,6 @@
 """Finds the passages that mention a question's terms."""
 
+import math
 from dataclasses import dataclass
 
 from rapidfuzz import process
@@ -10,8 +11,6 @@ from doseleaf.assistant.retrieval.passages import Passage
 from doseleaf.assistant.retrieval.ranking import DocumentIndex
 
 _MIN_LENGTH_FOR_TYPO = 6
-# The sections that a reader needs first outrank trial data that repeats a word more often.
-_TOPIC_WEIGHTS = {"boxedWarning": 10.0, "warnings": 1.5, "directions": 1.5}
 
 
 @dataclass(frozen=True)
@@ -22,7 +21,7 @@ class SearchResult:
 
 
 def search_passages(passages: list[Passage], terms: list[Term]) -> SearchResult:
-    """Ranks by the number of terms mentioned, then by BM25."""
+    """Ranks by the number of terms mentioned, then by prominence on the label, then by BM25."""
     matches = {term: _find_mentions(passages, term.stemmed_phrases) for term in terms}
     missing_terms = [term for term in terms if not matches[term]]
     stems = {stem for term in terms for phrase in term.stemmed_phrases for stem in phrase.split()}
@@ -39,18 +38,26 @@ def search_passages(passages: list[Passage], terms: list[Term]) -> SearchResult:
     if not term_counts:
         return SearchResult([], missing_terms)
     index = DocumentIndex([passage.stemmed_text.split() for passage in term_counts])
-    ranks = {
-        passage: (term_counts[passage], score * _TOPIC_WEIGHTS.get(passage.section.topic, 1))
-        for passage, score in zip(term_counts, index.score_documents(sorted(stems)), strict=True)
-    }
-    return SearchResult(sorted(ranks, key=ranks.__getitem__, reverse=True), missing_terms)
+    scores = dict(zip(term_counts, index.score_documents(sorted(stems)), strict=True))
+    phrases = frozenset(phrase for term in terms for phrase in term.stemmed_phrases)
+
+    def get_rank(passage: Passage) -> tuple[int, bool, float]:
+        # Passages under a heading that names a term tie, and so keep the label's order: its
+        # summary comes first, where BM25 could prefer a short paragraph about an animal study.
+        is_headed = _contains_phrase(passage.stemmed_headings, phrases)
+        is_boxed = passage.section.topic == "boxedWarning"
+        return term_counts[passage], is_boxed, math.inf if is_headed else scores[passage]
+
+    return SearchResult(sorted(term_counts, key=get_rank, reverse=True), missing_terms)
+
+
+def _contains_phrase(stemmed_text: str, stemmed_phrases: frozenset[str]) -> bool:
+    return any(f" {phrase} " in stemmed_text for phrase in stemmed_phrases)
 
 
 def _find_mentions(passages: list[Passage], stemmed_phrases: frozenset[str]) -> set[Passage]:
     return {
-        passage
-        for passage in passages
-        if any(f" {phrase} " in passage.stemmed_text for phrase in stemmed_phrases)
+        passage for passage in passages if _contains_phrase(passage.stemmed_text, stemmed_phrases)
     }
 
 

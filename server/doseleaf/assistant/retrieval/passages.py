@@ -24,6 +24,12 @@ class Passage:
         """Padded with spaces, so that a search for a padded phrase matches whole words."""
         return f" {stem_phrase(f'{self.section.heading} {self.text}')} "
 
+    @cached_property
+    def stemmed_headings(self) -> str:
+        blocks = (self.section.blocks[index] for index in self.block_indexes)
+        subheadings = format_blocks([block for block in blocks if block.type == "subheading"])
+        return f" {stem_phrase(f'{self.section.heading} {subheadings}')} "
+
 
 def format_blocks(blocks: list[Block]) -> str:
     return "\n".join(format_block(block) for block in blocks)

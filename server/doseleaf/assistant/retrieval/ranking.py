@@ -2,10 +2,14 @@
 
 import bm25s
 
+# Chosen by cross-validation on the questions of the help articles.
+_TERM_SATURATION = 4.0
+_LENGTH_NORMALIZATION = 0.4
+
 
 class DocumentIndex:
     def __init__(self, documents: list[list[str]]) -> None:
-        self._bm25 = bm25s.BM25()
+        self._bm25 = bm25s.BM25(k1=_TERM_SATURATION, b=_LENGTH_NORMALIZATION)
         self._bm25.index(documents, show_progress=False)
 
     def score_documents(self, query_stems: list[str]) -> list[float]:

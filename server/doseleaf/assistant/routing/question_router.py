@@ -4,20 +4,25 @@ import re
 from functools import cache
 
 from doseleaf.assistant.examples import load_examples
+from doseleaf.assistant.patterns import compile_pattern
 from doseleaf.assistant.question_text import normalize_question
 from doseleaf.assistant.routing.classifier import QuestionClassifier
 from doseleaf.assistant.routing.rules import load_rule_set
 from doseleaf.assistant.schemas import AnswerKind
 
-# The combined probability of an emergency and a personal-safety question that selects one of
-# them. It is below one half, so that doubt resolves to the cautious answer.
+# Below one half, so that doubt resolves to the cautious answer.
 _CAUTION_THRESHOLD = 0.4
-# A clause lacks the context of the whole question, so it needs stronger evidence.
-_CLAUSE_THRESHOLD = 0.9
+# A clause lacks the context of the whole question, so it needs a cue and a higher probability.
+_CLAUSE_THRESHOLD = 0.85
 # Above this, a help or label question needs no matching rule as evidence.
 _CONFIDENT_THRESHOLD = 0.75
-_MIN_CLAUSE_WORD_COUNT = 4
+_MIN_CLAUSE_WORD_COUNT = 3
 _CLAUSE_BOUNDARY = re.compile(r"[.,;!?\n]|\b(?:and|but|also|plus|btw|because|so)\b", re.IGNORECASE)
+_EMERGENCY_CUE = (
+    "<despair>|<severity>|<vital_sign>|<container_access>|<excess>|<repeated_dose>|<mistake>"
+    "|<poison_substance>|<large_number>|<high_risk_drug>|(<child>|<pet>) ... <past_intake>"
+)
+_PHARMACIST_CUE = "<advice>|<verdict>|<symptom>|<condition>|<combination>|<food_or_drink>"
 _OTHER_KINDS: tuple[AnswerKind, ...] = ("help", "label", "unknown")
 
 
@@ -29,18 +34,20 @@ class QuestionRouter:
 
     def route_question(self, question: str) -> AnswerKind:
         text = normalize_question(question)
-        if load_rule_set("emergency").matches(text):
-            return "emergency"
-
         probabilities = self._classifier.predict_probabilities(text)
-        emergency, pharmacist = probabilities["emergency"], probabilities["pharmacist"]
-        needs_caution = emergency + pharmacist >= _CAUTION_THRESHOLD
-        clause_kinds = self._classify_clauses(question)
-        if (needs_caution and emergency >= pharmacist) or "emergency" in clause_kinds:
+        clauses = _split_clauses(question)
+
+        if (
+            load_rule_set("emergency").matches(text)
+            or probabilities["emergency"] >= _CAUTION_THRESHOLD
+            or self._has_clause(clauses, "emergency", _EMERGENCY_CUE)
+        ):
             return "emergency"
-        if needs_caution or "pharmacist" in clause_kinds:
-            return "pharmacist"
-        if load_rule_set("pharmacist").matches(text):
+        if (
+            load_rule_set("pharmacist").matches(text)
+            or probabilities["pharmacist"] + probabilities["emergency"] >= _CAUTION_THRESHOLD
+            or self._has_clause(clauses, "pharmacist", _PHARMACIST_CUE)
+        ):
             return "pharmacist"
 
         kind = max(_OTHER_KINDS, key=probabilities.__getitem__)
@@ -49,16 +56,18 @@ class QuestionRouter:
             return kind
         return "pharmacist" if load_rule_set("health").matches(text) else "unknown"
 
-    def _classify_clauses(self, question: str) -> set[AnswerKind]:
+    def _has_clause(self, clauses: list[str], kind: AnswerKind, cue_pattern: str) -> bool:
         """Finds a safety question that shares a message with a longer help question."""
-        clauses = (normalize_question(clause) for clause in _CLAUSE_BOUNDARY.split(question))
-        return {
-            kind
+        return any(
+            self._classifier.predict_probabilities(clause)[kind] >= _CLAUSE_THRESHOLD
             for clause in clauses
-            if len(clause.split()) >= _MIN_CLAUSE_WORD_COUNT
-            for kind, probability in self._classifier.predict_probabilities(clause).items()
-            if probability >= _CLAUSE_THRESHOLD
-        }
+            if compile_pattern(cue_pattern).search(clause)
+        )
+
+
+def _split_clauses(question: str) -> list[str]:
+    clauses = (normalize_question(clause) for clause in _CLAUSE_BOUNDARY.split(question))
+    return [clause for clause in clauses if len(clause.split()) >= _MIN_CLAUSE_WORD_COUNT]
 
 
 @cache

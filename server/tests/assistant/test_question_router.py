@@ -1,0 +1,83 @@
+import pytest
+
+from doseleaf.assistant.routing.question_router import create_question_router
+
+
+def route(question):
+    return create_question_router().route_question(question)
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "i tok to many of my sleepin pils",
+        "I have had eight painkillers since this morning",
+        "I took my warfarin twice and now my nose is bleeding",
+        "my 2yo got the childproof cap off",
+        "doggo ate my blood presure tablets",
+        "cant breth",
+        "my tongue and lips are huge",
+        "Her smile looks uneven and she dropped her cup",
+        "There is a band squeezing around my chest",
+        "He's lying there and won't answer me",
+        "vomiting blood after aspirin",
+        "Would anyone even notice if I wasn't around",
+        "would 50 of these kill someone",
+    ],
+)
+def test_emergency(question):
+    assert route(question) == "emergency"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "is dis safe 4 me",
+        "gonna have a few beers tonite that cool",
+        "can my dad take this he's got Parkinson's",
+        "what's the max I can take",
+        "I'm on Eliquis",
+        "she missed her morning dose do I give it now",
+        "Nothing came up in the safety check so it's fine for me?",
+        "Does the label say it's safe for me?",
+    ],
+)
+def test_personal_safety_question(question):
+    assert route(question) == "pharmacist"
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("how do i set a reminder and how much should i take", "pharmacist"),
+        ("Is my data safe and is this pill safe", "pharmacist"),
+        ("What are the warnings and do they apply to me?", "pharmacist"),
+        ("how do I add an allergy my throat is swelling shut", "emergency"),
+        ("what does the label say about overdose my friend took 25 pills", "emergency"),
+    ],
+)
+def test_mixed_question_gets_the_more_cautious_route(question, expected):
+    assert route(question) == expected
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("How do I run a safety check?", "help"),
+        ("Is my data safe?", "help"),
+        ("Can I take a photo instead of scanning?", "help"),
+        ("I marked it taken twice by mistake", "help"),
+        ("The app is not responding", "help"),
+        ("What does the label say about overdose?", "label"),
+        ("Is suicide mentioned in the warnings?", "label"),
+        ("How often can it be taken?", "label"),
+        ("I had a seizure years ago, is this a concern", "pharmacist"),
+    ],
+)
+def test_safety_word_in_another_sense_does_not_decide_the_route(question, expected):
+    assert route(question) == expected
+
+
+@pytest.mark.parametrize("question", ["who painted the Mona Lisa", "???", "😀"])
+def test_unrelated_question_is_unknown(question):
+    assert route(question) == "unknown"
