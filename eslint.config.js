@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 
 /** Outermost first. A directory can import only from its own layer and the layers after it. */
 const LAYERS = [
-  ['dev', 'test', 'e2e', 'benchmarks', 'scripts'],
+  ['dev', 'test', 'e2e', 'benchmarks', 'evaluation', 'scripts'],
   ['startup', 'app'],
   ['components'],
   ['hooks'],

@@ -13,6 +13,8 @@ interface NoticeProps {
   icon?: IconName;
   title?: string;
   message?: string;
+  /** Richer text than `title` and `message`, shown beside the icon. */
+  body?: ReactNode;
   /** Buttons or details, shown under the message. */
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function Notice(props: NoticeProps) {
             </Text>
           )}
           {!!message && <Text variant="small">{message}</Text>}
+          {props.body}
         </View>
       </View>
       {children}

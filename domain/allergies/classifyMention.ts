@@ -11,15 +11,15 @@ const SENTENCE_END_PATTERN = /(?<!\b(?:no|inc|st|vit))[.!?](?=\s|$|[A-Z])|[\n•
 
 /** The last cue before a mention decides. At one position, the earlier group wins. */
 const CUE_GROUPS = [
-  ['listed', /with or without|no (?:less|more) than/],
+  ['listed', /with or without|(?:contains? )?no (?:less|more) than/],
   [
     'sharedFacility',
-    /(?:facilit(?:y|ies)|equipment|(?:in a|same) (?:plant|line))(?: (?:that|which) (?:may )?(?:also )?(?:contains?|process\w*|handles?|uses?))?/,
+    /(?:facilit(?:y|ies)|equipment|(?:in a|same) (?:plant|line))(?:[^;:]{0,60}?(?:that|which) (?:may )?(?:also )?contains?)?/,
   ],
   ['mayContain', /may (?:also )?(?:contain|include)|traces? (?:amounts )?of/],
   [
     'absent',
-    /(?:contains?|has|have|with) (?:no|none)|(?:not|never|do(?:es)?n['’]t) (?:contain|include|(?:made|manufactured|formulated|derived) (?:with|from))|(?<!-)free (?:of|from)|(?:made|formulated|manufactured) without/,
+    /(?:contains?|has|have|with) (?:no|none)|(?:not|never|do(?:es)?n['’]t) (?:contain|include|(?:made|manufactured|formulated|derived) (?:with|from))|(?<!-)free (?:of|from)|(?:made|formulated|manufactured) without|excludes?/,
   ],
   ['absentInList', /no(?!\.|\s?\d)|without|zero/],
   [
@@ -35,7 +35,7 @@ const CUE_PATTERN = new RegExp(
 
 /** "Free" that describes a substance instead of denying one: "free base", "free fatty acids". */
 const FREE = /free\b(?![\s-]+(?:base|acid|fatty|form|range|amino|of|from))/.source;
-const FREE_SUFFIX_PATTERN = new RegExp(`^[\\s-]+${FREE}`, 'i');
+const FREE_SUFFIX_PATTERN = new RegExp(`^(?:-free\\b|[\\s-]+${FREE})`, 'i');
 const FREE_LIST_PATTERN = new RegExp(
   `^-?(?:\\s?,\\s?[a-z ]{2,20}-?){0,12},?\\s?(?:and|or|&|/)\\s?[a-z]+(?: [a-z]+)?[\\s-]+${FREE}`,
   'i',

@@ -1,0 +1,1 @@
+export { SafetyCheckScreen as default } from '@/components/findings/SafetyCheckScreen';

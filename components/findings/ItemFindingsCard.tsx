@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { type ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { RowGroup } from '@/components/ui/Card';
+import { ProductTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { spacing } from '@/constants/layout';
+import type { AllergyFinding } from '@/domain/allergies/checkAllergies';
+import type { ItemFindings } from '@/domain/findings/itemFindings';
+import { useFormatter } from '@/hooks/useClock';
+
+import { FindingRow } from './FindingRow';
+import {
+  describeRecallStatus,
+  describeRepeat,
+  getAllergyBadge,
+  getMatchTitle,
+  getRecallBadge,
+  UNCHECKED_ALLERGY_REASONS,
+} from './findingWording';
+
+interface ItemFindingsCardProps {
+  findings: ItemFindings;
+  /** The label could not be refreshed, so its cached copy was compared. */
+  isLabelStale: boolean;
+}
+
+function describeAllergyEvidence(
+  allergy: AllergyFinding,
+  isLabelStale: boolean,
+): string | undefined {
+  if (allergy.status === 'match') return allergy.matches.map(getMatchTitle).join('\n');
+  if (allergy.status === 'notChecked') return UNCHECKED_ALLERGY_REASONS[allergy.reason];
+  return allergy.status === 'noMatch' && isLabelStale
+    ? 'Compared with the label saved on this phone.'
+    : undefined;
+}
+
+function PaddedRow(props: ComponentProps<typeof FindingRow>) {
+  return (
+    <View style={styles.row}>
+      <FindingRow {...props} />
+    </View>
+  );
+}
+
+export function ItemFindingsCard({ findings, isLabelStale }: ItemFindingsCardProps) {
+  const formatter = useFormatter();
+  const { item, label, allergy, recall, repeatedIngredients, isExpired } = findings;
+  const [firstRecall] = recall.current;
+
+  function openItem(): void {
+    if (label) router.push(`/label/${label.source}/${label.id}?itemId=${item.id}`);
+    else router.push({ pathname: '/search', params: { linkItemId: item.id, query: item.name } });
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        isStrong
+        title={item.name}
+        subtitle={label ? undefined : 'Find its label'}
+        leading={<ProductTile kind={label?.kind} />}
+        onPress={openItem}
+      />
+      <PaddedRow
+        title="Allergy"
+        status={<Badge {...getAllergyBadge(allergy)} />}
+        detail={describeAllergyEvidence(allergy, isLabelStale)}
+      />
+      <PaddedRow
+        title="Recall"
+        status={<Badge {...getRecallBadge(recall)} />}
+        detail={
+          recall.status === 'noneFound'
+            ? undefined
+            : [
+                firstRecall?.recall.matchedBy === 'nameAndFirm' && 'May be this product.',
+                firstRecall &&
+                  `${firstRecall.recall.classification}. Open the label for the reason and lots.`,
+                recall.failure && describeRecallStatus(recall, formatter),
+              ]
+                .filter(Boolean)
+                .join(' ')
+        }
+      />
+      {repeatedIngredients.length > 0 && (
+        <PaddedRow
+          title="Ingredient"
+          status={<Badge label="Listed twice" tone="warning" icon="copy" />}
+          detail={repeatedIngredients.map(describeRepeat).join('\n')}
+        />
+      )}
+      {item.expiryDate && (
+        <PaddedRow
+          title={isExpired ? 'Expired' : 'Expires'}
+          status={
+            <Badge
+              label={formatter.formatDate(item.expiryDate, 'withYear')}
+              tone={isExpired ? 'danger' : 'neutral'}
+            />
+          }
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

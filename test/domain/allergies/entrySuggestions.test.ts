@@ -1,0 +1,41 @@
+import { allergyNameSchema } from '@/domain/allergies/allergy';
+import { splitAllergyList } from '@/domain/allergies/allergyTerms';
+import {
+  getBrandIngredients,
+  isDrugClass,
+  suggestSpelling,
+} from '@/domain/allergies/entrySuggestions';
+
+test.each([
+  ['sulfa, penicillin', ['sulfa', 'penicillin']],
+  ['milk and eggs', ['milk', 'eggs']],
+  ['FD&C Red No. 40', ['FD&C Red No. 40']],
+  ['1,4-dioxane', ['1,4-dioxane']],
+  ['penicillin (rash, hives)', ['penicillin (rash, hives)']],
+])('"%s" splits into %j', (text, expected) => {
+  expect(splitAllergyList(text)).toEqual(expected);
+});
+
+test.each([
+  ['penicilin', 'penicillin'],
+  ['ibuprophen', 'ibuprofen'],
+  ['asprin', 'aspirin'],
+  ['Penicillin', null],
+  ['peanuts', null],
+  ['kiwi', null],
+  ['Red 33', null],
+])('the suggested spelling of %s is %s', (text, expected) => {
+  expect(suggestSpelling(text)).toBe(expected);
+});
+
+test('a brand offers its active ingredient', () => {
+  expect(getBrandIngredients('advil liqui-gels')).toEqual(['ibuprofen']);
+});
+
+test('a drug class is told apart from a substance', () => {
+  expect(['sulfa drugs', 'NSAIDs', 'lactose'].map(isDrugClass)).toEqual([true, true, false]);
+});
+
+test.each(['', '   ', '???', 'a'.repeat(81)])('"%s" is not a valid allergy', (text) => {
+  expect(allergyNameSchema.safeParse(text).success).toBe(false);
+});
