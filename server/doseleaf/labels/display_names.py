@@ -4,7 +4,7 @@ import re
 
 _WORD = re.compile(r"[A-Za-z]+(?:['’][A-Za-z]+)?")
 _LOWERCASE_WORDS = frozenset(
-    "and as by for in of on or per the to with mg mcg g kg oz meq mmol".split()  # noqa: SIM905
+    "and as by for in of on or per the to with mg mcg g oz mmol".split()  # noqa: SIM905
 )
 _ABBREVIATIONS = {
     word.lower(): word

@@ -14,7 +14,7 @@ from doseleaf.providers.json_client import JsonObject
 from doseleaf.providers.openfda_query import match_phrase
 from doseleaf.providers.shared_cache import SharedCache
 
-# Measured ratio of a parsed label's memory use to the length of its JSON.
+# An upper estimate of a parsed label's memory use relative to the length of its JSON.
 MEMORY_BYTES_PER_JSON_CHARACTER = 4
 
 _ID_PATTERNS = {

@@ -17,7 +17,7 @@ def test_a_section_with_only_a_heading_is_missing():
     assert parse_otc(warnings=["Warnings", ""]).warnings is None
 
 
-@pytest.mark.parametrize("marker", ["•", "■", "▪", "·"])
+@pytest.mark.parametrize("marker", ["•", "■", "▪", "·", "o"])
 def test_bullet_characters_become_bullets(marker):
     label = parse_otc(indications_and_usage=f"Uses relieves: {marker} itch {marker} redness")
     assert list_blocks(label, "purpose") == [
@@ -25,6 +25,11 @@ def test_bullet_characters_become_bullets(marker):
         ("bullet", "itch"),
         ("bullet", "redness"),
     ]
+
+
+@pytest.mark.parametrize("text", ["store at 25 o C", "the salt C17NO•HCl", "go to bed"])
+def test_a_character_with_another_use_is_no_bullet(text):
+    assert list_blocks(parse_otc(purpose=text), "purpose") == [("paragraph", text)]
 
 
 def test_lost_bullets_are_restored_under_their_introduction():
@@ -55,6 +60,16 @@ def test_a_closing_sentence_is_not_part_of_the_last_item():
     assert list_blocks(label, "warnings")[-2:] == [
         ("bullet", "b"),
         ("paragraph", "These could be signs of flu."),
+    ]
+
+
+def test_a_further_use_is_not_an_item_of_the_sublist_before_it():
+    text = "Uses relieves pain due to: headache backache temporarily reduces fever"
+    assert list_blocks(parse_otc(indications_and_usage=text), "purpose") == [
+        ("paragraph", "relieves pain due to:"),
+        ("bullet", "headache"),
+        ("bullet", "backache"),
+        ("paragraph", "temporarily reduces fever"),
     ]
 
 

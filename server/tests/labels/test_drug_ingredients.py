@@ -23,6 +23,16 @@ def test_an_absence_claim_in_a_list_does_not_hide_the_other_names():
     assert label.ingredients == ["flavor", "lactose", "talc"]
 
 
+def test_a_list_of_absent_substances_gives_no_ingredient():
+    assert parse_otc(inactive_ingredient="talc. Gluten, dairy and soy free.").ingredients == [
+        "talc"
+    ]
+
+
+def test_contact_text_after_the_list_is_not_an_ingredient():
+    assert parse_otc(inactive_ingredient="talc, wax Questions? Call").ingredients == ["talc", "wax"]
+
+
 def test_a_may_contain_list_stays_one_statement():
     text = "talc, *lactose. *May contain this ingredient."
     label = parse_otc(inactive_ingredient=text)

@@ -29,10 +29,12 @@ _SUBSECTION_START = re.compile(
     rf"|{_CLOSING_SENTENCE.pattern})"
 )
 _CROSS_REFERENCE = re.compile(r"(?:\b(?:see|under|and|or)|[•▪■●]) $", re.IGNORECASE)
-_COLON_INTRODUCTION = re.compile(
+# An item such as "relieves pain due to: headache" also introduces the items after it.
+_SUBLIST_INTRODUCTION = re.compile(
     r"(?:due to|includes?|including|minor|if you|takes?|for|of|with|signs of stomach bleeding"
     r"|allergies|cold|symptoms|taking|temporarily|relieves) ?: "
 )
+_FURTHER_USE = re.compile("temporarily |helps ", re.IGNORECASE)
 
 
 def parse_drug_facts_warnings(text: str) -> list[TextBlock]:
@@ -89,13 +91,15 @@ def parse_drug_facts_passage(text: str) -> list[TextBlock]:
     items = split_unmarked_items(text)
     if len(items) < 2:
         return split_paragraphs(text)
-    return [block for item in items for block in _parse_item(item)]
-
-
-def _parse_item(item: str) -> list[TextBlock]:
-    """An item such as "relieves pain due to: headache" also introduces the items after it."""
-    if introduction := _COLON_INTRODUCTION.search(item):
-        return split_paragraphs(item[: introduction.end()]) + create_bullet(
-            item[introduction.end() :]
-        )
-    return create_bullet(item)
+    blocks: list[TextBlock] = []
+    is_in_sublist = False
+    for item in items:
+        if introduction := _SUBLIST_INTRODUCTION.search(item):
+            is_in_sublist = True
+            blocks += split_paragraphs(item[: introduction.end()])
+            blocks += create_bullet(item[introduction.end() :])
+        elif is_in_sublist and _FURTHER_USE.match(item):
+            blocks += split_paragraphs(item)
+        else:
+            blocks += create_bullet(item)
+    return blocks

@@ -30,6 +30,8 @@ _PRESENCE_VERB = re.compile(
 )
 _ALLERGY_NOTICE = re.compile(r"allergens?(?: information| statement)? ?:", re.IGNORECASE)
 _INGREDIENT_LIST = re.compile(r"\b(?:inactive|other) ingredients? ?(?::|are\b|include)", re.I)
+# A fast test that rules out most sentences before the three patterns above are tried.
+_NOTICE_KEYWORD = re.compile("contain|made|formulated|manufactured|derived|allergen|ingredient")
 _COMPOSITION_CUE = re.compile(
     r"contain|ingredient|compos(?:ed|ition)|consist|compris|formulat|coat|\bink\b|shell|dissolved"
     r"|suspended|buffer|preserv|adjust|vehicle|made (?:of|with|from)|flavor|sweeten|\bbase of",
@@ -103,6 +105,8 @@ def list_product_data_statements(record: JsonObject) -> list[str]:
 
 
 def _is_notice(sentence: str) -> bool:
+    if not _NOTICE_KEYWORD.search(sentence.lower()):
+        return False
     if _INGREDIENT_LIST.search(sentence) or _ALLERGY_NOTICE.search(sentence):
         return True
     verb = _PRESENCE_VERB.search(sentence)

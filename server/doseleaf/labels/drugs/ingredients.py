@@ -23,6 +23,7 @@ MAX_NAME_LENGTH = 80
 
 _UNCERTAIN_PRESENCE = re.compile(r"may (?:also )?contain|one or more", re.IGNORECASE)
 _PROSE = re.compile(r"\bcontains?\b|\bfacility\b|:|\bfree\W{0,3}$", re.IGNORECASE)
+_CONTACT_TEXT = re.compile(r"\bQuestions(?:\?| or comments)", re.IGNORECASE)
 _LIST_PUNCTUATION = re.compile(r"[(\[)\]]|[;•]|,(?!\d)| - ")
 _REFERRAL = re.compile(r"(?:please )?(?:see|refer)\b|n/?a\b|not a", re.IGNORECASE)
 _INVERTED_NAME = re.compile(
@@ -86,6 +87,9 @@ def _add_inactive_text(ingredients: IngredientList, text: str) -> None:
     if _UNCERTAIN_PRESENCE.search(text):
         ingredients.add_statement(text)
         return
+    if contact_text := _CONTACT_TEXT.search(text):
+        ingredients.add_statement(text[contact_text.start() :])
+        text = text[: contact_text.start()]
     for sentence in split_sentences(text):
         for item in [sentence] if _is_prose(sentence) else _split_list(sentence):
             if _is_prose(item) or len(item) > MAX_NAME_LENGTH:

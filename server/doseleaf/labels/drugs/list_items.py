@@ -31,7 +31,8 @@ _CLAUSE_START = _compile_alternatives(
     |(?:the )?conditions? (?:persists|worsens)|symptoms (?:persist|clear up|get worse|do not)
     |(?:marked )?drowsiness may|excitability may|alcohol, sedatives|store (?:at|between|in)\b
     |ringing in the ears|a breathing problem|trouble urinating|difficulty in urination
-    |cough (?:that occurs|comes back)|persistent or chronic|chronic cough|it feels like the pill"""
+    |cough (?:that occurs|comes back)|persistent or chronic|chronic cough|it feels like the pill
+    |if pain or fever does not"""
 )
 # Starts a new item only after an _ITEM_END_WORD, so that "severe headache" stays whole.
 _TERM_START = _compile_alternatives(

@@ -9,7 +9,7 @@ from doseleaf.labels.text.sentences import split_at
 
 MAX_TITLE_WORD_COUNT = 24
 
-_SUBSECTION_NUMBER = re.compile(r"(?<!\S)(\d{1,2})\.\d{1,2} (?=[A-Z][A-Za-z])")
+_SUBSECTION_NUMBER = re.compile(r"(\d(?<!\S\d)\d?)\.\d{1,2} (?=[A-Z][A-Za-z])")
 _NUMBER_CONTEXT = re.compile(r"(?:[(,<>≤≥=]|\b(?:and|or|to|of|see|table|figure|section)) $", re.I)
 _TITLE_CONNECTOR = re.compile(
     r"and|or|of|in|with|for|to|the|on|a|an|by|from|after|before|during|due|at|as|that|&|-|–"

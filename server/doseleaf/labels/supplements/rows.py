@@ -7,7 +7,7 @@ from doseleaf.labels.text.sentences import normalize_whitespace
 from doseleaf.providers.json_client import JsonObject
 
 _NUTRITION_LINE = re.compile(
-    r"""(?:total\ )?calories(?:\ from\ .*)?|energy|cholesterol|sodium|(?:total\ )?protein
+    r"""(?:(?:total|fat)\ )?calories(?:\ from\ .*)?|energy|cholesterol|sodium|(?:total\ )?protein
     |(?:(?:total|trans|other|saturated|(?:poly|mono)?unsaturated)\ )?fats?
     |(?:(?:total|other|net)\ )?carb(?:ohydrate)?s?|(?:(?:total|(?:includes\ )?added)\ )?sugars?
     |sugar\ alcohols?|(?:(?:total\ )?dietary\ |(?:in)?soluble\ )?fiber""",

@@ -1,7 +1,6 @@
 """Turns running text into paragraphs and bullets, and blocks back into plain text."""
 
 import re
-from collections.abc import Iterable
 
 from doseleaf.labels.schemas import LabelSection, SectionTopic, TableBlock, TextBlock
 from doseleaf.labels.text.sentences import list_words, split_sentences
@@ -10,10 +9,14 @@ Block = TextBlock | TableBlock
 
 TARGET_PARAGRAPH_LENGTH = 360
 
-# "·" also joins formulas and "o" is also a letter, so both need a space on each side.
-# After a number, "o C" is a degree sign.
+# The leading character class lets the regex engine skip ahead; the lookbehinds then decide.
 BULLET_MARKER = re.compile(
-    r"(?<![A-Z0-9])•|•(?![A-Z0-9])|[▪○■●◾❏□◦‣►\uf0a7\uf0b7]|(?<!\S)(?:[·∙∘⸰・]|o(?! [CF]\b))(?= )"
+    r"""[•·∙∘⸰・o▪○■●◾❏□◦‣►\uf0a7\uf0b7](?:
+    (?<![•·∙∘⸰・o])                            # a character that has no other use
+    |(?<!\S.)(?=\ )(?!(?<=o)\ [CF]\b)           # a separate word, but no degree sign as in "25 o C"
+    |(?<=•)(?!(?<=[A-Z0-9]•)[A-Z0-9])           # not inside a formula such as "NO•HCl"
+    )""",
+    re.VERBOSE,
 )
 
 
@@ -44,8 +47,10 @@ def split_blocks(text: str) -> list[TextBlock]:
     ]
 
 
-def remove_contained_texts(texts: Iterable[str]) -> list[str]:
+def remove_contained_texts(texts: list[str]) -> list[str]:
     """Drop each text whose words occur, in sequence, in a text that is kept."""
+    if len(texts) < 2:
+        return texts
     texts_by_key: dict[str, str] = {}
     for text in texts:
         texts_by_key.setdefault(f" {' '.join(list_words(text))} ", text)

@@ -29,7 +29,7 @@ class _Row:
     cells: list[str]
     """One entry per column; a cell that spans rows or columns is repeated."""
     own_cells: list[str]
-    is_header: bool
+    element: Element
     is_full_width: bool
 
 
@@ -116,7 +116,7 @@ def _read_rows(row_elements: list[Element]) -> list[_Row]:
                 row_spans[column] = (text, row_index + _read_span(cell, "rowspan"))
         cells = [columns.get(index, "") for index in range(max(columns, default=-1) + 1)]
         if any(own_cells):
-            rows.append(_Row(cells, own_cells, _is_header_row(row_element), is_full_width))
+            rows.append(_Row(cells, own_cells, row_element, is_full_width))
         if len(cells) > MAX_COLUMN_COUNT:
             break
     return rows
@@ -132,7 +132,7 @@ def _read_span(cell: Element, attribute: str) -> int:
     return int(value) if re.fullmatch("[1-9][0-9]{0,3}", value) else 1
 
 
-def _is_header_row(row: Element) -> bool:
+def _is_header_row(row: _Row) -> bool:
     def is_header_cell(cell: Element) -> bool:
         bold_text = "".join(
             "".join(content.itertext())
@@ -141,7 +141,7 @@ def _is_header_row(row: Element) -> bool:
         )
         return cell.tag == "th" or list_words(bold_text)[:1] == list_words(_read_text(cell))[:1]
 
-    return all(is_header_cell(cell) for cell in row)
+    return not row.is_full_width and all(is_header_cell(cell) for cell in row.element)
 
 
 def _build_body(rows: list[_Row]) -> list[Block]:
@@ -164,9 +164,7 @@ def _is_page_layout(rows: list[_Row]) -> bool:
 def _build_grid(rows: list[_Row]) -> TableBlock:
     column_count = max(len(row.cells) for row in rows)
     cell_rows = [row.own_cells if row.is_full_width else row.cells for row in rows]
-    first_body_index = next(
-        (index for index, row in enumerate(rows) if row.is_full_width or not row.is_header), 0
-    )
+    first_body_index = next((index for index, row in enumerate(rows) if not _is_header_row(row)), 0)
     return TableBlock(
         type="table",
         rows=[cells + [""] * (column_count - len(cells)) for cells in cell_rows],
