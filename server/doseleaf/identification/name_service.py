@@ -66,7 +66,8 @@ class NameService:
         collector = EntryCollector(self._directory, vocabulary, query)
         await collector.collect_first_keyword()
         ranked = await asyncio.to_thread(rank_entries, query, collector.entries, vocabulary)
-        if missing_keywords := ranked[0].missing_keywords if ranked else query.keywords:
-            await collector.collect_missing_keywords(missing_keywords)
+        if not ranked or ranked[0].missing_keywords:
+            keywords = ranked[0].doubtful_keywords if ranked else query.keywords
+            await collector.collect_further_keywords(keywords)
             ranked = await asyncio.to_thread(rank_entries, query, collector.entries, vocabulary)
         return collector, ranked

@@ -70,6 +70,9 @@ class Identification(ApiModel):
         default=None,
         description="The name that was searched, after spelling correction or photo reading.",
     )
+    unmatched_words: list[str] = Field(
+        default_factory=list, description="Words of the name that the first candidate lacks."
+    )
     unavailable_sources: list[LabelSource] = Field(
         default_factory=list,
         description="Sources that failed, so that `candidates` may lack their products.",

@@ -22,8 +22,8 @@ _TOP_ROW_COUNT = 5
 
 
 class NameSuiteSettings(BaseSettings):
-    evaluation_seed: int = 2
-    """The ranking was tuned with seed 1."""
+    evaluation_seed: int = 3
+    """The ranking was tuned with seeds 1 and 2."""
     evaluation_case_count: int = 300
 
 

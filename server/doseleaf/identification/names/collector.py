@@ -45,16 +45,17 @@ class EntryCollector:
         """
         await asyncio.gather(self._collect_drugs(), self._collect_supplements())
 
-    async def collect_missing_keywords(self, keywords: list[str]) -> None:
-        """Search for `keywords`, which no entry matches together with the first keyword."""
+    async def collect_further_keywords(self, keywords: list[str]) -> None:
+        """Search for `keywords` separately, after no entry has matched the whole query."""
         words = [word for word in keywords if len(word) >= MIN_PREFIX_LENGTH]
         requests = [self._collect_unnamed_labels()]
         for word in words[:_MAX_FALLBACK_WORD_COUNT]:
-            patterns = list_openfda_patterns(word, self._vocabulary)
-            requests.append(self._search_drugs((patterns,)))
-            requests.append(self._search_supplements(list_dsld_tokens(word, self._vocabulary)))
-            is_unknown = not self._vocabulary.find_completions(word)
-            if is_unknown and (typo_patterns := list_typo_patterns(word)):
+            requests.append(self._search_drugs((self._list_patterns(word),)))
+            # What looked like an unfinished word can be a whole name or a typo.
+            tokens = {word, *self._vocabulary.find_corrections(word)}
+            tokens.update(list_dsld_tokens(word, self._query, self._vocabulary))
+            requests.append(self._search_supplements(tuple(sorted(tokens))))
+            if word not in self._vocabulary and (typo_patterns := list_typo_patterns(word)):
                 requests.append(self._search_drugs((typo_patterns,)))
         await asyncio.gather(*requests)
 
@@ -63,19 +64,19 @@ class EntryCollector:
             *self._query.keywords,
             *(term.word for term in self._query.terms if term.role is TermRole.MODIFIER),
         ]
-        groups: PatternGroups = (list_openfda_patterns(first_word, self._vocabulary),)
+        groups: PatternGroups = (self._list_patterns(first_word),)
         result = await self._search_drugs(groups)
         for word in [word for word in further_words if len(word) > 1][:_MAX_NARROWING_WORD_COUNT]:
             if result.is_complete:
                 break
-            narrowed_groups = (*groups, list_openfda_patterns(word, self._vocabulary))
+            narrowed_groups = (*groups, self._list_patterns(word))
             narrowed_result = await self._search_drugs(narrowed_groups)
             if narrowed_result.entries:
                 groups, result = narrowed_groups, narrowed_result
         self.is_truncated |= not result.is_complete
 
     async def _collect_supplements(self) -> None:
-        tokens = list_dsld_tokens(self._query.keywords[0], self._vocabulary)
+        tokens = list_dsld_tokens(self._query.keywords[0], self._query, self._vocabulary)
         result = await self._search_supplements(tokens)
         if not result.is_complete:
             tokens = list_dsld_query_tokens(self._query, self._vocabulary)
@@ -93,6 +94,9 @@ class EntryCollector:
         )
         search = partial(self._directory.search_unnamed_labels, groups)
         return await self._add_entries("drugLabel", search)
+
+    def _list_patterns(self, word: str) -> tuple[str, ...]:
+        return list_openfda_patterns(word, self._query, self._vocabulary)
 
     async def _search_drugs(self, groups: PatternGroups) -> EntrySet:
         return await self._add_entries("drugLabel", partial(self._directory.search_drugs, groups))

@@ -16,7 +16,11 @@ from doseleaf.identification.names.amounts import (
     find_percentages,
     remove_amounts,
 )
-from doseleaf.identification.names.word_classes import FORM_BY_WORD, STOP_WORDS
+from doseleaf.identification.names.word_classes import (
+    FORM_BY_WORD,
+    RELEASE_WORD_BY_ABBREVIATION,
+    STOP_WORDS,
+)
 from doseleaf.identification.names.words import split_words
 from doseleaf.identification.schemas import Candidate
 from doseleaf.providers.dsld import DsldHit
@@ -122,6 +126,7 @@ def _create_entry(
     other_words = [
         *split_words(" ".join([candidate.generic_name or "", *other_names, candidate.form or ""])),
         *filter(_NUMBER.fullmatch, split_words(strength)),
+        *set(RELEASE_WORD_BY_ABBREVIATION.values()).intersection(split_words(strength_text)),
         *maker_words,
         *joined_words,
     ]

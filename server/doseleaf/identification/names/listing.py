@@ -30,6 +30,7 @@ def create_page(ranked: list[RankedEntry], request: NameRequest) -> Identificati
         total=len(filtered),
         available_filters=_count_filter_options(candidates, filters),
         query=_apply_corrections(request.query, ranked[0].corrections),
+        unmatched_words=ranked[0].missing_keywords,
     )
 
 

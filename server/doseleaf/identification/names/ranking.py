@@ -52,6 +52,15 @@ class RankedEntry:
         return -self.score, self.entry.is_off_market, self.entry.candidate.is_repackager
 
     @property
+    def doubtful_keywords(self) -> list[str]:
+        """The keywords that are missing, then those that only start a word of the entry."""
+        return self.missing_keywords + [
+            term.word
+            for term, match in self.word_matches.items()
+            if term.role is TermRole.KEYWORD and match.similarity is Similarity.PREFIX
+        ]
+
+    @property
     def corrections(self) -> dict[str, str]:
         return {
             term.word: match.word

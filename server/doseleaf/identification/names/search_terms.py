@@ -19,10 +19,10 @@ _SMALL_RECORD_COUNT = 20
 _MAX_RECORD_COUNT_GROWTH = 1.3
 
 
-def list_openfda_patterns(word: str, vocabulary: Vocabulary) -> tuple[str, ...]:
+def list_openfda_patterns(word: str, query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
     """Return patterns that cover `word`, its completions and its known corrections."""
     if len(word) < MIN_PREFIX_LENGTH or not word.isalpha():
-        return (word,)
+        return (word, *_list_short_compounds(word, query))
     words = [word, *_list_corrections(word, vocabulary)]
     patterns = set()
     for item in words:
@@ -47,25 +47,35 @@ def list_typo_patterns(word: str) -> tuple[str, ...]:
     return (*inner_edits, *first_letter_edits, word[1:], word[1] + word[0] + word[2:])
 
 
-def list_dsld_tokens(word: str, vocabulary: Vocabulary) -> tuple[str, ...]:
+def list_dsld_tokens(word: str, query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
     """Return whole tokens for `word`, because DSLD documents no prefix or fuzzy search."""
     words = [word, *_list_corrections(word, vocabulary)]
     if word not in vocabulary and len(word) >= MIN_PREFIX_LENGTH:
-        words = vocabulary.find_completions(word)[:_MAX_ALTERNATIVE_COUNT] or words
-    return tuple(sorted({token for item in words for token in vocabulary.get_spellings(item)}))
+        completions = vocabulary.find_completions(word)[:_MAX_ALTERNATIVE_COUNT]
+        is_unfinished = bool(completions) and word == query.terms[-1].word
+        words = completions if is_unfinished else [*words, *completions]
+    tokens = {token for item in words for token in vocabulary.get_spellings(item)}
+    return tuple(sorted({*tokens, *_list_short_compounds(word, query)}))
 
 
 def list_dsld_query_tokens(query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
-    """Return tokens for all of `query`. "B 12" and "B12" both give b, 12 and b12."""
     words = [term.word for term in query.terms]
-    tokens = {token for word in words for token in list_dsld_tokens(word, vocabulary)}
+    tokens = {token for word in words for token in list_dsld_tokens(word, query, vocabulary)}
     tokens |= {token for token in query.provider_tokens if not token.isalpha()}
-    tokens |= {
-        first + second
-        for first, second in pairwise(words)
-        if (first.isalpha() and second.isdigit()) or first + second in vocabulary
-    }
+    tokens |= {first + second for first, second in pairwise(words) if first + second in vocabulary}
     return tuple(sorted(tokens))
+
+
+def _list_short_compounds(word: str, query: NameQuery) -> list[str]:
+    """Return `word` joined to the number after it, as the providers index "B12" and "CoQ10"."""
+    return [
+        word + second.word
+        for first, second in pairwise(query.terms)
+        if first.word == word
+        and word.isalpha()
+        and len(word) <= MIN_PREFIX_LENGTH
+        and second.word.isdigit()
+    ]
 
 
 def _list_corrections(word: str, vocabulary: Vocabulary) -> list[str]:

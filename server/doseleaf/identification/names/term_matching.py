@@ -10,6 +10,7 @@ from rapidfuzz.distance import OSA
 from doseleaf.identification.names.entries import Entry
 from doseleaf.identification.names.query import MIN_PREFIX_LENGTH, NameQuery, Term, TermRole
 from doseleaf.identification.names.vocabulary import Vocabulary, get_max_edit_count
+from doseleaf.identification.names.word_classes import RELEASE_WORD_BY_ABBREVIATION
 
 
 class Similarity(float, Enum):
@@ -17,6 +18,7 @@ class Similarity(float, Enum):
     VARIANT = 0.95
     """A plural, or the same letters with other spacing."""
     PREFIX = 0.8
+    """An unfinished or abbreviated word."""
     TYPO = 0.75
     TWO_TYPOS = 0.6
 
@@ -44,7 +46,9 @@ def match_terms(
             if len(word) >= MIN_PREFIX_LENGTH or is_unfinished:
                 completions = (other for other in whole_words if other.startswith(word))
                 matches[term] |= dict.fromkeys(completions, Similarity.PREFIX)
-            matches[term] |= dict.fromkeys(_list_number_variants(word), Similarity.VARIANT)
+            if release_word := RELEASE_WORD_BY_ABBREVIATION.get(word):
+                matches[term][release_word] = Similarity.PREFIX
+            matches[term] |= dict.fromkeys(_list_inflections(word), Similarity.VARIANT)
         matches[term][word] = Similarity.EXACT
     for first, second in pairwise(query.terms):
         if (joined_word := first.word + second.word) in record_words and joined_word.isalpha():
@@ -62,7 +66,7 @@ def _find_typos(word: str, record_words: Collection[str]) -> WordSimilarities:
     }
 
 
-def _list_number_variants(word: str) -> list[str]:
+def _list_inflections(word: str) -> list[str]:
     """Return the singular or plural of `word`."""
     if len(word) < MIN_PREFIX_LENGTH:
         return []

@@ -3,6 +3,7 @@
 import asyncio
 from collections import Counter
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from doseleaf.errors import ProviderUnavailableError
 from doseleaf.identification.names.drug_directory import MAX_PAGE_SIZE, OTC_LABEL_SEARCH
@@ -29,7 +30,7 @@ _SUPPLEMENT_SAMPLE_SIZES = {
 }
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class _Names:
     products: Counter[str] = field(default_factory=Counter)
     makers: Counter[str] = field(default_factory=Counter)
@@ -57,15 +58,11 @@ class VocabularySource:
             self._names_cache.get("supplements", self._fetch_supplement_names),
             return_exceptions=True,
         )
-        merged = _Names()
-        errors = [result for result in results if isinstance(result, BaseException)]
-        for result in results:
-            if isinstance(result, _Names):
-                merged.products.update(result.products)
-                merged.makers.update(result.makers)
-            elif len(errors) == len(results) or not isinstance(result, ProviderUnavailableError):
-                raise result
-        return await asyncio.to_thread(Vocabulary, merged.products, merged.makers)
+        loaded = tuple(result for result in results if isinstance(result, _Names))
+        for error in (result for result in results if isinstance(result, BaseException)):
+            if not loaded or not isinstance(error, ProviderUnavailableError):
+                raise error
+        return await asyncio.to_thread(_create_vocabulary, loaded)
 
     async def _fetch_drug_names(self) -> _Names:
         names = _Names()
@@ -102,3 +99,12 @@ class VocabularySource:
                 # Ingredients add words, but are not searched and so add no records.
                 names.products[ingredient.get("name") or ""] += 0
         return names
+
+
+@lru_cache(maxsize=1)
+def _create_vocabulary(sources: tuple[_Names, ...]) -> Vocabulary:
+    merged = _Names()
+    for names in sources:
+        merged.products.update(names.products)
+        merged.makers.update(names.makers)
+    return Vocabulary(merged.products, merged.makers)

@@ -30,9 +30,15 @@ CORPORATE_WORDS = _parse_words(
     """
 )
 
+# Pharmacies print "Metformin ER" for a record whose form is "Tablet, extended release".
+RELEASE_WORD_BY_ABBREVIATION = {
+    **dict.fromkeys(("cr", "er", "sr", "xl", "xr"), "extended"),
+    **dict.fromkeys(("dr", "ec"), "delayed"),
+}
+
 _WORDS_BY_FORM = {
     "tablet": "tablet tablets tab tabs caplet caplets pill pills",
-    "capsule": "capsule capsules cap caps softgel softgels gelcap gelcaps liquigel liquigels",
+    "capsule": "capsule capsules cap caps softgel softgels gelcap gelcaps liqui gels liquigels",
     "gummy": "gummy gummies",
     "chewable": "chewable chewables",
     "liquid": "liquid solution suspension syrup elixir drops",

@@ -10,7 +10,13 @@ _CHARACTER_REPLACEMENTS = str.maketrans(
 _THOUSANDS_SEPARATOR = re.compile(r"(?<=[0-9]),(?=[0-9]{3}(?![0-9]))")
 _WORD = re.compile(r"[0-9]+(?:\.[0-9]+)?|(?<![a-z])\.[0-9]+|[a-z]+")
 _PROVIDER_TOKEN = re.compile(r"[a-z0-9]+(?:['.][a-z]+)*")
-_FULL_WORDS = {"hcl": "hydrochloride", "hbr": "hydrobromide", "vit": "vitamin"}
+_STANDARD_WORDS = {
+    "apap": "acetaminophen",
+    "hbr": "hydrobromide",
+    "hcl": "hydrochloride",
+    "hctz": "hydrochlorothiazide",
+    "paracetamol": "acetaminophen",
+}
 
 
 def fold_text(text: str) -> str:
@@ -29,7 +35,7 @@ def fold_text(text: str) -> str:
 def split_words(text: str) -> list[str]:
     """Return the letter runs and numbers of `text`: "Men's B12" gives mens, b and 12."""
     return [
-        _FULL_WORDS.get(word, word) if word.isalpha() else _normalize_number(word)
+        _STANDARD_WORDS.get(word, word) if word.isalpha() else _normalize_number(word)
         for word in _WORD.findall(fold_text(text).replace("'", ""))
     ]
 

@@ -30,6 +30,8 @@ def server(request, start_server):
         ("calmol liquid", "Children's Calmol"),
         ("vitamin b12", "Vitamin B-12 1,000 mcg"),
         ("vit b 6", "Vitamin B6 100 mg"),
+        ("b6", "Vitamin B6 100 mg"),
+        ("oxycodone apap", "Oxycodone and Acetaminophen"),
         ("vitamin c", "Vitamin C"),
         ("calmol extra strength acetaminophen 500 mg value size", "Calmol Extra Strength"),
         ("cornershop levothyroxine", "Levothyroxine Sodium"),
@@ -50,6 +52,10 @@ def test_maker_restricts_the_list(server):
 
 def test_known_name_does_not_list_its_look_alike(server):
     assert server.list_values("prednisone") == ["Prednisone"]
+
+
+def test_reports_the_words_that_no_candidate_has(server):
+    assert server.search_name("cornershop prednisone")["unmatchedWords"] == ["cornershop"]
 
 
 def test_reports_the_corrected_query(server):
@@ -73,6 +79,16 @@ def test_typed_code_opens_its_label(server, query):
 
 def test_strength_in_another_unit_comes_first(start_server):
     assert start_server(DRUGS).list_values("levothyroxine 50 mcg", "strength")[0] == "0.05 mg"
+
+
+def test_release_abbreviation_selects_the_form_without_a_match(start_server):
+    drug = create_drug(20, "Metformin", "Elmwood Inc.", form="TABLET, EXTENDED RELEASE")
+    assert start_server([*DRUGS, drug]).list_values("elmwood metformin xl", "id") == [drug.set_id]
+
+
+def test_corrects_a_typo_that_starts_another_known_word(start_server):
+    drugs = [create_drug(20, "Dorlex PM", "Elmwood Inc."), create_drug(21, "Dolexin", "Aspen")]
+    assert start_server(drugs).list_values("dolex pm") == ["Dorlex PM"]
 
 
 def test_finds_a_label_with_an_empty_openfda(start_server):

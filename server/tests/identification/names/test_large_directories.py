@@ -82,3 +82,11 @@ def test_finds_a_name_beyond_the_1000_counted_terms(start_server, query):
     drugs = [create_drug(index, create_maker_name(index), "Elmwood Inc.") for index in range(1000)]
     server = start_server([*drugs, create_drug(1000, "Zyxorafen", "Elmwood Inc.")])
     assert server.list_values(query) == ["Zyxorafen"]
+
+
+@pytest.mark.parametrize("query", ["power", "power v"])
+def test_rare_supplement_is_found_when_its_name_starts_a_known_word(start_server, query):
+    common = [create_supplement(index + 1, "Fernway", "Zinc") for index in range(1000)]
+    common[0]["ingredientRows"] = [{"name": "Powerful Blend"}]
+    server = start_server(supplements=[*common, create_supplement(2000, "Fernway", "Power V")])
+    assert server.list_values(query) == ["Power V"]

@@ -47,8 +47,9 @@ def test_name_with_digits_is_not_a_product_code(text):
 @settings(derandomize=True)
 @given(st.text(max_size=200).map("x {}".format))
 def test_any_text_gives_patterns_without_query_syntax(text):
-    for keyword in parse_query(text).keywords:
-        for pattern in list_openfda_patterns(keyword, VOCABULARY):
+    query = parse_query(text)
+    for keyword in query.keywords:
+        for pattern in list_openfda_patterns(keyword, query, VOCABULARY):
             assert sanitize_phrase(pattern.removesuffix("*")) == pattern.removesuffix("*")
             assert not set(pattern) & set(" :()[]{}")
 
