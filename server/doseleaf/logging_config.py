@@ -23,6 +23,7 @@ class PrivateFormatter(logging.Formatter):
 def configure_logging(stream: TextIO | None = None) -> None:
     handler = logging.StreamHandler(stream)
     handler.setFormatter(PrivateFormatter())
+    handler.setLevel(logging.INFO)
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.captureWarnings(True)
     for name in ("doseleaf", "uvicorn.error"):
