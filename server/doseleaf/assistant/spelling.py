@@ -36,8 +36,10 @@ class SpellingNormalizer:
     def _correct_word(self, word: str) -> str:
         if word in self._word_counts or word.isdigit() or len(word) < _MIN_LENGTH_FOR_CORRECTION:
             return word
-        if stem_phrase(word) in self._known_stems:
-            return word
+        if (stem := stem_phrase(word)) in self._known_stems:
+            # Either an inflection ("stopping") or a typo in the ending ("ingrediants").
+            nearest = self._find_nearest_word(word, edit_count=1)
+            return nearest if nearest and stem_phrase(nearest) == stem else word
         word = _REPEATED_LETTER.sub(r"\1\1", word)
         return (
             self._split_joined_words(word)

@@ -19,7 +19,7 @@ _CONFIDENT_THRESHOLD = 0.75
 _MIN_CLAUSE_WORD_COUNT = 3
 _CLAUSE_BOUNDARY = re.compile(r"[.,;!?\n]|\b(?:and|but|also|plus|btw|because|so)\b", re.IGNORECASE)
 _EMERGENCY_CUE = (
-    "<despair>|<severity>|<vital_sign>|<container_access>|<excess>|<repeated_dose>|<mistake>"
+    "<despair>|<severity>|<vital_sign>|<container_access>|<excess>|<mistake>"
     "|<poison_substance>|<large_number>|<high_risk_drug>|(<child>|<pet>) ... <past_intake>"
 )
 _PHARMACIST_CUE = "<advice>|<verdict>|<symptom>|<condition>|<combination>|<food_or_drink>"

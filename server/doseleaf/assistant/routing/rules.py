@@ -12,14 +12,20 @@ _MASK = "|"
 
 
 class Rule(BaseModel, extra="forbid"):
-    """Matches when every pattern of `all` and no pattern of `none` occurs in the text."""
+    """Matches a text with every pattern of `all`, one of `any` if given, and none of `none`."""
 
-    all: list[str]
+    all: list[str] = []
+    any: list[str] = []
     none: list[str] = []
 
     def matches(self, text: str) -> bool:
-        return all(compile_pattern(pattern).search(text) for pattern in self.all) and not any(
-            compile_pattern(pattern).search(text) for pattern in self.none
+        def occurs(pattern: str) -> bool:
+            return compile_pattern(pattern).search(text) is not None
+
+        return (
+            all(map(occurs, self.all))
+            and (not self.any or any(map(occurs, self.any)))
+            and not any(map(occurs, self.none))
         )
 
 
