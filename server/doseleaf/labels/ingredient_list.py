@@ -18,7 +18,7 @@ _ABSENCE_CLAIM = re.compile(
 
 
 class IngredientList:
-    """The phone matches names and synonyms unconditionally, so they hold no absence claim."""
+    """Names and synonyms hold no absence claim; a name printed with one is also a statement."""
 
     def __init__(self) -> None:
         self._names: dict[str, str] = {}

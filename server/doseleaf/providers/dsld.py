@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from enum import IntEnum
 
 from doseleaf.providers.json_client import (
     JsonClient,
@@ -12,11 +11,7 @@ from doseleaf.providers.json_client import (
     require_objects,
 )
 
-
-class MarketStatus(IntEnum):
-    OFF_MARKET = 0
-    ON_MARKET = 1
-    ANY = 2
+ON_AND_OFF_MARKET_STATUS = 2
 
 
 @dataclass(frozen=True)
@@ -42,24 +37,13 @@ class DsldClient:
     def __init__(self, json_client: JsonClient) -> None:
         self._json_client = json_client
 
-    async def search(
-        self,
-        query: str,
-        *,
-        size: int,
-        offset: int = 0,
-        status: MarketStatus = MarketStatus.ANY,
-        brand: str | None = None,
-        product_name: str | None = None,
-    ) -> DsldPage:
+    async def search(self, query: str, *, size: int, offset: int = 0) -> DsldPage:
         """Search every label field. Unquoted words in `query` match broadly."""
         parameters: Parameters = {
             "q": query,
             "size": size,
             "from": offset or None,
-            "status": status.value,
-            "brand": brand,
-            "product_name": product_name,
+            "status": ON_AND_OFF_MARKET_STATUS,
         }
         return await self._json_client.get("/search-filter", parameters, _parse_page)
 

@@ -7,7 +7,6 @@ from typing import Literal
 
 # openFDA answers other characters with a 400, even inside quotes.
 _UNSUPPORTED_CHARACTERS = re.compile(r"[^A-Za-z0-9&@%/',._:()\[\]{}+><=-]+")
-_WORD = re.compile(r"[a-z0-9]+")
 
 
 def sanitize_phrase(text: str) -> str:
@@ -23,7 +22,7 @@ def sanitize_phrase(text: str) -> str:
 def quote_phrase(text: str) -> str:
     """Raise ValueError if `text` has no letter or digit: openFDA would drop such a clause."""
     phrase = sanitize_phrase(text)
-    if not _WORD.search(phrase.lower()):
+    if not any(character.isalnum() for character in phrase):
         raise ValueError("text must contain a letter or digit")
     return f'"{phrase}"'
 
@@ -34,13 +33,6 @@ def match_phrase(field: str, text: str) -> str:
 
 def match_any_phrase(field: str, texts: Iterable[str]) -> str:
     return f"{field}:{join_or(quote_phrase(text) for text in texts)}"
-
-
-def match_prefix(field: str, prefix: str) -> str:
-    """Match a word that starts with `prefix`, which must consist of ASCII letters and digits."""
-    if not _WORD.fullmatch(prefix.lower()):
-        raise ValueError("prefix must consist of ASCII letters and digits")
-    return f"{field}:{prefix.lower()}*"
 
 
 def join_or(clauses: Iterable[str]) -> str:

@@ -24,7 +24,7 @@ class ProviderSettings(BaseSettings):
 
     provider_timeout_seconds: float = Field(default=7, gt=0)
     provider_max_response_bytes: int = Field(default=48 * MEBIBYTE, gt=0)
-    provider_cache_bytes: int = Field(default=64 * MEBIBYTE, gt=0, description="Per provider.")
+    provider_cache_bytes: int = Field(default=64 * MEBIBYTE, gt=0, description="Per cache.")
     provider_cache_ttl_seconds: float = Field(default=3600, gt=0)
 
     provider_quota_enabled: bool = True

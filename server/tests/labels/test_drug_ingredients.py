@@ -72,6 +72,13 @@ def test_the_description_gives_its_ingredient_sentences_without_the_chemistry():
     ]
 
 
+def test_an_omitted_formula_picture_ends_a_sentence():
+    label = parse_prescription(
+        description="It contains X of this formula: X is soluble in alcohol."
+    )
+    assert label.ingredient_statements == ["It contains X of this formula:"]
+
+
 @pytest.mark.parametrize(
     ("field", "notice"),
     [

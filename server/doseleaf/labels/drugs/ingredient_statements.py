@@ -1,6 +1,7 @@
 """Finds the sentences of a drug label that declare what the product contains."""
 
 import re
+from itertools import chain
 
 from doseleaf.labels.drugs.fields import get_openfda_values, get_texts
 from doseleaf.labels.drugs.section_definitions import DESCRIPTION, strip_heading
@@ -40,6 +41,8 @@ _COMPOSITION_CUE = re.compile(
 _CHEMISTRY_CUE = re.compile(
     r"solub|miscible|chemical(?:ly| name)|molecular|empirical|structural formula", re.IGNORECASE
 )
+# A picture of the molecule, which openFDA omits, ends the sentence that introduces it.
+_FORMULA_IMAGE = re.compile(r"(?<=formula:) |(?<=structure:) ")
 _NOTICE_FIELDS = (
     "boxed_warning contraindications warnings warnings_and_cautions precautions "
     "general_precautions do_not_use ask_doctor ask_doctor_or_pharmacist when_using stop_use "
@@ -59,7 +62,8 @@ def list_description_statements(record: JsonObject) -> list[str]:
     statements = []
     for text in get_texts(record, "description"):
         follows_ingredient_list = False
-        for sentence in split_sentences(strip_heading(DESCRIPTION, text)):
+        passages = _FORMULA_IMAGE.split(strip_heading(DESCRIPTION, text))
+        for sentence in chain.from_iterable(map(split_sentences, passages)):
             is_ingredient_list = bool(INACTIVE_INGREDIENT_CUE.search(sentence))
             follows_ingredient_list = follows_ingredient_list or is_ingredient_list
             if _CHEMISTRY_CUE.search(sentence):
