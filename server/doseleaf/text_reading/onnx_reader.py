@@ -6,6 +6,7 @@ import cv2
 from cv2.typing import MatLike
 
 from doseleaf.text_reading.barcode_decoding import decode_barcodes
+from doseleaf.text_reading.code_lines import is_code
 from doseleaf.text_reading.detection import TextDetector
 from doseleaf.text_reading.image_decoding import decode_photo
 from doseleaf.text_reading.inference import ImageModel
@@ -16,7 +17,7 @@ from doseleaf.text_reading.model_files import (
     read_model_file,
 )
 from doseleaf.text_reading.reader import PhotoText, StopCondition, TextLine, TextReader
-from doseleaf.text_reading.reading_pass import CONDENSED_STRETCH, ReadingPass
+from doseleaf.text_reading.reading_pass import ReadingPass
 from doseleaf.text_reading.recognition import TextRecognizer
 from doseleaf.text_reading.settings import TextReadingSettings
 from doseleaf.text_reading.sharpness import (
@@ -25,11 +26,19 @@ from doseleaf.text_reading.sharpness import (
     is_legible,
     measure_sharpness,
 )
-from doseleaf.text_reading.text_region import convert_to_photo_box, find_text_region
+from doseleaf.text_reading.text_box import TextBox, exclude_overlapping_boxes
+from doseleaf.text_reading.text_region import (
+    convert_to_photo_box,
+    find_header_region,
+    find_text_region,
+)
 from doseleaf.text_reading.worker_pool import WorkerPool
 
 OVERVIEW_PIXEL_COUNT = 640 * 480
+HEADER_PIXEL_COUNT = 640 * 128
 DETAIL_PIXEL_COUNT = 960 * 720
+# Widening a line gives the recognizer more steps per character, which condensed type needs.
+DETAIL_STRETCH = 1.4
 
 
 class OnnxTextReader:
@@ -64,17 +73,24 @@ class OnnxTextReader:
         boxes = self._detector.detect_boxes(image, OVERVIEW_PIXEL_COUNT)
         overview = ReadingPass(self._recognizer, image, boxes, stretch=1)
         if overview.read_lines(is_sufficient):
+            if overview.lines and not any(is_code(line.text) for line in overview.lines):
+                title = max(overview.lines, key=lambda line: line.height * line.width)
+                header = find_header_region(title, overview.angle)
+                header_boxes = self._detect_in_region(image, header, HEADER_PIXEL_COUNT)
+                overview.read_codes(exclude_overlapping_boxes(header_boxes, boxes))
             return overview.lines
 
         region = find_text_region(boxes, overview.angle, image.shape[1], image.shape[0])
-        detail_boxes = [
-            convert_to_photo_box(box, region)
-            for box in self._detector.detect_boxes(region.crop_image(image), DETAIL_PIXEL_COUNT)
-        ]
-        detail = ReadingPass(self._recognizer, image, detail_boxes, stretch=CONDENSED_STRETCH)
-        detail.skip_boxes(overview.list_settled_boxes())
+        detail_boxes = self._detect_in_region(image, region, DETAIL_PIXEL_COUNT)
+        detail = ReadingPass(
+            self._recognizer, image, overview.exclude_settled_boxes(detail_boxes), DETAIL_STRETCH
+        )
         detail.read_lines(lambda lines: is_sufficient([*overview.lines, *lines]))
         return [*overview.lines, *detail.lines]
+
+    def _detect_in_region(self, image: MatLike, region: TextBox, pixel_count: int) -> list[TextBox]:
+        boxes = self._detector.detect_boxes(region.crop_image(image), pixel_count)
+        return [convert_to_photo_box(box, region) for box in boxes]
 
 
 def create_text_reader(settings: TextReadingSettings) -> TextReader:

@@ -4,27 +4,26 @@ from collections.abc import Sequence
 
 from cv2.typing import MatLike
 
+from doseleaf.text_reading.code_lines import (
+    has_code_shape,
+    improve_code_reading,
+    is_code,
+    starts_like_code,
+)
 from doseleaf.text_reading.orientation import find_reading_angle
 from doseleaf.text_reading.reader import StopCondition, TextLine
 from doseleaf.text_reading.recognition import Reading, TextRecognizer
-from doseleaf.text_reading.text_box import TextBox, rotate_point
+from doseleaf.text_reading.text_box import TextBox, exclude_overlapping_boxes, rotate_point
 
 MIN_CONFIDENCE = 0.5
 MIN_SETTLED_CONFIDENCE = 0.9
 # Recognition time is proportional to a line's aspect ratio, so budgets are sums of aspect ratios.
-MIN_DISPLAY_BUDGET = 36
-MAX_DISPLAY_BUDGET = 100
+MIN_DISPLAY_BUDGET = 32
+MAX_DISPLAY_BUDGET = 80
 STEP_BUDGET = 25
 PASS_BUDGET = 250
 DISPLAY_HEIGHT_RATIO = 0.5
-# An NDC is small print of a fixed length.
-NDC_ASPECT_RATIO_RANGE = (4.5, 9)
-NDC_BOX_COUNT = 3
-MIN_CODE_DIGIT_COUNT = 8
-MIN_SETTLED_DIGIT_CONFIDENCE = 0.9
-# Widening a line gives the recognizer more steps per character.
-CONDENSED_STRETCH = 1.4
-CODE_STRETCH = 1.6
+CODE_PROBE_COUNT = 4
 
 
 class ReadingPass:
@@ -50,26 +49,25 @@ class ReadingPass:
             if not self._unread_boxes or self._spent_budget >= PASS_BUDGET:
                 return False
             self._read_boxes(self._spent_budget + STEP_BUDGET)
-        low, high = NDC_ASPECT_RATIO_RANGE
-        ndc_boxes = [box for box in self._unread_boxes if low <= box.aspect_ratio <= high]
-        for box in ndc_boxes[:NDC_BOX_COUNT]:
-            self._read_line(box)
+        self.read_codes(self._unread_boxes)
         return True
 
-    def skip_boxes(self, boxes: Sequence[TextBox]) -> None:
-        self._unread_boxes = [
-            unread
-            for unread in self._unread_boxes
-            if not any(box.contains_center(unread) for box in boxes)
-        ]
+    def read_codes(self, boxes: Sequence[TextBox]) -> None:
+        """Adds to `lines` the codes among the topmost of `boxes`."""
+        aligned_boxes = [box.align_direction(self.angle) for box in boxes if has_code_shape(box)]
+        aligned_boxes.sort(key=lambda box: self._locate_center(box)[1])
+        for box in aligned_boxes[:CODE_PROBE_COUNT]:
+            if starts_like_code(self._recognizer, box.crop_image(self._image)):
+                self._read_line(box)
 
-    def list_settled_boxes(self) -> list[TextBox]:
-        """Returns the boxes that a second reading would not improve."""
-        return [
+    def exclude_settled_boxes(self, boxes: Sequence[TextBox]) -> list[TextBox]:
+        """Returns the `boxes` whose text this pass has not already read with confidence."""
+        settled_boxes = [
             box
             for box, reading in self._readings.items()
             if reading.confidence >= MIN_SETTLED_CONFIDENCE
         ]
+        return exclude_overlapping_boxes(boxes, settled_boxes)
 
     def _read_display_lines(self) -> None:
         self._read_boxes(MIN_DISPLAY_BUDGET)
@@ -91,12 +89,8 @@ class ReadingPass:
         if reading.confidence < MIN_SETTLED_CONFIDENCE and not box.is_parallel_to(self.angle):
             reversed_reading = self._recognize_box(box.reverse_direction())
             reading = max(reading, reversed_reading, key=lambda option: option.confidence)
-        if _is_doubtful_code(reading):
-            second_reading = self._recognizer.recognize_line(
-                box.crop_image(self._image), CODE_STRETCH
-            )
-            if _count_digits(second_reading) >= MIN_CODE_DIGIT_COUNT:
-                reading = max(reading, second_reading, key=lambda option: option.digit_confidence)
+        if is_code(reading.text):
+            reading = improve_code_reading(self._recognizer, box.crop_image(self._image), reading)
         if reading.confidence >= MIN_CONFIDENCE:
             center_x, center_y = self._locate_center(box)
             self.lines.append(
@@ -114,14 +108,3 @@ class ReadingPass:
             strip = box.crop_image(self._image)
             self._readings[box] = self._recognizer.recognize_line(strip, self._stretch)
         return self._readings[box]
-
-
-def _count_digits(reading: Reading) -> int:
-    return sum(map(str.isdigit, reading.text))
-
-
-def _is_doubtful_code(reading: Reading) -> bool:
-    return (
-        _count_digits(reading) >= max(MIN_CODE_DIGIT_COUNT, len(reading.text) / 2)
-        and reading.digit_confidence < MIN_SETTLED_DIGIT_CONFIDENCE
-    )

@@ -1,6 +1,7 @@
 """The geometry of one detected line of text."""
 
 import math
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 import cv2
@@ -69,3 +70,7 @@ class TextBox:
         map_x = self.center_x + along * cosine - across * sine
         map_y = self.center_y + along * sine + across * cosine
         return cv2.remap(image, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+
+
+def exclude_overlapping_boxes(boxes: Sequence[TextBox], others: Sequence[TextBox]) -> list[TextBox]:
+    return [box for box in boxes if not any(other.contains_center(box) for other in others)]

@@ -1,13 +1,15 @@
-"""The part of a photo that holds text, turned upright for a closer look."""
+"""The parts of a photo that are cropped and turned upright for a closer look."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 
 import numpy as np
 
+from doseleaf.text_reading.reader import TextLine
 from doseleaf.text_reading.text_box import TextBox, rotate_point
 
 MARGIN_RATIO = 0.12
+HEADER_ASPECT_RATIO = 4
 
 
 def find_text_region(boxes: Sequence[TextBox], angle: float, width: int, height: int) -> TextBox:
@@ -24,6 +26,14 @@ def find_text_region(boxes: Sequence[TextBox], angle: float, width: int, height:
     center_x, center_y = rotate_point(along, across, -angle)
     region_width, region_height = (end - start).tolist()
     return TextBox(center_x, center_y, region_width, region_height, angle)
+
+
+def find_header_region(title: TextLine, angle: float) -> TextBox:
+    """Returns the band above `title`, where a U.S. drug package prints its NDC."""
+    height = max(title.height, title.width / HEADER_ASPECT_RATIO)
+    center_y = title.center_y - title.height / 4 - height / 2
+    center = rotate_point(title.center_x, center_y, -angle)
+    return TextBox(*center, title.width + title.height, height, angle)
 
 
 def convert_to_photo_box(box: TextBox, region: TextBox) -> TextBox:
