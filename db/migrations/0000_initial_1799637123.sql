@@ -1,3 +1,16 @@
+CREATE TABLE `chat_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profileId` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`sourceRef` text,
+	`label` text,
+	`answer` text,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`profileId`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `chat_messages_profile` ON `chat_messages` (`profileId`);--> statement-breakpoint
 CREATE TABLE `dose_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`itemId` text NOT NULL,
