@@ -1,4 +1,4 @@
-import type { LocalTime } from '@/domain/wallClock';
+import { countMinutesBetween, type LocalTime } from '@/domain/wallClock';
 
 const DEFAULT_TIMES: LocalTime[][] = [
   ['08:00'],
@@ -22,6 +22,12 @@ export function resizeTimes(times: LocalTime[], count: number): LocalTime[] {
   const isEdited = times.length > 0 && times.join() !== getDefaultTimes(times.length).join();
   if (!isEdited) return getDefaultTimes(count);
 
-  const unusedDefaults = getDefaultTimes(count).filter((time) => !times.includes(time));
-  return [...times, ...unusedDefaults.reverse()].slice(0, count).sort();
+  const resized = times.slice(0, count);
+  const getGap = (candidate: LocalTime) =>
+    Math.min(...resized.map((time) => Math.abs(countMinutesBetween(time, candidate))));
+  while (resized.length < count) {
+    const candidates = [...getDefaultTimes(count)];
+    resized.push(candidates.sort((first, second) => getGap(second) - getGap(first))[0]);
+  }
+  return resized.sort();
 }

@@ -84,7 +84,11 @@ export function checkSchedule(schedule: Schedule, context: z.RefinementCtx): voi
       addIssue('courseEnd', 'The last day can’t be before the first day.');
     } else if (dayCount > MAX_COURSE_YEARS * 366) {
       addIssue('courseEnd', `Choose a last day within ${MAX_COURSE_YEARS} years, or no end.`);
-    } else if (dayCount < 7 && iterateDoseDates(schedule, courseStart).next().done) {
+    } else if (
+      intervalDays === null &&
+      dayCount < 7 &&
+      iterateDoseDates(schedule, courseStart).next().done
+    ) {
       addIssue('daysOfWeek', 'None of these days falls between the first and last day.');
     }
   }

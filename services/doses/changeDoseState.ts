@@ -2,8 +2,8 @@ import { updateEvents } from '@/db/doseEventRepository';
 import { updateItem } from '@/db/itemRepository';
 import type { DoseEvent } from '@/domain/doses/doseEvent';
 import type { Item } from '@/domain/items/item';
-import { requireItem } from '@/services/items/requireItem';
 import { updateRefillNotice } from '@/services/items/refillNotice';
+import { requireItem } from '@/services/items/requireItem';
 
 import type { DoseContext } from './doseContext';
 import { replanItem } from './itemStates';

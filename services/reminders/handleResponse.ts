@@ -22,6 +22,7 @@ import { refreshEvents } from '@/services/doses/refreshEvents';
 import { scheduleNotification } from './applyNotifications';
 import { reconcileReminders } from './reconcileReminders';
 import type { ReminderServices } from './reminderServices';
+import { storeReminderSettings } from './storeReminderSettings';
 
 const REFUSED_SNOOZE_IDENTIFIER = 'refusedSnooze';
 /** An action that ran in the background is not reported when the app opens much later. */
@@ -118,6 +119,6 @@ export async function loadResponseOutcome({
   return isRecent ? lastOutcome : null;
 }
 
-export function clearResponseOutcome({ database }: ReminderServices): Promise<void> {
-  return database.write((connection) => updateReminderSettings(connection, { lastOutcome: null }));
+export function clearResponseOutcome(services: ReminderServices): Promise<void> {
+  return storeReminderSettings(services, { lastOutcome: null });
 }

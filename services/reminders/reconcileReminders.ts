@@ -9,6 +9,6 @@ export async function reconcileReminders(
 ): Promise<void> {
   if (!(await scheduleReminders(services, cause))) return;
   await syncRegistration(services, cause === 'resume');
-  // A confirmed registration makes the open-app notice unnecessary.
-  await scheduleReminders(services, 'write');
+  // The server's answer is an input of the plan, and others can change during the request.
+  await reconcileReminders(services, 'write');
 }

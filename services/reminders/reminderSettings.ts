@@ -13,6 +13,7 @@ import { scheduleNotification } from './applyNotifications';
 import { reconcileReminders } from './reconcileReminders';
 import type { ReminderServices } from './reminderServices';
 import { scheduleReminders } from './scheduleReminders';
+import { storeReminderSettings } from './storeReminderSettings';
 
 export const TEST_REMINDER_DELAY_SECONDS = 5;
 
@@ -66,9 +67,7 @@ export async function requestNotificationPermission(
   services: ReminderServices,
 ): Promise<NotificationPermission> {
   const permission = await services.notifications.requestPermission();
-  await services.database.write((connection) =>
-    updateReminderSettings(connection, { hasAskedForPermission: true }),
-  );
+  await storeReminderSettings(services, { hasAskedForPermission: true });
   await scheduleReminders(services, 'resume');
   return permission;
 }
@@ -113,16 +112,14 @@ export async function retryServerSync(services: ReminderServices): Promise<Serve
 }
 
 export function setLockScreenOn(
-  { database }: ReminderServices,
+  services: ReminderServices,
   isLockScreenOn: boolean,
 ): Promise<void> {
-  return database.write((connection) => updateReminderSettings(connection, { isLockScreenOn }));
+  return storeReminderSettings(services, { isLockScreenOn });
 }
 
-export function dismissExactAlarmPrompt({ database }: ReminderServices): Promise<void> {
-  return database.write((connection) =>
-    updateReminderSettings(connection, { hasAskedForExactAlarms: true }),
-  );
+export function dismissExactAlarmPrompt(services: ReminderServices): Promise<void> {
+  return storeReminderSettings(services, { hasAskedForExactAlarms: true });
 }
 
 /** Opens Android's screen, and reschedules afterwards because existing alarms stay inexact. */

@@ -15,6 +15,7 @@ import { refreshEvents } from '@/services/doses/refreshEvents';
 import { applyNotifications } from './applyNotifications';
 import { getReminderRuntime } from './reminderRuntime';
 import type { ReminderServices } from './reminderServices';
+import { storeReminderSettings } from './storeReminderSettings';
 import { serializeRegistration } from './syncRegistration';
 
 /**
@@ -30,7 +31,7 @@ async function selectInputDigest({ connection, now }: DoseContext): Promise<stri
     settings.serverReminders,
     getServerStatus(settings) === 'synced',
     settings.isLockScreenOn,
-    await selectProfiles(connection),
+    (await selectProfiles(connection)).map(({ id, name }) => [id, name]),
     await selectActiveItems(connection),
     await selectOpenEventsDigest(connection),
   ]);
@@ -75,15 +76,6 @@ async function applyLockScreen(
   runtime.lockScreenDigest = digest;
 }
 
-function setSchedulingFailed(
-  { database }: ReminderServices,
-  hasSchedulingFailed: boolean,
-): Promise<void> {
-  return database.write((connection) =>
-    updateReminderSettings(connection, { hasSchedulingFailed }),
-  );
-}
-
 /**
  * Refreshes the events and makes the phone's notifications and lock screen match them. Resolves to
  * whether it ran. A refusal by the OS is stored in the settings and retried at the next run.
@@ -99,12 +91,14 @@ export function scheduleReminders(
 
     const plan = await refreshAndPlan(services);
     runtime.inputDigest = plan.inputDigest;
-    const hasFailed = await applyNotifications(services, plan, cause === 'resume').then(
-      () => false,
-      () => true,
-    );
-    await setSchedulingFailed(services, hasFailed);
-    await applyLockScreen(services, plan.timeline, cause);
+    let hasSchedulingFailed = false;
+    try {
+      await applyNotifications(services, plan, cause === 'resume');
+      await applyLockScreen(services, plan.timeline, cause);
+    } catch {
+      hasSchedulingFailed = true;
+    }
+    await storeReminderSettings(services, { hasSchedulingFailed });
     return true;
   });
 }

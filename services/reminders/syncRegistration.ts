@@ -1,7 +1,7 @@
 import { selectReminderSettings, updateReminderSettings } from '@/db/reminderSettingsRepository';
 import type { Handover } from '@/domain/reminders/doseWindow';
 import { toEntryId } from '@/domain/reminders/notification';
-import type { ReminderSettings, SyncFailure } from '@/domain/reminders/reminderSettings';
+import type { SyncFailure } from '@/domain/reminders/reminderSettings';
 import { toLocalDateTime } from '@/domain/wallClock';
 import {
   deleteReminderRegistration,
@@ -12,6 +12,7 @@ import { ApiError } from '@/services/apiClient';
 
 import { getReminderRuntime } from './reminderRuntime';
 import type { ReminderServices } from './reminderServices';
+import { storeReminderSettings } from './storeReminderSettings';
 
 type RegistrationContent = Pick<ReminderRegistration, 'timeZone' | 'items'>;
 
@@ -29,13 +30,6 @@ export function serializeRegistration(handovers: Handover[], timeZone: string): 
     pushEndAt: lastDose && toLocalDateTime(lastDose),
   }));
   return JSON.stringify({ timeZone, items } satisfies RegistrationContent);
-}
-
-function storeSettings(
-  { database }: ReminderServices,
-  changes: Partial<ReminderSettings>,
-): Promise<void> {
-  return database.write((connection) => updateReminderSettings(connection, changes));
 }
 
 async function getOrCreateSecret({
@@ -76,7 +70,7 @@ function confirmUpload({ database }: ReminderServices, registration: string): Pr
 
 async function uploadRegistration(services: ReminderServices, registration: string): Promise<void> {
   const address = await services.notifications.getPushAddress().catch(() => null);
-  if (!address) return storeSettings(services, { syncFailure: 'noPushAddress' });
+  if (!address) return storeReminderSettings(services, { syncFailure: 'noPushAddress' });
   const auth = await getOrCreateSecret(services);
   if (!(await beginUpload(services))) return;
 
@@ -86,11 +80,15 @@ async function uploadRegistration(services: ReminderServices, registration: stri
 }
 
 async function removeRegistration(services: ReminderServices): Promise<void> {
-  await storeSettings(services, { confirmedRegistration: null });
+  await storeReminderSettings(services, { confirmedRegistration: null });
   const auth = await getOrCreateSecret(services);
   await deleteReminderRegistration({ client: services.api, auth, throwOnError: true });
   const deletionConfirmedAt = services.clock.getNow();
-  await storeSettings(services, { mayBeOnServer: false, syncFailure: null, deletionConfirmedAt });
+  await storeReminderSettings(services, {
+    mayBeOnServer: false,
+    syncFailure: null,
+    deletionConfirmedAt,
+  });
 }
 
 /**
@@ -107,14 +105,14 @@ export function syncRegistration(
     if (planned === null ? !mayBeOnServer : planned === confirmedRegistration) return;
     if (planned !== null && settings.syncFailure === 'pushUnavailable' && !retriesRefusal) return;
     if (!(await services.network.getIsOnline()))
-      return storeSettings(services, { syncFailure: 'offline' });
+      return storeReminderSettings(services, { syncFailure: 'offline' });
 
     try {
       await (planned === null
         ? removeRegistration(services)
         : uploadRegistration(services, planned));
     } catch (error) {
-      await storeSettings(services, { syncFailure: toSyncFailure(error) });
+      await storeReminderSettings(services, { syncFailure: toSyncFailure(error) });
     }
   });
 }

@@ -1,6 +1,3 @@
-import { useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +6,8 @@ import { pageColumn, radius, spacing } from '@/constants/layout';
 import { ACTION_TITLES, CATEGORY_ACTIONS } from '@/domain/reminders/notification';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { useEffect, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { NotificationsStandIn, type StoredNotification } from './notificationsStandIn';
 

@@ -1,0 +1,60 @@
+import { toLocalDateTime } from '@/domain/wallClock';
+import { loadToday } from '@/services/doses/loadToday';
+import { dismissZoneChange } from '@/services/doses/zoneChange';
+import { createPhone } from '@/test/support/reminders/createPhone';
+
+const EVENING = '2027-06-07T20:00';
+
+/** Takes the morning dose in New York, then changes zone at the given New York time. */
+async function travel(departure: string, timeZone: string) {
+  const phone = await createPhone();
+  await phone.saveItem();
+  await phone.takeDose('2027-06-07T08:00');
+  phone.advanceTo(departure);
+  phone.services.clock.setTimeZone(timeZone);
+  await phone.openApp();
+  const loadNotice = async () => (await loadToday(phone.services, phone.profile.id)).zoneChange;
+  return { phone, loadNotice };
+}
+
+test('Today lists the doses that an eastward move put in the past or closer together', async () => {
+  const { loadNotice } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  const notice = await loadNotice();
+
+  expect(notice).toMatchObject({ previousTimeZone: 'America/New_York', shiftMinutes: 360 });
+  expect(notice?.passedDoses.map(toLocalDateTime)).toEqual([EVENING]);
+  expect(notice?.closerDoses.map(toLocalDateTime)).toEqual(['2027-06-08T08:00']);
+});
+
+test('a dose put in the past alerts once, right away', async () => {
+  const { phone } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  await phone.openAppAt('2027-06-07T23:30');
+  phone.advanceTo('2027-06-08T07:00');
+
+  expect(phone.listAlertTimes()).toEqual(['2027-06-07T23:00']);
+});
+
+test('a dose put in the past turns missed only after the notice is dismissed', async () => {
+  const { phone, loadNotice } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  await phone.openAppAt('2027-06-12T07:00');
+  expect((await phone.getEvent(EVENING)).state).toBe('pending');
+
+  await dismissZoneChange(phone.services, phone.profile.id);
+  await phone.openApp();
+  expect((await phone.getEvent(EVENING)).state).toBe('missed');
+  expect(await loadNotice()).toBeNull();
+});
+
+test('a dose that alerted before a westward move is offered again but does not alert again', async () => {
+  const { phone } = await travel('2027-06-07T22:30', 'America/Los_Angeles');
+  expect(await phone.getNextDoseTime()).toBe(EVENING);
+
+  phone.advanceTo('2027-06-07T23:00');
+  expect(phone.listAlerts()).toHaveLength(1);
+});
+
+test('a zone with the same time gives no notice', async () => {
+  const { loadNotice } = await travel('2027-06-07T17:00', 'America/Toronto');
+
+  expect(await loadNotice()).toBeNull();
+});
