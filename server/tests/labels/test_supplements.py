@@ -66,6 +66,11 @@ def test_a_note_is_a_statement_only_if_it_adds_a_word():
         ("Precautions re: Allergies", "Milk, soy. Gluten free.", ["Milk, soy.", "Gluten free."]),
         ("Precautions re: All Other", "Keep dry. Contains: Fish.", ["Contains: Fish."]),
         ("General Statements", "Contains:\r\nMilk\r\nSoy", ["Contains: Milk Soy"]),
+        (
+            "Precautions",
+            "Avoid if allergic or sensitive to soy.",
+            ["Avoid if allergic or sensitive to soy."],
+        ),
         ("General Statements", "Contains milk,\r\nEgg", ["Contains milk, Egg"]),
         ("Formula re: Contains", "Fish oil from Norway", ["Fish oil from Norway"]),
         ("Suggested/Recommended/Usage/Directions", "Mix with milk.", []),

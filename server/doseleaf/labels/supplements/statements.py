@@ -10,7 +10,8 @@ MAX_FORMULA_SENTENCE_WORD_COUNT = 8
 
 _PRESENCE_CUE = re.compile(
     r"""(?<!not\ )(?<!n['’]t\ )(?<!never\ )\bcontains?\b(?!:?\ (?:no|none|zero|absolutely\ no)\b)
-    |\bfacility\b|\bequipment\b|\btraces?\ (?:of|amounts)\b|\ballerg(?:ic|y|ies)\ to\b""",
+    |\bfacility\b|\bequipment\b|\btraces?\ (?:of|amounts)\b
+    |\ballerg(?:ic|y|ies)\ (?:or\ \w+\ )?to\b""",
     re.IGNORECASE | re.VERBOSE,
 )
 # Declares a presence only if no negation precedes it: "no ingredients derived from corn".
