@@ -1,12 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Platform, Pressable, Text, View } from 'react-native';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { spacing } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { askConfirmation, showToast } from '@/stores/overlayStore';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform, Pressable, Text, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { loadSampleFamily } from './sampleFamily';
 import { NotificationOverlay } from './standIns/reminders/NotificationOverlay';

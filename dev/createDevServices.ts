@@ -1,12 +1,11 @@
+import type { Services } from '@/services/services';
+import { createDeviceServices } from '@/startup/createDeviceServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { Services } from '@/services/services';
-import { createDeviceServices } from '@/startup/createDeviceServices';
-
 import { getScenario } from './scenario';
-import { createBillingStandIn } from './standIns/billing';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { createBillingStandIn } from './standIns/billing';
 import { createDictationStandIn } from './standIns/dictation';
 import { browserFiles } from './standIns/files';
 import { createHealthStandIn } from './standIns/health';

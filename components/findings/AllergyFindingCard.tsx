@@ -23,6 +23,7 @@ import { useColors } from '@/hooks/useTheme';
 
 import { FindingRow } from './FindingRow';
 import {
+  describeMatchEvidence,
   getAllergyBadge,
   getMatchTitle,
   listAllergyNames,
@@ -128,11 +129,7 @@ function Matches({ matches, profileName }: { matches: AllergyMatch[]; profileNam
           <Text role="heading" variant="bodyStrong" color={color}>
             {getMatchTitle(match)}
           </Text>
-          {match.quote !== null && (
-            <Text variant="small">
-              {match.basis === 'name' ? 'In the name' : 'The label says'}: “{match.quote}”
-            </Text>
-          )}
+          {match.quote !== null && <Text variant="small">{describeMatchEvidence(match)}</Text>}
         </View>
       ))}
       <Text variant="small">

@@ -9,14 +9,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/layout';
 import type { AllergyFinding } from '@/domain/allergies/checkAllergies';
 import type { ItemFindings } from '@/domain/findings/itemFindings';
+import type { RecallFinding } from '@/domain/findings/recallFinding';
+import type { Formatter } from '@/domain/formatter';
 import { useFormatter } from '@/hooks/useClock';
 
 import { FindingRow } from './FindingRow';
 import {
+  describeMatchEvidence,
   describeRecallStatus,
   describeRepeat,
   getAllergyBadge,
-  getMatchTitle,
   getRecallBadge,
   UNCHECKED_ALLERGY_REASONS,
 } from './findingWording';
@@ -31,11 +33,25 @@ function describeAllergyEvidence(
   allergy: AllergyFinding,
   isLabelStale: boolean,
 ): string | undefined {
-  if (allergy.status === 'match') return allergy.matches.map(getMatchTitle).join('\n');
+  if (allergy.status === 'match') return allergy.matches.map(describeMatchEvidence).join('\n');
   if (allergy.status === 'notChecked') return UNCHECKED_ALLERGY_REASONS[allergy.reason];
   return allergy.status === 'noMatch' && isLabelStale
-    ? 'Compared with the label saved on this phone.'
+    ? 'Compared with the saved label.'
     : undefined;
+}
+
+function describeRecallEvidence(finding: RecallFinding, formatter: Formatter): string {
+  const lines = finding.current.map(({ recall }) => {
+    const caveat = recall.matchedBy === 'nameAndFirm' ? ' May be this product.' : '';
+    return `${recall.classification} recall (${recall.recallingFirm}).${caveat}`;
+  });
+  if (finding.failure) lines.push(describeRecallStatus(finding, formatter));
+  return [...new Set(lines)].join('\n');
+}
+
+function getNextStep({ label, recall }: ItemFindings): string | undefined {
+  if (!label) return 'Find its label';
+  return recall.status === 'found' ? 'See the recall’s reason and lots' : undefined;
 }
 
 function PaddedRow(props: ComponentProps<typeof FindingRow>) {
@@ -49,7 +65,6 @@ function PaddedRow(props: ComponentProps<typeof FindingRow>) {
 export function ItemFindingsCard({ findings, isLabelStale }: ItemFindingsCardProps) {
   const formatter = useFormatter();
   const { item, label, allergy, recall, repeatedIngredients, isExpired } = findings;
-  const [firstRecall] = recall.current;
 
   function openItem(): void {
     if (label) router.push(`/label/${label.source}/${label.id}?itemId=${item.id}`);
@@ -61,7 +76,7 @@ export function ItemFindingsCard({ findings, isLabelStale }: ItemFindingsCardPro
       <ListRow
         isStrong
         title={item.name}
-        subtitle={label ? undefined : 'Find its label'}
+        subtitle={getNextStep(findings)}
         leading={<ProductTile kind={label?.kind} />}
         onPress={openItem}
       />
@@ -73,18 +88,7 @@ export function ItemFindingsCard({ findings, isLabelStale }: ItemFindingsCardPro
       <PaddedRow
         title="Recall"
         status={<Badge {...getRecallBadge(recall)} />}
-        detail={
-          recall.status === 'noneFound'
-            ? undefined
-            : [
-                firstRecall?.recall.matchedBy === 'nameAndFirm' && 'May be this product.',
-                firstRecall &&
-                  `${firstRecall.recall.classification}. Open the label for the reason and lots.`,
-                recall.failure && describeRecallStatus(recall, formatter),
-              ]
-                .filter(Boolean)
-                .join(' ')
-        }
+        detail={describeRecallEvidence(recall, formatter)}
       />
       {repeatedIngredients.length > 0 && (
         <PaddedRow

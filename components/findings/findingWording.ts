@@ -30,6 +30,11 @@ export function getMatchTitle({ basis, ingredient }: AllergyMatch): string {
   return `Matches your recorded allergy: ${ingredient}`;
 }
 
+export function describeMatchEvidence({ basis, ingredient, quote }: AllergyMatch): string {
+  if (quote === null) return `The label lists ${ingredient}.`;
+  return `${basis === 'name' ? 'In the name' : 'The label says'}: “${quote}”`;
+}
+
 export function listAllergyNames(matches: AllergyMatch[]): string {
   return [...new Set(matches.map(({ allergyName }) => allergyName))].join(', ');
 }
@@ -71,9 +76,9 @@ export function describeRecallStatus(finding: RecallFinding, formatter: Formatte
       : `Checked with FDA on ${checkDate}`;
   }
   const reason = RECALL_FAILURE_REASONS[failure];
-  return status === 'found' ? `Found on ${checkDate}. Not checked again: ${reason}` : reason;
+  return status === 'found' ? `Last checked ${checkDate}. ${reason}` : reason;
 }
 
 export function describeRepeat({ ingredient, otherNames }: RepeatedIngredient): string {
-  return `${ingredient} is also in ${otherNames.join(', ')}.`;
+  return `${ingredient} is in this and in ${otherNames.map((name) => `“${name}”`).join(', ')}.`;
 }
