@@ -11,6 +11,7 @@ from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
 from doseleaf.errors import InvalidRequestError, ServerBusyError
+from doseleaf.http.input_guard import RequestTimeoutError
 from doseleaf.text_reading.errors import PhotoTooLargeError
 from doseleaf.text_reading.worker_pool import RETRY_AFTER_SECONDS
 
@@ -62,8 +63,10 @@ async def _parse_photo_field(request: Request, body: AsyncGenerator[bytes, None]
     try:
         async with asyncio.timeout(UPLOAD_TIMEOUT_SECONDS):
             form = await parser.parse()
-    except (MultiPartException, FormParserError, ClientDisconnect, TimeoutError) as error:
-        raise InvalidRequestError("The multipart body is malformed or incomplete.") from error
+    except (MultiPartException, FormParserError) as error:
+        raise InvalidRequestError("The multipart body is malformed.") from error
+    except (ClientDisconnect, TimeoutError) as error:
+        raise RequestTimeoutError("The photo did not arrive completely.") from error
     try:
         field = form.get("photo")
         if not isinstance(field, UploadFile):

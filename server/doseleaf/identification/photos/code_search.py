@@ -12,7 +12,11 @@ from doseleaf.identification.photos.printed_codes import (
     find_ndcs,
     has_unreadable_ndc,
 )
-from doseleaf.identification.photos.results import list_candidates, merge_candidates
+from doseleaf.identification.photos.results import (
+    convert_to_candidate,
+    list_candidates,
+    merge_candidates,
+)
 from doseleaf.identification.photos.scoring import compare_strength, score_candidate
 from doseleaf.identification.schemas import Candidate, Identification
 from doseleaf.labels.schemas import LabelRecord
@@ -50,7 +54,7 @@ async def search_codes(
             for ndc, result in zip(ndcs, ndc_results, strict=False)
             if ndc.digit_confidence >= MIN_NDC_DIGIT_CONFIDENCE
             and result.label
-            and _is_name_printed(list_candidates(result)[0], evidence)
+            and _is_name_printed(convert_to_candidate(result.label), evidence)
         ),
     ]
     ndc_rows = [row for result in ndc_results for row in list_candidates(result)]
@@ -64,33 +68,37 @@ async def search_codes(
         ),
     )
     has_several_products = len(gtins) > 1 or len(ndcs) > 1
-    is_certain = (
-        matches
-        and not has_several_products
-        and not has_unreadable_ndc(text.lines)
-        and len({row.id for row in candidates}) == 1
-        and not _is_contradicted(matches[0], evidence)
+    is_ambiguous = (
+        has_several_products
+        or has_unreadable_ndc(text.lines)
+        or len({row.id for row in candidates}) > 1
+        or any(match.label and _is_contradicted(match.label, evidence) for match in matches)
     )
-    return CodeFindings(matches[0] if is_certain else None, candidates, has_several_products)
+    match = matches[0] if matches and not is_ambiguous else None
+    return CodeFindings(match, candidates, has_several_products)
 
 
 def _is_name_printed(candidate: Candidate, evidence: Evidence) -> bool:
+    """Returns whether the photo shows this name, and neither another variant nor another maker."""
     scored = score_candidate(candidate, evidence)
     title_words = {word for line in evidence.title_lines for word in line.words}
     other_variants = (title_words & VARIANT_WORDS).difference(scored.printed_name_words)
-    return scored.is_plausible and not scored.missing_name_words and not other_variants
+    has_other_maker = evidence.maker_words and not (
+        scored.printed_maker_words or {*evidence.maker_words} & {*scored.printed_name_words}
+    )
+    return scored.is_plausible and not (
+        scored.missing_name_words or other_variants or has_other_maker
+    )
 
 
-def _is_contradicted(match: Identification, evidence: Evidence) -> bool:
+def _is_contradicted(label: LabelRecord, evidence: Evidence) -> bool:
     """Returns whether large print shows another product or strength."""
-    label = match.label
-    assert label is not None
     amounts = {amount for line in evidence.title_lines for amount in line.amounts}
     strength_count = max(Counter(amount.unit for amount in amounts).values(), default=0)
     return (
         strength_count > max(1, len(label.active_ingredients))
         or bool(evidence.list_other_names(_describe_label(label)))
-        or compare_strength(list_candidates(match)[0], evidence) < 0
+        or compare_strength(convert_to_candidate(label), evidence) < 0
     )
 
 

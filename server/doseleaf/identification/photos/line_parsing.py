@@ -43,7 +43,7 @@ class ParsedLine:
     words: tuple[str, ...]
     """The known words that `tokens` stand for, and short numbers as in "Omega-3"."""
     may_be_person_name: bool
-    """The line is two to four words, one of which no product or maker has."""
+    """The line is two to four words, of which one is unknown or could be a surname."""
     amounts: tuple[Amount, ...]
 
     @property
@@ -83,9 +83,16 @@ def parse_line(line: TextLine, vocabulary: Vocabulary) -> ParsedLine:
         letters="".join(split_words(text)),
         tokens=tuple(tokens),
         words=tuple(words),
-        may_be_person_name=has_unknown_word and bool(_PERSON_NAME.fullmatch(text)),
+        may_be_person_name=bool(_PERSON_NAME.fullmatch(text))
+        and (has_unknown_word or _has_name_and_surname(words, vocabulary)),
         amounts=tuple(filter(_is_strength, find_amounts(text))),
     )
+
+
+def _has_name_and_surname(words: list[str], vocabulary: Vocabulary) -> bool:
+    """Makers bear surnames, so "Ginger Johnson" is a product word and a maker word."""
+    product_word_flags = {vocabulary.is_product_word(word) for word in words if len(word) > 1}
+    return len(product_word_flags) > 1 and COMMON_WORDS.isdisjoint(words)
 
 
 def _is_strength(amount: Amount) -> bool:

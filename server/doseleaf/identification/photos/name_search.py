@@ -57,6 +57,7 @@ class PhotoNameSearch:
             available_filters=page.available_filters,
             query=query,
             unavailable_sources=page.unavailable_sources,
+            is_truncated=page.is_truncated,
         )
 
     async def _search_other_product(self, best: Candidate) -> list[Candidate]:

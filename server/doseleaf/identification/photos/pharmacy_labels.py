@@ -6,12 +6,14 @@ The vocabulary cannot do this alone: Allegra, Camila and Ginger are product word
 import re
 from collections.abc import Sequence
 
-from doseleaf.identification.names.word_classes import FORM_BY_WORD
+from doseleaf.identification.names.word_classes import FORM_BY_WORD, SALT_WORDS
 from doseleaf.identification.photos.layout import is_next_line, is_same_row
 from doseleaf.identification.photos.line_parsing import ParsedLine
+from doseleaf.identification.photos.package_words import COMMON_WORDS
 
 # No product word that is also a person's name is this long.
 MIN_GENERIC_NAME_LENGTH = 12
+DRUG_NAME_SUFFIXES = COMMON_WORDS.union(SALT_WORDS, ["hcl", "hbr", "dr", "er", "sr", "xl", "xr"])
 
 _PHARMACY_PHRASE = re.compile(
     r"rx(?:no|number)?\d{4}|refills|norefill|refill(?:by|before|until|\d)|qty|quantity\d|bymouth"
@@ -38,7 +40,7 @@ def select_medicine_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
     name_lines = [
         line
         for line in lines
-        if not line.may_be_person_name
+        if _is_single_name(line)
         and any(
             is_same_row(line.line, other.line) or is_next_line(line.line, other.line)
             for other in bare_strength_lines
@@ -56,3 +58,8 @@ def select_medicine_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
 
 def select_maker_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
     return [line for line in lines if _MAKER_PHRASE.search(line.letters)]
+
+
+def _is_single_name(line: ParsedLine) -> bool:
+    """A person has two names. A drug has one, followed by its salt and release type."""
+    return DRUG_NAME_SUFFIXES.issuperset(line.tokens[1:])

@@ -11,7 +11,7 @@ _DIGITS_BY_LOOKALIKE = str.maketrans("OoIlSB", "001158")
 _DIGIT = "[0-9OoIlSB]"
 _SEPARATOR = "[-–—·.:_ ]{1,3}"
 _NDC_PREFIX = re.compile(r"N[DO0]C[ #:.]{0,3}(?:No\.? ?)?", re.IGNORECASE)
-_NDC_START = re.compile(rf"{_NDC_PREFIX.pattern}(?P<digits>[0-9]{{4}})", re.IGNORECASE)
+_NDC_START = re.compile(rf"{_NDC_PREFIX.pattern}(?P<digits>[0-9-]{{4,}})", re.IGNORECASE)
 _PREFIXED_NDC = re.compile(
     rf"{_DIGIT}{{4,5}}{_SEPARATOR}{_DIGIT}{{3,4}}{_SEPARATOR}{_DIGIT}{{1,2}}|[0-9]{{10,11}}(?![0-9])"
 )
@@ -29,16 +29,17 @@ def find_ndcs(lines: Sequence[TextLine]) -> list[PrintedNdc]:
     """Returns each distinct NDC with its most confident reading."""
     ndcs: dict[str, PrintedNdc] = {}
     for line in sorted(lines, key=lambda line: -line.digit_confidence):
-        for code in filter(list_ndc_readings, _find_ndc_patterns(line.text)):
+        for code in _find_valid_ndcs(line.text):
             ndcs.setdefault(code.replace("-", ""), PrintedNdc(code, line.digit_confidence))
     return list(ndcs.values())
 
 
 def has_unreadable_ndc(lines: Sequence[TextLine]) -> bool:
     """Returns whether a line starts an NDC that is incomplete and unlike every complete one."""
-    labeler_codes = {ndc.code[:4] for ndc in find_ndcs(lines)}
-    starts = (_NDC_START.search(line.text) for line in lines)
-    return any(start and start["digits"] not in labeler_codes for start in starts)
+    codes = [ndc.code.replace("-", "") for ndc in find_ndcs(lines)]
+    starts = (_NDC_START.search(line.text) for line in lines if not _find_valid_ndcs(line.text))
+    prefixes = (start["digits"].replace("-", "") for start in starts if start)
+    return any(not any(code.startswith(prefix) for code in codes) for prefix in prefixes)
 
 
 def find_barcode_digits(lines: Sequence[TextLine]) -> list[str]:
@@ -47,7 +48,7 @@ def find_barcode_digits(lines: Sequence[TextLine]) -> list[str]:
     return [text for text in texts if _BARCODE_DIGITS.fullmatch(text) and is_valid_gtin(text)]
 
 
-def _find_ndc_patterns(text: str) -> list[str]:
+def _find_valid_ndcs(text: str) -> list[str]:
     """After "NDC", misread digits and separators are repaired. Elsewhere the form must be exact."""
     matches = (_PREFIXED_NDC.match(text, prefix.end()) for prefix in _NDC_PREFIX.finditer(text))
     repaired = [
@@ -55,4 +56,4 @@ def _find_ndc_patterns(text: str) -> list[str]:
         for match in matches
         if match
     ]
-    return repaired or _BARE_NDC.findall(text)
+    return list(filter(list_ndc_readings, repaired or _BARE_NDC.findall(text)))

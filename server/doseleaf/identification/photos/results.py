@@ -3,13 +3,16 @@
 from collections.abc import Iterable
 
 from doseleaf.identification.schemas import Candidate, Identification
+from doseleaf.labels.schemas import LabelRecord
+
+
+def convert_to_candidate(label: LabelRecord) -> Candidate:
+    return Candidate(**label.model_dump(include=set(Candidate.model_fields)))
 
 
 def list_candidates(result: Identification) -> list[Candidate]:
     """Returns the candidates of `result`, or its matched label as the only one."""
-    if result.label is None:
-        return result.candidates
-    return [Candidate(**result.label.model_dump(include=set(Candidate.model_fields)))]
+    return [convert_to_candidate(result.label)] if result.label else result.candidates
 
 
 def merge_candidates(*groups: Iterable[Candidate]) -> list[Candidate]:
