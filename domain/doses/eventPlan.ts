@@ -22,7 +22,7 @@ export function getLastStoredDate(today: LocalDate): LocalDate {
 
 /**
  * Returns the changes that make the item's events match its schedule from `from` on. Applying them
- * and planning again gives no change. The next dose is stored even if it is more than 14 days away.
+ * and planning again gives no change. The next dose day is stored even when it is beyond the 14 days.
  */
 export function planEvents(state: ScheduleState, from: WallClock, today: LocalDate): EventPlan {
   const { item, events, takenCount } = state;
@@ -36,10 +36,10 @@ export function planEvents(state: ScheduleState, from: WallClock, today: LocalDa
   const additions: WallClock[] = [];
   const replaced: DoseEvent[] = [];
 
-  let hasFutureDose = false;
+  let nextDoseDate: LocalDate | undefined;
   for (const { date, time, replaces } of projectDoses(state, from)) {
-    if (date > lastDate && hasFutureDose) break;
-    hasFutureDose ||= date > today;
+    if (date > today) nextDoseDate ??= date;
+    if (date > lastDate && date !== nextDoseDate) break;
     if (!unclaimed.delete(toLocalDateTime({ date, time }))) additions.push({ date, time });
     if (replaces) replaced.push(replaces);
   }

@@ -78,8 +78,8 @@ function isAwaitingAnswer(event: DoseEvent, now: Moment): boolean {
   return isUnconfirmedMiss && Number(event.snoozedUntil) > +now.instant - SNOOZE_MS;
 }
 
-/** Computes every notification from the stored items and events. */
-export function planReminders(input: PlanInput): ReminderPlan {
+/** Computes every notification from the stored items and events, within the OS's pending limit. */
+export function planReminders(input: PlanInput, pendingIdentifiers: Set<string>): ReminderPlan {
   const { now } = input;
   const states = input.states.filter(({ item }) => hasReminders(item));
   const isUpcoming = ({ triggerAt }: LocalNotification) => triggerAt > now.instant;
@@ -91,19 +91,20 @@ export function planReminders(input: PlanInput): ReminderPlan {
   const toNotification = (event: DoseEvent) => toDoseNotification(event, input);
   const refills = input.states.flatMap(({ item }) => toRefillNotification(item, input));
 
+  const elapsed = [
+    ...alerted.filter((event) => !isSnoozed(event)).map(toNotification),
+    ...refills.filter((refill) => !isUpcoming(refill)),
+  ];
+  const undeliveredCount = elapsed.filter(({ identifier }) =>
+    pendingIdentifiers.has(identifier),
+  ).length;
+  const capacity = Math.max(0, CAPACITY - undeliveredCount);
   const followUps = [
     ...alerted.filter(isSnoozed).map(toNotification),
     ...refills.filter(isUpcoming).slice(0, MAX_REFILL_NOTICE_COUNT),
-  ].slice(0, CAPACITY);
-  const { localEvents, handovers } = planDoseWindow(states, CAPACITY - followUps.length, now);
-  return {
-    upcoming: [...followUps, ...localEvents.map(toNotification)],
-    elapsed: [
-      ...alerted.filter((event) => !isSnoozed(event)).map(toNotification),
-      ...refills.filter((refill) => !isUpcoming(refill)),
-    ],
-    handovers,
-  };
+  ].slice(0, capacity);
+  const { localEvents, handovers } = planDoseWindow(states, capacity - followUps.length, now);
+  return { upcoming: [...followUps, ...localEvents.map(toNotification)], elapsed, handovers };
 }
 
 /** Fires at the first dose that the phone has not scheduled, for when the server will not push it. */

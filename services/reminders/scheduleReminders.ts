@@ -37,7 +37,9 @@ async function selectInputDigest({ connection, now }: DoseContext): Promise<stri
   ]);
 }
 
-function refreshAndPlan(services: ReminderServices) {
+async function refreshAndPlan(services: ReminderServices) {
+  const pending = await services.notifications.listPending();
+  const pendingIdentifiers = new Set(pending.map(({ identifier }) => identifier));
   return writeDoses(services, async (context) => {
     const { connection, now } = context;
     const states = await refreshEvents(context);
@@ -47,7 +49,7 @@ function refreshAndPlan(services: ReminderServices) {
     );
     const formatter = createFormatter(services.clock.getDisplayPreferences());
     const input = { states, profileNames, formatter, now };
-    const { upcoming, elapsed, handovers } = planReminders(input);
+    const { upcoming, elapsed, handovers } = planReminders(input, pendingIdentifiers);
 
     const settings = await selectReminderSettings(connection);
     const isServerOn = settings.serverReminders === 'on';

@@ -165,3 +165,11 @@ test('a dose more than 14 days away is still the next dose', async () => {
 
   expect(await phone.getNextDoseTime()).toBe('2027-07-07T08:00');
 });
+
+test('a dose day more than 14 days away keeps all its doses when the app is not opened', async () => {
+  const phone = await createPhone();
+  await phone.saveItem({ intervalDays: 30, courseStart: '2027-06-07' });
+  await phone.openAppAt('2027-07-08T07:00');
+
+  expect(await phone.listTimesOn('2027-07-07')).toEqual(['08:00', '20:00']);
+});

@@ -100,6 +100,8 @@ async function checkAlertsUntil(phone: Phone, end: Date) {
     const identifier = getIdentifier(event);
     const dueAt = +toInstant(event, clock.getTimeZone());
     if (dueAt <= +start || dueAt > +end || isAnswered(event) || event.snoozeCount > 0) continue;
+    // Opening the app extends a dose-count course, possibly by a dose in that very minute.
+    if (dueAt === +end && !eventsBefore.has(identifier)) continue;
     const alertCount = alertsByDose.get(identifier)?.length ?? 0;
 
     if (event.zoneChangeEffect === 'postponed') {

@@ -1,3 +1,5 @@
+import { MAX_PENDING_NOTIFICATIONS } from '@/domain/reminders/notification';
+import { OPEN_APP_IDENTIFIER } from '@/domain/reminders/reminderPlan';
 import { toLocalDateTime } from '@/domain/wallClock';
 import { loadToday } from '@/services/doses/loadToday';
 import { dismissZoneChange } from '@/services/doses/zoneChange';
@@ -57,4 +59,15 @@ test('a zone with the same time gives no notice', async () => {
   const { loadNotice } = await travel('2027-06-07T17:00', 'America/Toronto');
 
   expect(await loadNotice()).toBeNull();
+});
+
+test('doses put in the past count toward the pending limit', async () => {
+  const phone = await createPhone({ hasServerReminders: false });
+  for (let index = 0; index < 24; index++) await phone.saveItem({ name: `Item ${index}` });
+  phone.services.clock.setTimeZone('Europe/Stockholm');
+  await phone.openApp();
+  const pending = await phone.services.notifications.listPending();
+
+  expect(pending.length).toBeLessThan(MAX_PENDING_NOTIFICATIONS);
+  expect(pending.map(({ identifier }) => identifier)).toContain(OPEN_APP_IDENTIFIER);
 });
