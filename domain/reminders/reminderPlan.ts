@@ -54,7 +54,7 @@ function toDoseNotification(
   return {
     identifier: toDoseIdentifier(event.itemId, localDateTime),
     title: `${event.itemName} due ${formatter.formatTime(event.time)}`,
-    body: details.join(' · '),
+    body: details.join(' · ') || 'Did you take it?',
     triggerAt: event.snoozedUntil ?? dueAt,
     category: event.snoozeCount < MAX_SNOOZE_COUNT ? 'dose' : 'doseWithoutSnooze',
     ...(followsZone && { localDateTime }),

@@ -29,7 +29,7 @@ function Banner({ notification, standIn }: BannerProps) {
             Doseleaf notification
           </Text>
           <Text variant="smallStrong">{title}</Text>
-          {body !== '' && <Text variant="small">{body}</Text>}
+          <Text variant="small">{body}</Text>
         </Touchable>
         <IconButton
           icon="close"

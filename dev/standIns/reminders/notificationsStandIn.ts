@@ -10,6 +10,7 @@ import {
 import { loadValue, saveValue } from './browserStorage';
 
 const STATE_KEY = 'dev.notifications';
+const ADDRESS_KEY = 'dev.deviceAddress';
 const PERMISSION_KEY = 'dev.notificationPermission';
 
 export interface StoredNotification extends Pick<
@@ -28,6 +29,9 @@ interface State {
 export class NotificationsStandIn implements Notifications {
   private state: State = JSON.parse(loadValue(STATE_KEY) ?? '{"pending":[],"presented":[]}');
   private permission = (loadValue(PERMISSION_KEY) ?? 'undetermined') as NotificationPermission;
+  // The server refuses an address that another install has registered.
+  private readonly deviceAddress =
+    loadValue(ADDRESS_KEY) ?? `stand-in-${Math.random().toString(36).slice(2)}`;
   private readonly deliveries: StoredNotification[] = [];
   private readonly listeners = new Set<(response: NotificationResponse) => void>();
 
@@ -70,7 +74,8 @@ export class NotificationsStandIn implements Notifications {
   }
 
   async getPushAddress() {
-    return { deviceAddress: 'stand-in-device-address', platform: 'android' as const };
+    saveValue(ADDRESS_KEY, this.deviceAddress);
+    return { deviceAddress: this.deviceAddress, platform: 'android' as const };
   }
 
   subscribeToResponses(listener: (response: NotificationResponse) => void) {

@@ -26,8 +26,7 @@ describe('hand-over', () => {
     const item = await phone.saveItem({ doseText: '1 tablet', notes: 'Private' });
 
     expect(phone.server.getRegistration()).toEqual({
-      deviceAddress: 'stand-in-device-address',
-      platform: 'android',
+      ...(await phone.services.notifications.getPushAddress()),
       timeZone: 'America/New_York',
       items: [
         {
