@@ -9,6 +9,7 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { createProfileDetailsSchema, type ProfileDetails } from '@/domain/profile';
+import { useRestoreBackup } from '@/hooks/settings/useRestoreBackup';
 import { useAction } from '@/hooks/useAction';
 import { useAllergyEntry } from '@/hooks/useAllergyEntry';
 import { useProfileList } from '@/hooks/useProfiles';
@@ -30,6 +31,7 @@ export function CreateProfileScreen() {
     resolver: zodResolver(createProfileDetailsSchema(profiles)),
   });
   const { allowLeaving } = useUnsavedChangesPrompt(formState.isDirty || allergyNames.length > 0);
+  const restore = useRestoreBackup(allowLeaving);
 
   const save = useAction(async (services, details: ProfileDetails) => {
     // An allergy that was typed but not yet added must not be lost.
@@ -84,6 +86,16 @@ export function CreateProfileScreen() {
         icon="lock-closed-outline"
         message="Names and allergies stay on this phone. There is no account."
       />
+      {isFirstProfile && (
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          size="small"
+          icon="folder-open-outline"
+          isLoading={restore.isRunning}
+          onPress={restore.run}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import { type BackupSummary, summarizeBackup } from '@/domain/backup/backup';
+import { formatCount, type Formatter } from '@/domain/formatter';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useFormatter } from '@/hooks/useClock';
+import { useProfileList } from '@/hooks/useProfiles';
+import { pickBackup, restoreBackup } from '@/services/backup/restoreBackup';
+import { describeError } from '@/services/describeError';
+import {
+  loadReminderStatus,
+  requestNotificationPermission,
+} from '@/services/reminders/reminderSettings';
+import type { Services } from '@/services/services';
+import { askChoice, askConfirmation, showToast } from '@/stores/overlayStore';
+
+import { useClearCachedData } from './useClearCachedData';
+
+const REPLACEMENT_WARNING = 'It replaces everything now on this phone.';
+const LATER_DOSES_WARNING =
+  'Doses marked after it was made will look missed or still due. Check before taking one again.';
+
+function describeContents(summary: BackupSummary, formatter: Formatter): string {
+  const { exportedAt, profileNames, itemCount, allergyCount, recordedDoseCount } = summary;
+  const date = formatter.formatInstantDate(exportedAt, 'withYear');
+  return [
+    `Made ${date} at ${formatter.formatInstantTime(exportedAt)}`,
+    `• ${profileNames.join(', ')}`,
+    `• ${formatCount(itemCount, 'medicine')}, ${formatCount(allergyCount, 'allergy', 'allergies')}`,
+    `• ${formatCount(recordedDoseCount, 'past dose')}`,
+  ].join('\n');
+}
+
+/** A dialog, not a toast: the message says what to do next and takes time to read. */
+async function showFailure(error: unknown): Promise<void> {
+  await askChoice({ ...describeError(error), choices: [{ label: 'OK', value: true }] });
+}
+
+/** A new phone has never been asked, and its restored reminders would stay silent. */
+async function askForNotifications(services: Services): Promise<void> {
+  const { hasReminderItems, permission } = await loadReminderStatus(services);
+  if (hasReminderItems && permission === 'undetermined') {
+    await requestNotificationPermission(services);
+  }
+}
+
+/** Picks a backup, shows what it holds, and restores it once the user agrees. Needs no profile. */
+export function useRestoreBackup(onRestored: () => void): Action<[]> {
+  const formatter = useFormatter();
+  const { data: profiles = [] } = useProfileList();
+  const clearCachedData = useClearCachedData();
+  const isReplacing = profiles.length > 0;
+
+  function confirmRestore(summary: BackupSummary): Promise<boolean> {
+    const warnings = [...(isReplacing ? [REPLACEMENT_WARNING] : []), LATER_DOSES_WARNING];
+    return askConfirmation({
+      title: 'Restore this backup?',
+      message: `${describeContents(summary, formatter)}\n\n${warnings.join(' ')}`,
+      confirmLabel: isReplacing ? 'Replace and restore' : 'Restore',
+      isDestructive: isReplacing,
+    });
+  }
+
+  return useAction(async (services) => {
+    try {
+      const backup = await pickBackup(services);
+      if (!backup || !(await confirmRestore(summarizeBackup(backup)))) return;
+      await restoreBackup(services, backup);
+    } catch (error) {
+      return showFailure(error);
+    }
+    clearCachedData();
+    onRestored();
+    void notificationAsync(NotificationFeedbackType.Success);
+    showToast('Backup restored');
+    await askForNotifications(services);
+  });
+}
