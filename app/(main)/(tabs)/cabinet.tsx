@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/TabScreen';
-
-export default function CabinetRoute() {
-  return <TabScreen title="Cabinet">{null}</TabScreen>;
-}
+export { CabinetScreen as default } from '@/components/cabinet/CabinetScreen';

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { spacing } from '@/constants/layout';
+import type { Item } from '@/domain/items/item';
+import type { LabelSummary } from '@/domain/label';
+import { SOURCE_NAMES } from '@/domain/labels/describeProduct';
+import { useItemFormContext } from '@/hooks/editor/useItemForm';
+import { openLabelSearch } from '@/hooks/editor/useSaveItem';
+
+interface LabelLinkRowProps {
+  item: Item | null;
+  label: LabelSummary | null;
+  onUnlink(): void;
+}
+
+export function LabelLinkRow({ item, label, onUnlink }: LabelLinkRowProps) {
+  const { getValues } = useItemFormContext();
+  if (label) {
+    const params = { source: label.source, id: label.id, itemId: item?.id };
+    // A new item's label is the screen behind the editor.
+    const openLabel = () => router.push({ pathname: '/label/[source]/[id]', params });
+    return (
+      <View style={styles.row}>
+        <Badge label={SOURCE_NAMES[label.source].short} tone="info" icon="link" />
+        <View style={styles.links}>
+          {item && <TextLink label="View label" onPress={openLabel} />}
+          <TextLink label="Unlink" accessibilityLabel="Unlink label" onPress={onUnlink} />
+        </View>
+      </View>
+    );
+  }
+  if (!item) {
+    return (
+      <Text variant="caption" isSecondary>
+        You can link its official label after saving.
+      </Text>
+    );
+  }
+  return (
+    <TextLink
+      label="Link a label"
+      icon="link"
+      onPress={() => openLabelSearch({ id: item.id, name: getValues('name') })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xl },
+});

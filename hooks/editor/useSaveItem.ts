@@ -1,0 +1,87 @@
+import { impactAsync } from 'expo-haptics';
+import { router } from 'expo-router';
+
+import { findDuplicateItem } from '@/domain/items/findDuplicateItem';
+import { hasReminders, type Item, type ItemDetails } from '@/domain/items/item';
+import { getSearchHref } from '@/hooks/label/labelRoute';
+import { askAboutReminders } from '@/hooks/reminders/askAboutReminders';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useFormatter, useWallClock } from '@/hooks/useClock';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useServices } from '@/hooks/useServices';
+import { loadItems } from '@/services/items/loadItems';
+import { previewSchedule } from '@/services/items/previewSchedule';
+import { saveItem } from '@/services/items/saveItem';
+import { showToast } from '@/stores/overlayStore';
+
+import { askAboutDuplicate, askAboutPastDoses } from './saveQuestions';
+
+interface SaveOptions {
+  /** Omit it to add an item to the active profile. */
+  itemId?: string;
+  allowLeaving(): void;
+  closeEditor(): void;
+}
+
+export function openLabelSearch(item: Pick<Item, 'id' | 'name'>): void {
+  router.push(getSearchHref({ linkItemId: item.id }, item.name));
+}
+
+/** Asks the questions that a save needs, saves, and closes the editor. */
+export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
+  const { itemId, allowLeaving, closeEditor } = options;
+  const services = useServices();
+  const { activeProfile } = useProfiles();
+  const context = { formatter: useFormatter(), today: useWallClock().date };
+
+  async function confirmAddition(details: ItemDetails): Promise<boolean> {
+    const items = await loadItems(services, activeProfile.id);
+    const duplicate = findDuplicateItem(
+      details,
+      items.filter(({ course }) => !course?.isFinished),
+    );
+    if (!duplicate) return true;
+    const choice = await askAboutDuplicate(duplicate, activeProfile.name, context);
+    if (choice === 'openExisting') {
+      allowLeaving();
+      router.replace(`/items/${duplicate.id}`);
+    }
+    return choice === 'addAgain';
+  }
+
+  /** Resolves with null when the user returns to the form. */
+  async function storeItem(details: ItemDetails): Promise<Item | null> {
+    const request = { profileId: activeProfile.id, itemId, details };
+    let result = await saveItem(services, request);
+    if (result.status === 'needsPastDoseChoice') {
+      const preview = await previewSchedule(services, details, itemId);
+      const pastDoseChoice = preview && (await askAboutPastDoses(preview, context));
+      if (pastDoseChoice) result = await saveItem(services, { ...request, pastDoseChoice });
+    }
+    return result.status === 'saved' ? result.item : null;
+  }
+
+  async function announceSavedItem(item: Item): Promise<void> {
+    const message = `${itemId ? 'Saved' : 'Added'} ${item.name}`;
+    if (hasReminders(item) && (await askAboutReminders(services)) !== 'granted') {
+      showToast(`${message}. Notifications are off, so it can’t remind you.`, {
+        label: 'Turn on',
+        onPress: () => router.push('/settings/reminders'),
+      });
+    } else if (!itemId && item.labelRecordId === null) {
+      showToast(message, { label: 'Link a label', onPress: () => openLabelSearch(item) });
+    } else {
+      showToast(message);
+    }
+  }
+
+  return useAction(async (_, details: ItemDetails) => {
+    if (!itemId && !(await confirmAddition(details))) return;
+    const item = await storeItem(details);
+    if (!item) return;
+    void impactAsync();
+    allowLeaving();
+    closeEditor();
+    await announceSavedItem(item);
+  });
+}
