@@ -1,9 +1,11 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, notExists } from 'drizzle-orm';
 
 import type { LabelRecord, LabelSummary } from '@/domain/label';
 
 import type { Connection } from './database';
+import { items } from './schema/items';
 import { labelRecords } from './schema/labels';
+import { linkedBarcodes } from './schema/linkedBarcodes';
 
 export async function upsertLabel(connection: Connection, label: LabelRecord): Promise<void> {
   const { sections, purpose, directions, warnings, fetchedAt, ...summary } = label;
@@ -32,4 +34,23 @@ export async function selectLabelSummaries(
     .from(labelRecords)
     .where(inArray(labelRecords.id, ids));
   return new Map(rows.map(({ summary }) => [summary.id, summary]));
+}
+
+/** Returns the labels other than `excludedId` that no item or linked barcode uses, newest first. */
+export async function selectUnusedLabelIds(
+  connection: Connection,
+  excludedId: string,
+): Promise<string[]> {
+  const isUnusedBy = (table: typeof items | typeof linkedBarcodes) =>
+    notExists(connection.select().from(table).where(eq(table.labelRecordId, labelRecords.id)));
+  const rows = await connection
+    .select({ id: labelRecords.id })
+    .from(labelRecords)
+    .where(and(ne(labelRecords.id, excludedId), isUnusedBy(items), isUnusedBy(linkedBarcodes)))
+    .orderBy(desc(labelRecords.fetchedAt));
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteLabels(connection: Connection, ids: string[]): Promise<void> {
+  await connection.delete(labelRecords).where(inArray(labelRecords.id, ids));
 }

@@ -7,10 +7,15 @@ export const SOURCE_NAMES: Record<LabelSource, { short: string; full: string }> 
   supplementLabel: { short: 'NIH label', full: 'NIH Dietary Supplement Label Database' },
 };
 
-type Product = Pick<Candidate, 'productName' | 'genericName' | 'strength' | 'form'>;
+type DescribedFields = Pick<Candidate, 'productName' | 'genericName' | 'strength' | 'form'>;
 
 /** Returns "Loratadine · 10 mg · Tablet". It omits a generic name that the product's name has. */
-export function describeProduct({ productName, genericName, strength, form }: Product): string {
+export function describeProduct({
+  productName,
+  genericName,
+  strength,
+  form,
+}: DescribedFields): string {
   const isGenericNameRepeated = productName
     .toLowerCase()
     .includes(genericName?.toLowerCase() ?? '');

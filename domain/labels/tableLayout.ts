@@ -11,9 +11,13 @@ export interface ColumnLength {
   preferred: number;
 }
 
-/** A caption or a footnote, which has text only in its first cell. */
+/** A caption or a footnote. The server repeats a merged cell's text in each of its columns. */
 export function isSpanningRow(row: string[]): boolean {
-  return row.length > 1 && row.slice(1).every((cell) => cell === '');
+  const [firstCell, ...otherCells] = row;
+  return (
+    otherCells.length > 0 &&
+    ['', firstCell].some((text) => otherCells.every((cell) => cell === text))
+  );
 }
 
 function getMaxLength(texts: string[], limit: number): number {

@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/TabScreen';
-
-export default function ScanRoute() {
-  return <TabScreen title="Scan">{null}</TabScreen>;
-}
+export { ScanScreen as default } from '@/components/scan/ScanScreen';

@@ -1,0 +1,29 @@
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useClock';
+import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
+
+interface SavedCopyNoticeProps {
+  fetchedAt: string;
+  error: unknown;
+  onRetry(): void;
+}
+
+/** Shown when the label on screen is the cached copy because the refresh failed. */
+export function SavedCopyNotice({ fetchedAt, error, onRetry }: SavedCopyNoticeProps) {
+  const fetchDate = useFormatter().formatInstantDate(new Date(fetchedAt), 'withYear');
+  const description = describeError(error);
+  const isOffline = description === OFFLINE_DESCRIPTION;
+  return (
+    <Notice
+      tone="warning"
+      icon={isOffline ? 'cloud-offline-outline' : 'time-outline'}
+      title={`Saved copy from ${fetchDate}`}
+      message={
+        isOffline ? 'You’re offline, so the label may have changed since.' : `${description.title}.`
+      }
+    >
+      <Button label="Check for a newer label" variant="outline" size="small" onPress={onRetry} />
+    </Notice>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, WrapRow } from '@/components/ui/Badge';
+import { ProductTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { spacing } from '@/constants/layout';
+import type { Candidate } from '@/domain/label';
+import { describeProduct, KIND_NAMES } from '@/domain/labels/describeProduct';
+import { useIsCompact } from '@/hooks/useTheme';
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  onPress(): void;
+}
+
+export function CandidateRow({ candidate, onPress }: CandidateRowProps) {
+  const { productName, kind, maker, packageDetail, isRepackager } = candidate;
+  const isCompact = useIsCompact();
+  const lines = [describeProduct(candidate), maker ?? 'Maker not listed', packageDetail];
+  const marks = [kind === 'supplement' && KIND_NAMES[kind], isRepackager && 'Repackager'].filter(
+    (mark) => mark !== false,
+  );
+  return (
+    <ListRow
+      isStrong
+      title={productName}
+      subtitle={lines.filter(Boolean).join('\n')}
+      accessibilityLabel={[productName, ...lines, ...marks].filter(Boolean).join(', ')}
+      leading={isCompact ? undefined : <ProductTile kind={kind} />}
+      onPress={onPress}
+    >
+      {marks.length > 0 && (
+        <View style={styles.marks}>
+          <WrapRow>
+            {marks.map((mark) => (
+              <Badge key={mark} label={mark} />
+            ))}
+          </WrapRow>
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ marks: { marginTop: spacing.xs } });
