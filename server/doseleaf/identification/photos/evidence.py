@@ -52,7 +52,7 @@ class Evidence:
 
     def get_prominence(self, word: str) -> float:
         """Returns how large `word` is printed, from 0 (not at all) to 1."""
-        lines = (line for line in self.lines if line.has_phrase(word))
+        lines = (line for line in self.lines if line.has_word(word))
         return max((_measure_prominence(line, self.max_height) for line in lines), default=0)
 
     def list_other_names(self, product_text: str) -> list[str]:

@@ -1,7 +1,8 @@
-"""Recovers known words from a line that OCR has misspelled or run together."""
+"""Reduces a line of a photo to its known words and amounts."""
 
 import re
 from dataclasses import dataclass
+from itertools import pairwise
 
 from rapidfuzz import fuzz
 
@@ -9,28 +10,17 @@ from doseleaf.identification.names.amounts import Amount, find_amounts, remove_a
 from doseleaf.identification.names.vocabulary import Vocabulary
 from doseleaf.identification.names.words import split_words
 from doseleaf.identification.photos.package_words import COMMON_WORDS, SENTENCE_WORDS
+from doseleaf.identification.photos.word_recovery import repair_text, resolve_token
 from doseleaf.text_reading.reader import TextLine
 
-MIN_CORRECTED_LENGTH = 5
-MIN_CORRECTED_LENGTH_IN_SENTENCE = 7
-MIN_PART_LENGTH = 4
-MIN_EMBEDDED_LENGTH = 6
-MIN_LEADING_LENGTH = 4
-MIN_UNKNOWN_WORD_LENGTH = 3
+MIN_UNKNOWN_LETTER_COUNT = 3
 MAX_NAME_NUMBER_LENGTH = 2
-MAX_WORD_LENGTH = 24
 MAX_TITLE_LENGTH = 40
+MIN_FUZZY_LENGTH = 5
 MIN_FUZZY_SCORE = 85
 MAX_STRENGTH_BY_UNIT = {"mg": 3000, "%": 99, "iu": 100_000, "meq": 100}
 
-_PERSON_NAME = re.compile(r"[^\W\d_]+(?:[ ,.'-]{1,2}[^\W\d_]+){1,3}\.?")
-_LETTER_RUN = re.compile(r"[A-Za-z]+")
-_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-zA-Z])")
-_DIGIT_IN_WORD = re.compile(r"(?<=[A-Za-z]{2})[01](?=[A-Za-z]{2})|(?<=[a-z]{4})!")
-_LETTERS_BY_DIGIT = str.maketrans("01!", "oll")
-_LETTER_IN_NUMBER = re.compile(r"(?<=\d)[Oo]{1,3}(?= ?m[cg])", re.IGNORECASE)
-_AMOUNT_START = re.compile(r"(?<=[A-Za-z]{3})(?=\d)")
-_AMOUNT_END = re.compile(r"(\d ?(?:mg|mcg))(?=[a-z])", re.IGNORECASE)
+_PERSON_NAME = re.compile(r"[^\W\d_]+(?:[ ,.'-]{1,2}[^\W\d_]+){0,3}\.?")
 
 
 @dataclass(frozen=True)
@@ -42,8 +32,9 @@ class ParsedLine:
     """The words and numbers as printed. They can hold a person's name and are never sent."""
     words: tuple[str, ...]
     """The known words that `tokens` stand for, and short numbers as in "Omega-3"."""
+    unknown_tokens: tuple[str, ...]
     may_be_person_name: bool
-    """The line is two to four words, of which one is unknown or could be a surname."""
+    """The line is up to four words, of which one is unknown or could be a surname."""
     amounts: tuple[Amount, ...]
 
     @property
@@ -56,26 +47,29 @@ class ParsedLine:
 
     def has_phrase(self, phrase: str) -> bool:
         """Returns whether the line holds the space-free `phrase`, misread letters allowed."""
-        if phrase in self.tokens or phrase in self.words:
-            return True
-        if len(phrase) < MIN_EMBEDDED_LENGTH:
-            return self.letters.startswith(phrase) and len(phrase) >= MIN_LEADING_LENGTH
+        return _contains_approximately(self.letters, phrase)
+
+    def has_word(self, word: str) -> bool:
+        """Only unknown tokens match approximately: "prednisolone" does not show prednisone."""
         return (
-            len(self.letters) >= len(phrase) - 1
-            and fuzz.partial_ratio(phrase, self.letters) >= MIN_FUZZY_SCORE
+            word in self.tokens
+            or word in self.words
+            or word in map("".join, pairwise(self.tokens))
+            or any(_contains_approximately(token, word) for token in self.unknown_tokens)
         )
 
 
 def parse_line(line: TextLine, vocabulary: Vocabulary) -> ParsedLine:
-    text = _repair_text(line.text, vocabulary)
+    text = repair_text(line.text, vocabulary)
     tokens = split_words(remove_amounts(text))
     words: list[str] = []
-    has_unknown_word = False
+    unknown_tokens = []
     for token in tokens:
         if token.isalpha():
-            known_words = _resolve_token(token, vocabulary, is_alone=len(tokens) == 1)
+            known_words = resolve_token(token, vocabulary, is_alone=len(tokens) == 1)
             words += known_words
-            has_unknown_word |= not known_words and len(token) >= MIN_UNKNOWN_WORD_LENGTH
+            if len(token) - len("".join(known_words)) >= MIN_UNKNOWN_LETTER_COUNT:
+                unknown_tokens.append(token)
         elif words and len(token) <= MAX_NAME_NUMBER_LENGTH:
             words.append(token)
     return ParsedLine(
@@ -83,8 +77,9 @@ def parse_line(line: TextLine, vocabulary: Vocabulary) -> ParsedLine:
         letters="".join(split_words(text)),
         tokens=tuple(tokens),
         words=tuple(words),
+        unknown_tokens=tuple(unknown_tokens),
         may_be_person_name=bool(_PERSON_NAME.fullmatch(text))
-        and (has_unknown_word or _has_name_and_surname(words, vocabulary)),
+        and (bool(unknown_tokens) or _has_name_and_surname(words, vocabulary)),
         amounts=tuple(filter(_is_strength, find_amounts(text))),
     )
 
@@ -100,43 +95,8 @@ def _is_strength(amount: Amount) -> bool:
     return 0 < amount.value <= MAX_STRENGTH_BY_UNIT.get(amount.unit, 0)
 
 
-def _repair_text(text: str, vocabulary: Vocabulary) -> str:
-    text = _LETTER_IN_NUMBER.sub(lambda match: "0" * len(match[0]), text)
-    text = _DIGIT_IN_WORD.sub(lambda match: match[0].translate(_LETTERS_BY_DIGIT), text)
-    text = _AMOUNT_END.sub(r"\1 ", _AMOUNT_START.sub(" ", text))
-    return _LETTER_RUN.sub(
-        lambda run: run[0] if run[0].lower() in vocabulary else _CASE_BOUNDARY.sub(" ", run[0]),
-        text,
+def _contains_approximately(text: str, letters: str) -> bool:
+    return (
+        MIN_FUZZY_LENGTH <= len(letters) <= len(text) + 1
+        and fuzz.partial_ratio(letters, text) >= MIN_FUZZY_SCORE
     )
-
-
-def _resolve_token(token: str, vocabulary: Vocabulary, *, is_alone: bool) -> list[str]:
-    if token in vocabulary or token in COMMON_WORDS:
-        return [token]
-    if len(token) < MIN_CORRECTED_LENGTH:
-        return []
-    parts = _split_token(token, vocabulary)
-    if "".join(parts) == token and min(map(len, parts)) >= MIN_PART_LENGTH:
-        return parts
-    # In a sentence, a short unknown word is more often English ("apply") than misread ("apple").
-    is_correctable = is_alone or len(token) >= MIN_CORRECTED_LENGTH_IN_SENTENCE
-    correction = vocabulary.correct_word(token)
-    if correction and (is_correctable or correction.replace("l", "i") == token.replace("l", "i")):
-        return [correction]
-    if "".join(parts) == token:
-        return parts
-    return [part for part in parts if len(part) >= MIN_EMBEDDED_LENGTH]
-
-
-def _split_token(token: str, vocabulary: Vocabulary) -> list[str]:
-    """Returns the known words in `token`, preferring long ones and skipping unknown letters."""
-    best: list[tuple[int, list[str]]] = [(0, [])]
-    for end in range(1, len(token) + 1):
-        options = [best[-1]]
-        for start in range(max(0, end - MAX_WORD_LENGTH), end - 1):
-            part = token[start:end]
-            if part in COMMON_WORDS or part in vocabulary:
-                score, parts = best[start]
-                options.append((score + len(part) ** 2, [*parts, part]))
-        best.append(max(options, key=lambda option: option[0]))
-    return best[-1][1]

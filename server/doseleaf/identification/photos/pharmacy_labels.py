@@ -62,4 +62,6 @@ def select_maker_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
 
 def _is_single_name(line: ParsedLine) -> bool:
     """A person has two names. A drug has one, followed by its salt and release type."""
-    return DRUG_NAME_SUFFIXES.issuperset(line.tokens[1:])
+    suffixes = {*line.tokens[1:], *line.words[1:]}
+    is_known = not line.may_be_person_name or line.words[:1] == line.tokens[:1]
+    return is_known and suffixes <= DRUG_NAME_SUFFIXES

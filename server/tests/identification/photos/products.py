@@ -5,6 +5,7 @@ from tests.identification.names.products import create_supplement
 CALMOL_NDC = "90001-100-01"
 CALMOL_UPC = "036000291452"
 CALMOL_PM_NDC = "90002-100-01"
+PREDNISONE_NDC = "90009-100-01"
 METFORMIN_500_NDC = "90005-100-01"
 METFORMIN_850_NDC = "90005-101-01"
 
@@ -21,6 +22,8 @@ DRUGS = [
     create_drug(6, "Metformin", "Tamarack Labs", strengths=["500 mg"]),
     create_drug(7, "Camila", "Johnson Labs", ingredient="norethindrone", strengths=["0.35 mg"]),
     create_drug(8, "Flexava", "Birchline LLC", ingredient="ibuprofen"),
+    create_drug(9, "Prednisone", "Birchline LLC"),
+    create_drug(10, "Prednisolone", "Birchline LLC"),
 ]
 SUPPLEMENTS = [
     create_supplement(101, "Fernway", "Turmeric"),

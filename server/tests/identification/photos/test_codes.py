@@ -10,6 +10,7 @@ from tests.identification.photos.products import (
     CALMOL_UPC,
     METFORMIN_500_NDC,
     METFORMIN_850_NDC,
+    PREDNISONE_NDC,
     stack_lines,
 )
 
@@ -59,6 +60,10 @@ def test_an_unknown_barcode_falls_back_to_the_name(server):
 
 def test_an_ndc_of_an_unrelated_product_is_ignored(server):
     assert "Metformin" not in server.list_values(f"NDC {METFORMIN_500_NDC}", CALMOL_TITLE)
+
+
+def test_a_similar_drug_name_does_not_confirm_an_ndc(server):
+    assert server.list_values(f"NDC {PREDNISONE_NDC}", ("Prednisolone", 60)) == ["Prednisolone"]
 
 
 @pytest.mark.parametrize(

@@ -20,13 +20,14 @@ def test_only_the_medicine_is_searched(server, patient):
     assert list_leaked_prefixes(server) == []
 
 
-def test_a_patient_above_a_bare_strength_is_not_searched(server):
-    server.identify_lines("CAMILA JOHNSON", "500 MG TABLET", *PHARMACY_LINES)
+@pytest.mark.parametrize("patient", ["CAMILA JOHNSON", "CAMILAJOHNSON", "RUTHJOHNSON"])
+def test_a_patient_above_a_bare_strength_is_not_searched(server, patient):
+    server.identify_lines(patient, "500 MG TABLET", *PHARMACY_LINES)
 
     assert list_leaked_prefixes(server) == []
 
 
-@pytest.mark.parametrize("patient", ["CAMILA OKAFOR", "Ginger Johnson"])
+@pytest.mark.parametrize("patient", ["CAMILA OKAFOR", "Ginger Johnson", "CAMILAOKAFOR"])
 def test_a_patient_on_a_cropped_label_is_not_searched(server, patient):
     server.identify_lines((patient, 60), "METFORMIN 500 MG")
 
