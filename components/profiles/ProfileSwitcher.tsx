@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/layout';
+import { useDueProfileIds } from '@/hooks/doses/useDueProfileIds';
 import { useProfiles } from '@/hooks/useProfiles';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
@@ -17,7 +18,7 @@ export function ProfileSwitcher() {
   const colors = useColors();
   const { activeProfile } = useProfiles();
   const [isOpen, setIsOpen] = useState(false);
-  const dueProfileIds: string[] = [];
+  const dueProfileIds = useDueProfileIds();
   const isOtherDoseDue = dueProfileIds.some((id) => id !== activeProfile.id);
   const dueSentence = isOtherDoseDue ? '. Someone else has a dose due' : '';
 

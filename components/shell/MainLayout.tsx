@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 
+import { useResponseOutcome } from '@/hooks/doses/useResponseOutcome';
 import { ProfilesContext, useProfileList } from '@/hooks/useProfiles';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -10,6 +11,7 @@ import { useStackOptions } from './useStackOptions';
 export function MainLayout() {
   const stackOptions = useStackOptions();
   const { data: profiles } = useProfileList();
+  useResponseOutcome(profiles ?? []);
   const activeProfileId = usePreferencesStore((preferences) => preferences.activeProfileId);
   const context = useMemo(() => {
     if (!profiles?.length) return null;

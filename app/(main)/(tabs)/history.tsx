@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/TabScreen';
-
-export default function HistoryRoute() {
-  return <TabScreen title="History">{null}</TabScreen>;
-}
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

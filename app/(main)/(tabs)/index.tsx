@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/TabScreen';
-
-export default function TodayRoute() {
-  return <TabScreen title="Today">{null}</TabScreen>;
-}
+export { TodayScreen as default } from '@/components/today/TodayScreen';

@@ -1,0 +1,102 @@
+import { Badge, WrapRow } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card, RowGroup } from '@/components/ui/Card';
+import { TimeField } from '@/components/ui/DateTimeField';
+import { RadioRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Dose } from '@/domain/doses/dose';
+import { isAnswered, isOpen } from '@/domain/doses/doseEvent';
+import { useDayWording } from '@/hooks/doses/useDayWording';
+import type { DoseAnswers } from '@/hooks/doses/useDoseAnswers';
+import { type CorrectedState, useDoseCorrection } from '@/hooks/doses/useDoseCorrection';
+import { useFormatter } from '@/hooks/useClock';
+
+import { AnswerButtons } from './AnswerButtons';
+import { getStateBadge, joinDetails } from './doseWording';
+
+const STATE_OPTIONS: { state: CorrectedState; title: string }[] = [
+  { state: 'taken', title: 'Taken' },
+  { state: 'skipped', title: 'Skipped' },
+  { state: 'missed', title: 'Missed' },
+];
+
+interface DoseSheetProps {
+  dose: Dose;
+  onClose(): void;
+  /** Lets the sheet answer a dose that is not due yet. */
+  answers?: DoseAnswers;
+}
+
+function CorrectionForm({ dose, onClose }: DoseSheetProps) {
+  const form = useDoseCorrection(dose, onClose);
+  const { getDayPhrase } = useDayWording();
+  const options = STATE_OPTIONS.filter(({ state }) => state !== 'missed' || form.canBeMissed);
+  return (
+    <>
+      {!dose.isAsNeeded && (
+        <RowGroup>
+          {options.map(({ state, title }) => (
+            <RadioRow
+              key={state}
+              title={title}
+              isSelected={state === form.state}
+              onSelect={() => form.setState(state)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {form.state === 'taken' && (
+        <Card>
+          <TimeField label="Taken at" value={form.time} onChange={form.setTime} />
+          {form.takenDate !== dose.date && (
+            <Text variant="small" isSecondary>
+              {`Recorded as taken ${getDayPhrase(form.takenDate)}.`}
+            </Text>
+          )}
+        </Card>
+      )}
+      <Button label="Save" isLoading={form.save.isRunning} onPress={form.save.run} />
+      {isAnswered(dose) && (
+        <Button
+          label={dose.isAsNeeded ? 'Remove this dose' : 'Clear this answer'}
+          variant={dose.isAsNeeded ? 'danger' : 'subtle'}
+          onPress={form.undo.run}
+        />
+      )}
+    </>
+  );
+}
+
+function UpcomingDoseActions({ dose, answers, onClose }: DoseSheetProps) {
+  if (dose.isProjected || !answers) {
+    return <Text isSecondary>You can mark this dose closer to its day.</Text>;
+  }
+  return (
+    <AnswerButtons
+      isDisabled={answers.isLocked}
+      onAnswer={(state) => {
+        onClose();
+        void answers.answer([dose], state);
+      }}
+    />
+  );
+}
+
+/** Shows one dose and corrects its state or time. */
+export function DoseSheet(props: DoseSheetProps) {
+  const { dose, onClose } = props;
+  const formatter = useFormatter();
+  const { getDayName } = useDayWording();
+  const schedule = dose.isAsNeeded ? 'As needed' : formatter.formatTime(dose.time);
+  const isUpcoming = isOpen(dose) && !dose.isDue;
+  return (
+    <Sheet title={dose.itemName} onClose={onClose}>
+      <WrapRow>
+        <Text isSecondary>{joinDetails(getDayName(dose.date), schedule, dose.doseText)}</Text>
+        {isOpen(dose) && <Badge {...getStateBadge(dose)} />}
+      </WrapRow>
+      {isUpcoming ? <UpcomingDoseActions {...props} /> : <CorrectionForm {...props} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { ProductTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { toWallClock } from '@/domain/wallClock';
+import { useDayWording } from '@/hooks/doses/useDayWording';
+import type { TodayData } from '@/hooks/today/useToday';
+import { useIsCompact } from '@/hooks/useTheme';
+import type { ItemOverview } from '@/services/items/loadItems';
+
+import { LogDoseSheet } from './LogDoseSheet';
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
+
+interface AsNeededSectionProps {
+  data: TodayData;
+  controls: DoseControls;
+}
+
+/** The doses logged on the selected day and, on today's page, the items that can be logged. */
+export function AsNeededSection({ data: { day, items, now }, controls }: AsNeededSectionProps) {
+  const isCompact = useIsCompact();
+  const { getDayPhrase } = useDayWording();
+  const [loggingItem, setLoggingItem] = useState<ItemOverview | null>(null);
+  const asNeededItems = day.date === now.date ? items.filter((item) => item.isAsNeeded) : [];
+  if (asNeededItems.length + day.asNeededDoses.length === 0) return null;
+
+  function describeLastDose({ lastTakenAt }: ItemOverview): string {
+    if (!lastTakenAt) return 'No dose logged yet';
+    const { date, time } = toWallClock(lastTakenAt, now.timeZone);
+    return `Last taken ${getDayPhrase(date)} at ${controls.formatter.formatTime(time)}`;
+  }
+
+  function renderItem(item: ItemOverview) {
+    const logButton = (
+      <Button
+        label="Log dose"
+        accessibilityLabel={`Log dose: ${item.name}`}
+        variant="outline"
+        size="small"
+        onPress={() => setLoggingItem(item)}
+      />
+    );
+    return (
+      <ListRow
+        key={item.id}
+        isStrong
+        title={item.name}
+        subtitle={describeLastDose(item)}
+        leading={!isCompact && <ProductTile kind={controls.productKinds.get(item.id)} />}
+        trailing={!isCompact && logButton}
+      >
+        {isCompact && logButton}
+      </ListRow>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading title="As needed" icon="hand-left-outline" />
+      {asNeededItems.length > 0 && <RowGroup>{asNeededItems.map(renderItem)}</RowGroup>}
+      {day.asNeededDoses.length > 0 && (
+        <RowGroup>
+          {day.asNeededDoses.map((dose) => (
+            <TodayDoseRow key={dose.id} dose={dose} controls={controls} details={dose.doseText} />
+          ))}
+        </RowGroup>
+      )}
+      {loggingItem && (
+        <LogDoseSheet
+          item={loggingItem}
+          lastDoseDescription={describeLastDose(loggingItem)}
+          onClose={() => setLoggingItem(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { RowGroup } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/domain/formatter';
+import { useDayWording } from '@/hooks/doses/useDayWording';
+import { useAction } from '@/hooks/useAction';
+import { resolveCourseOverrun } from '@/services/doses/answerDoses';
+import type { CourseOverrun } from '@/services/doses/loadToday';
+
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
+
+const MAX_LISTED_DOSE_COUNT = 3;
+
+interface CourseOverrunCardProps {
+  overrun: CourseOverrun;
+  controls: DoseControls;
+}
+
+/** Asks whether the missed doses that have extended a dose-count course were in fact taken. */
+export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps) {
+  const { item, missedDoses } = overrun;
+  const { getDayName } = useDayWording();
+  const resolve = useAction((services, state: 'taken' | 'missed') =>
+    resolveCourseOverrun(services, item.id, state),
+  );
+  const isSingle = missedDoses.length === 1;
+  const pronoun = isSingle ? 'it' : 'them';
+  const unlistedCount = missedDoses.length - MAX_LISTED_DOSE_COUNT;
+
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle-outline"
+      title={
+        isSingle ? 'Did you take this dose?' : `Did you take these ${missedDoses.length} doses?`
+      }
+      message={`The ${item.name} course is running past its planned end to make up for ${pronoun}.`}
+    >
+      <RowGroup>
+        {missedDoses.slice(0, MAX_LISTED_DOSE_COUNT).map((dose) => (
+          <TodayDoseRow
+            key={dose.id}
+            dose={dose}
+            controls={controls}
+            details={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
+          />
+        ))}
+      </RowGroup>
+      {unlistedCount > 0 && (
+        <Text variant="small">{`And ${formatCount(unlistedCount, 'more dose')}, listed in History.`}</Text>
+      )}
+      <ButtonRow>
+        <Button
+          label={isSingle ? 'Yes, I took it' : 'Yes, I took them all'}
+          variant="outline"
+          size="small"
+          isDisabled={controls.answers.isLocked}
+          onPress={() => resolve.run('taken')}
+        />
+        <Button
+          label={`No, I missed ${pronoun}`}
+          variant="outline"
+          size="small"
+          isDisabled={controls.answers.isLocked}
+          onPress={() => resolve.run('missed')}
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}

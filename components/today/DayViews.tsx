@@ -1,0 +1,81 @@
+import { Chip } from '@/components/ui/Chip';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { StateView } from '@/components/ui/StateView';
+import type { TodayData } from '@/hooks/today/useToday';
+
+import { AsNeededSection } from './AsNeededSection';
+import { CourseOverrunCard } from './CourseOverrunCard';
+import { DayEndNotice } from './DayEndNotice';
+import { EmptyToday } from './EmptyToday';
+import { LastAnswerBar } from './LastAnswerBar';
+import { NextDoseCard } from './NextDoseCard';
+import { NotificationsBanner } from './NotificationsBanner';
+import { PeriodGroup } from './PeriodGroup';
+import { RefillNotices } from './RefillNotices';
+import type { DoseControls } from './TodayDoseRow';
+import { ZoneChangeCard } from './ZoneChangeCard';
+
+interface DayViewProps {
+  data: TodayData;
+  controls: DoseControls;
+}
+
+export function CurrentDayView({ data, controls }: DayViewProps) {
+  const { day, items, nextDoses, zoneChange, courseOverruns } = data;
+  if (items.length === 0) {
+    return (
+      <>
+        <NotificationsBanner />
+        <EmptyToday />
+      </>
+    );
+  }
+
+  const nextDoseIds = nextDoses.map(({ id }) => id);
+  return (
+    <>
+      {zoneChange && <ZoneChangeCard notice={zoneChange} controls={controls} />}
+      {courseOverruns.map((overrun) => (
+        <CourseOverrunCard key={overrun.item.id} overrun={overrun} controls={controls} />
+      ))}
+      <DayEndNotice data={data} />
+      {nextDoses.length > 0 && <NextDoseCard data={data} controls={controls} />}
+      <LastAnswerBar controls={controls} />
+      <NotificationsBanner />
+      <RefillNotices items={items} />
+      {day.periods.map(({ period, doses }) => (
+        <PeriodGroup
+          key={period}
+          period={period}
+          doses={doses.filter(({ id }) => !nextDoseIds.includes(id))}
+          controls={controls}
+        />
+      ))}
+      <AsNeededSection data={data} controls={controls} />
+    </>
+  );
+}
+
+export function OtherDayView({ data, controls, onReturn }: DayViewProps & { onReturn(): void }) {
+  const { day } = data;
+  return (
+    <>
+      <SectionHeading
+        title={controls.formatter.formatDate(day.date, 'weekdayMonthDay')}
+        trailing={<Chip label="Back to today" icon="return-down-back" onPress={onReturn} />}
+      />
+      {day.periods.length + day.asNeededDoses.length === 0 && (
+        <StateView
+          icon="calendar-clear-outline"
+          tone="neutral"
+          title="No doses on this day"
+          message="Pick another day above, or go back to today."
+        />
+      )}
+      {day.periods.map(({ period, doses }) => (
+        <PeriodGroup key={period} period={period} doses={doses} controls={controls} />
+      ))}
+      <AsNeededSection data={data} controls={controls} />
+    </>
+  );
+}

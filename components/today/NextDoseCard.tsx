@@ -1,0 +1,130 @@
+import { View } from 'react-native';
+
+import { AnswerButtons } from '@/components/doses/AnswerButtons';
+import { describeTakenCount, getTakeAllLabel } from '@/components/doses/doseWording';
+import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
+import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card, Divider } from '@/components/ui/Card';
+import { ProductTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/layout';
+import type { Dose } from '@/domain/doses/dose';
+import { useDayWording } from '@/hooks/doses/useDayWording';
+import type { TodayData } from '@/hooks/today/useToday';
+import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
+
+import { NextDoseListItem } from './NextDoseListItem';
+import type { DoseControls } from './TodayDoseRow';
+import { getCountdownBadge } from './todayWording';
+
+interface NextDoseCardProps {
+  data: TodayData;
+  controls: DoseControls;
+}
+
+function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }) {
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const { answers } = controls;
+  const course = data.items.find(({ id }) => id === dose.itemId)?.course;
+  return (
+    <>
+      <View style={styles.dose}>
+        {!isCompact && <ProductTile kind={controls.productKinds.get(dose.itemId)} size={52} />}
+        <View style={styles.texts}>
+          <Text variant={isCompact ? 'bodyStrong' : 'headline'}>{dose.itemName}</Text>
+          {dose.doseText !== '' && (
+            <Text variant={isCompact ? 'small' : 'body'}>{dose.doseText}</Text>
+          )}
+          {course && (
+            <Text variant="caption" isSecondary>
+              {describeTakenCount(course)}
+            </Text>
+          )}
+          <WrapRow>
+            <ItemFindingBadges itemId={dose.itemId} />
+          </WrapRow>
+        </View>
+      </View>
+      <AnswerButtons
+        isDisabled={answers.isLocked}
+        onAnswer={(state) => answers.answer([dose], state)}
+      />
+    </>
+  );
+}
+
+function SeveralDoses({ data: { nextDoses }, controls }: NextDoseCardProps) {
+  const { answers } = controls;
+  return (
+    <>
+      <View>
+        {nextDoses.map((dose) => (
+          <View key={dose.id}>
+            <Divider />
+            <NextDoseListItem dose={dose} controls={controls} />
+          </View>
+        ))}
+      </View>
+      <Button
+        label={getTakeAllLabel(nextDoses.length)}
+        icon="checkmark-done"
+        isDisabled={answers.isLocked}
+        onPress={() => answers.answer(nextDoses, 'taken')}
+      />
+    </>
+  );
+}
+
+/** The doses at the earliest unanswered time. `data.nextDoses` must not be empty. */
+export function NextDoseCard(props: NextDoseCardProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { getDayName } = useDayWording();
+  const { nextDoses, now } = props.data;
+  const { formatter } = props.controls;
+  const [dose] = nextDoses;
+  const isSingle = nextDoses.length === 1;
+  const badges: BadgeProps[] = [];
+  if (dose.date !== now.date) {
+    badges.push({ label: getDayName(dose.date), tone: 'info', icon: 'calendar-outline' });
+  }
+  if (dose.date === now.date || dose.isDue) badges.push(getCountdownBadge(dose, now, formatter));
+
+  return (
+    <Card role="region" aria-label="Next dose" style={styles.card}>
+      <View style={styles.header}>
+        <View>
+          <Text
+            role="heading"
+            variant="captionStrong"
+            color={colors.tones.success.text}
+            style={styles.caption}
+          >
+            {isSingle ? 'Next dose' : 'Next doses'}
+          </Text>
+          <Text variant="headline">{formatter.formatTime(dose.time)}</Text>
+        </View>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </View>
+      {isSingle ? <SingleDose {...props} dose={dose} /> : <SeveralDoses {...props} />}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderColor: colors.tones.success.border, borderWidth: 1.5 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  caption: { letterSpacing: 0.5, textTransform: 'uppercase' },
+  dose: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+}));

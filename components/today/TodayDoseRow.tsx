@@ -1,0 +1,43 @@
+import { DoseRow } from '@/components/doses/DoseRow';
+import type { Dose } from '@/domain/doses/dose';
+import { isOpen } from '@/domain/doses/doseEvent';
+import type { Formatter } from '@/domain/formatter';
+import type { LocalDate } from '@/domain/wallClock';
+import type { DoseAnswers } from '@/hooks/doses/useDoseAnswers';
+import type { ProductKinds } from '@/hooks/doses/useProductKinds';
+
+/** What every part of Today needs to show and answer a dose. */
+export interface DoseControls {
+  today: LocalDate;
+  answers: DoseAnswers;
+  formatter: Formatter;
+  productKinds: ProductKinds;
+  openDose(dose: Dose): void;
+}
+
+/** A later day's dose is answered only from the next-dose card or its sheet. */
+export function canTakeFromList(dose: Dose, today: LocalDate): boolean {
+  return isOpen(dose) && dose.date <= today;
+}
+
+interface TodayDoseRowProps {
+  dose: Dose;
+  controls: DoseControls;
+  details?: string;
+}
+
+export function TodayDoseRow({ dose, controls, details }: TodayDoseRowProps) {
+  const { answers } = controls;
+  const takeDose = () => answers.answer([dose], 'taken');
+  return (
+    <DoseRow
+      dose={dose}
+      details={details}
+      kind={controls.productKinds.get(dose.itemId)}
+      formatter={controls.formatter}
+      onOpen={controls.openDose}
+      onTake={canTakeFromList(dose, controls.today) ? takeDose : undefined}
+      isTakeDisabled={answers.isLocked}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { joinDetails } from '@/components/doses/doseWording';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { Dose } from '@/domain/doses/dose';
+import { useDayWording } from '@/hooks/doses/useDayWording';
+import { useAction } from '@/hooks/useAction';
+import { useProfiles } from '@/hooks/useProfiles';
+import { dismissZoneChange, type ZoneChangeNotice } from '@/services/doses/zoneChange';
+
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
+import { formatDuration, getZoneName } from './todayWording';
+
+interface AffectedDosesProps {
+  explanation: string;
+  doses: Dose[];
+  controls: DoseControls;
+}
+
+function AffectedDoses({ explanation, doses, controls }: AffectedDosesProps) {
+  const { getDayName } = useDayWording();
+  if (doses.length === 0) return null;
+  return (
+    <>
+      <Text variant="smallStrong">{explanation}</Text>
+      <RowGroup>
+        {doses.map((dose) => (
+          <TodayDoseRow
+            key={dose.id}
+            dose={dose}
+            controls={controls}
+            details={joinDetails(getDayName(dose.date), controls.formatter.formatTime(dose.time))}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+interface ZoneChangeCardProps {
+  notice: ZoneChangeNotice;
+  controls: DoseControls;
+}
+
+export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
+  const profileId = useProfiles().activeProfile.id;
+  const dismiss = useAction((services) => dismissZoneChange(services, profileId));
+  const { shiftMinutes, passedDoses, closerDoses } = notice;
+  const shift = `${formatDuration(Math.abs(shiftMinutes))} ${shiftMinutes > 0 ? 'forward' : 'back'}`;
+  const shiftSentence = shiftMinutes === 0 ? '' : `The clock moved ${shift}. `;
+
+  return (
+    <Notice
+      tone="info"
+      icon="airplane-outline"
+      title="Your time zone changed"
+      message={`${shiftSentence}Doses now follow ${getZoneName(notice.timeZone)} time.`}
+    >
+      <AffectedDoses
+        explanation="These times have already passed here. Mark any dose that you took."
+        doses={passedDoses}
+        controls={controls}
+      />
+      <AffectedDoses
+        explanation="These come sooner than usual after the last dose. Ask your pharmacist if you’re unsure."
+        doses={closerDoses}
+        controls={controls}
+      />
+      <Button
+        label={passedDoses.length > 0 ? 'I didn’t take the rest' : 'Got it'}
+        variant="outline"
+        size="small"
+        isDisabled={controls.answers.isLocked}
+        onPress={dismiss.run}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,36 @@
+import { getStateBadge } from '@/components/doses/doseWording';
+import type { BadgeProps } from '@/components/ui/Badge';
+import type { Dose } from '@/domain/doses/dose';
+import { getMsUntilDue } from '@/domain/doses/doseEvent';
+import { formatCount, type Formatter } from '@/domain/formatter';
+import type { Supply } from '@/domain/items/supply';
+import { MINUTE_MS, type Moment } from '@/domain/wallClock';
+
+/** Returns "25 min", "2 hr" or "2 hr 5 min". */
+export function formatDuration(minuteCount: number): string {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
+}
+
+/** For a dose that is due or lies later today. */
+export function getCountdownBadge(dose: Dose, now: Moment, formatter: Formatter): BadgeProps {
+  if (dose.isDue && dose.snoozedUntil && dose.snoozedUntil > now.instant) {
+    const label = `Reminder at ${formatter.formatInstantTime(dose.snoozedUntil)}`;
+    return { ...getStateBadge(dose), label };
+  }
+  if (dose.isDue) return getStateBadge(dose);
+  return { label: `In ${formatDuration(Math.ceil(getMsUntilDue(dose, now) / MINUTE_MS))}` };
+}
+
+export function describeSupply({ doseCount, dayCount }: Supply): string {
+  if (doseCount === 0) return 'None left.';
+  const coverage = dayCount ? `, about ${formatCount(dayCount, 'day')}` : '';
+  return `${formatCount(doseCount, 'dose')} left${coverage}.`;
+}
+
+/** Returns "Los Angeles" for America/Los_Angeles. */
+export function getZoneName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}

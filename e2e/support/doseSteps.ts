@@ -1,0 +1,57 @@
+import { expect, type Page } from '@playwright/test';
+
+import { completeOnboarding, getButton, openTab } from './appSteps';
+import { addItem, type ItemEntry } from './itemSteps';
+
+/** Item A of the reminder cases. */
+export const TWICE_DAILY_ITEM = { name: 'Metformin', dose: '1 tablet', times: ['08:00', '20:00'] };
+
+/** Creates the profile Sam with `items` and ends on Today. */
+export async function startWithItems(page: Page, ...items: (ItemEntry & { name: string })[]) {
+  await completeOnboarding(page);
+  for (const item of items) await addItem(page, item);
+  await openTab(page, 'Today');
+}
+
+/** Moves the clock to HH:mm in New York, on the first Monday unless `date` is given. */
+export async function advanceClock(page: Page, time: string, date = '2027-06-07') {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.fastForward(Date.parse(`${date}T${time}:00-04:00`) - now);
+}
+
+export function getNextDoseCard(page: Page) {
+  return page.getByRole('region', { name: 'Next dose' });
+}
+
+/** `summary` is a row's accessible name, such as "Metformin, 8:00 AM, Taken". */
+export function getDoseRow(page: Page, summary: string) {
+  return getButton(page, summary);
+}
+
+export function getHistoryDay(page: Page, dayName: string) {
+  return page.getByRole('region', { name: dayName, exact: true });
+}
+
+export function getNotification(page: Page, title: string) {
+  return page.getByRole('group', { name: `Notification: ${title}` });
+}
+
+export async function answerNotification(page: Page, title: string, action: string | RegExp) {
+  await getNotification(page, title).getByRole('button', { name: action }).click();
+  await expect(getNotification(page, title)).toBeHidden();
+}
+
+export async function dismissToast(page: Page, message: string | RegExp) {
+  await page.getByRole('status').getByText(message).click();
+}
+
+/** Makes the browser report another zone, and opens the app again. */
+export async function travelTo(page: Page, timeZone: string) {
+  await page.addInitScript((newTimeZone) => {
+    const { DateTimeFormat } = Intl;
+    Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {
+      return new DateTimeFormat(locale, { timeZone: newTimeZone, ...options });
+    } as typeof DateTimeFormat;
+  }, timeZone);
+  await page.reload();
+}

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { type LocalDate, type Moment, toMoment } from '@/domain/wallClock';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useProfiles } from '@/hooks/useProfiles';
+import { type Day, loadDay } from '@/services/doses/loadDay';
+import { loadToday, type TodayOverview } from '@/services/doses/loadToday';
+
+export interface TodayData extends TodayOverview {
+  day: Day;
+  now: Moment;
+}
+
+/**
+ * One query, so that the next dose and the day's list never disagree. The caller must remount
+ * when the active profile changes.
+ */
+export function useToday(date: LocalDate): UseQueryResult<TodayData> {
+  const profileId = useProfiles().activeProfile.id;
+  return useDatabaseQuery(
+    ['today', profileId, date],
+    async (services) => {
+      const [overview, day] = await Promise.all([
+        loadToday(services, profileId),
+        loadDay(services, profileId, date),
+      ]);
+      const now = toMoment(services.clock.getNow(), services.clock.getTimeZone());
+      return { ...overview, day, now };
+    },
+    { keepsPreviousData: true },
+  );
+}
