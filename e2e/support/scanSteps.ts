@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from './appSteps';
+
+/** In Barcode mode, switches to Label, takes a photo and stops at its preview. */
+export async function takeLabelPhoto(page: Page) {
+  await page.getByRole('radio', { name: 'Label' }).click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use this photo').waitFor();
+}
+
+export async function chooseLibraryPhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a photo').click();
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Leaves matching API requests unanswered, to keep a loading state on screen. */
+export async function stallRequests(page: Page, pathPattern: string) {
+  await page.route(`**/v1/${pathPattern}`, () => undefined);
+}
