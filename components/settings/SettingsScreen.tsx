@@ -8,11 +8,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { formatCount } from '@/domain/formatter';
+import { useReminderStatus } from '@/hooks/reminders/useReminderStatus';
 import { useEraseEverything } from '@/hooks/settings/useEraseEverything';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useIsCompact } from '@/hooks/useTheme';
-import { loadReminderStatus } from '@/services/reminders/reminderSettings';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { summarizeReminders } from './reminderSummary';
@@ -106,7 +105,7 @@ export function SettingsScreen() {
 }
 
 function RemindersRow() {
-  const { data: status } = useDatabaseQuery(['reminderStatus'], loadReminderStatus);
+  const { data: status } = useReminderStatus();
   const summary = status && summarizeReminders(status);
   return (
     <ListRow

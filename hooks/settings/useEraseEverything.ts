@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { type Action, useAction } from '@/hooks/useAction';
 import { eraseEverything } from '@/services/backup/eraseEverything';
-import { loadReminderStatus } from '@/services/reminders/reminderSettings';
+import { retryServerSync } from '@/services/reminders/reminderSettings';
 import { askChoice, showToast } from '@/stores/overlayStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -29,11 +29,13 @@ export function useEraseEverything(): Action<[]> {
     await eraseEverything(services);
     clearCachedData();
     usePreferencesStore.setState(usePreferencesStore.getInitialState());
-    const { serverStatus } = await loadReminderStatus(services);
-    showToast(
-      serverStatus === 'deletionPending'
-        ? 'Erased from this phone. Keep the app until it has been online, so it can delete your reminders from our server.'
-        : 'Everything was erased',
-    );
+    showToast('Everything was erased from this phone');
+    if ((await retryServerSync(services)) !== 'deletionPending') return;
+    await askChoice({
+      title: 'Reminders are still on our server',
+      message:
+        'Doseleaf couldn’t reach it to delete them, so they may still arrive. Keep the app, and open it again when you are online.',
+      choices: [{ label: 'OK', value: true }],
+    });
   });
 }

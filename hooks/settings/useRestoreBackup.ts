@@ -2,16 +2,13 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { type BackupSummary, summarizeBackup } from '@/domain/backup/backup';
 import { formatCount, type Formatter } from '@/domain/formatter';
+import { askAboutReminders } from '@/hooks/reminders/askAboutReminders';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useClock';
 import { useProfileList } from '@/hooks/useProfiles';
 import { pickBackup, restoreBackup } from '@/services/backup/restoreBackup';
 import { describeError } from '@/services/describeError';
-import {
-  loadReminderStatus,
-  requestNotificationPermission,
-} from '@/services/reminders/reminderSettings';
-import type { Services } from '@/services/services';
+import { loadReminderStatus } from '@/services/reminders/reminderSettings';
 import { askChoice, askConfirmation, showToast } from '@/stores/overlayStore';
 
 import { useClearCachedData } from './useClearCachedData';
@@ -34,14 +31,6 @@ function describeContents(summary: BackupSummary, formatter: Formatter): string 
 /** A dialog, not a toast: the message says what to do next and takes time to read. */
 async function showFailure(error: unknown): Promise<void> {
   await askChoice({ ...describeError(error), choices: [{ label: 'OK', value: true }] });
-}
-
-/** A new phone has never been asked, and its restored reminders would stay silent. */
-async function askForNotifications(services: Services): Promise<void> {
-  const { hasReminderItems, permission } = await loadReminderStatus(services);
-  if (hasReminderItems && permission === 'undetermined') {
-    await requestNotificationPermission(services);
-  }
 }
 
 /** Picks a backup, shows what it holds, and restores it once the user agrees. Needs no profile. */
@@ -73,6 +62,7 @@ export function useRestoreBackup(onRestored: () => void): Action<[]> {
     onRestored();
     void notificationAsync(NotificationFeedbackType.Success);
     showToast('Backup restored');
-    await askForNotifications(services);
+    // A new phone has no notification permission, so its restored reminders would stay silent.
+    if ((await loadReminderStatus(services)).hasReminderItems) await askAboutReminders(services);
   });
 }
