@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useEntitlementCheck } from '@/hooks/pro/useEntitlementCheck';
 import { useProfileList } from '@/hooks/useProfiles';
 import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { useOverlayStore } from '@/stores/overlayStore';
@@ -37,6 +38,7 @@ export function RootLayout() {
 
 function RootNavigator() {
   useQueryRefresh();
+  useEntitlementCheck();
   const stackOptions = useStackOptions();
   const { data: profiles, error, refetch } = useProfileList();
 

@@ -32,3 +32,7 @@ export interface ChatMessage {
   answer: AnswerDetails | null;
   createdAt: Date;
 }
+
+export function toChatLabel({ source, id, productName }: LabelSummary): ChatLabel {
+  return { source, id, productName };
+}

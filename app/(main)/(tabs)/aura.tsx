@@ -1,5 +1,1 @@
-import { TabScreen } from '@/components/shell/TabScreen';
-
-export default function AuraRoute() {
-  return <TabScreen title="Aura">{null}</TabScreen>;
-}
+export { AuraScreen as default } from '@/components/aura/AuraScreen';

@@ -1,0 +1,1 @@
+export { HealthWeekScreen as default } from '@/components/health/HealthWeekScreen';

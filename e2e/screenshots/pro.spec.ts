@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getText } from '../support/appSteps';
+import { test } from '../support/fixtures';
+import {
+  changeScenario,
+  FUTURE_END,
+  getChart,
+  openAfterOnboarding,
+  PAST_END,
+} from '../support/proSteps';
+
+/** The app reloads the entitlement and the health data when it returns to the foreground. */
+async function returnWithScenario(page: Page, scenario: Record<string, string>) {
+  await changeScenario(page, scenario);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+test('paywall', async ({ page, saveScreenshot }) => {
+  await openAfterOnboarding(page, '/paywall');
+  const subscribeButton = getButton(page, /^Subscribe/);
+  await subscribeButton.waitFor();
+  await saveScreenshot('paywall');
+  await changeScenario(page, { purchase: 'failed' });
+  await subscribeButton.click();
+  await saveScreenshot('paywall-failed');
+  await getButton(page, 'OK').click();
+  await returnWithScenario(page, { subscriptionEnd: PAST_END });
+  await saveScreenshot('paywall-expired', { height: 1000 });
+  await changeScenario(page, { purchase: 'pending' });
+  await subscribeButton.click();
+  await saveScreenshot('paywall-pending');
+  await returnWithScenario(page, { subscriptionEnd: FUTURE_END });
+  await saveScreenshot('paywall-subscribed');
+  await returnWithScenario(page, { subscriptionEnd: '', store: 'unavailable' });
+  await saveScreenshot('paywall-unavailable');
+  await changeScenario(page, { store: 'unreachable' });
+  await page.reload();
+  await getButton(page, 'Try again').waitFor();
+  await saveScreenshot('paywall-unreachable');
+});
+
+test.describe(() => {
+  test.use({ scenario: { subscriptionEnd: FUTURE_END, health: 'denied' } });
+
+  test('Health Week', async ({ page, saveScreenshot }) => {
+    await openAfterOnboarding(page, '/health-week');
+    await getButton(page, 'Continue').waitFor();
+    await saveScreenshot('health-permission');
+    await getButton(page, 'Continue').click();
+    await getText(page, 'Health access is off').waitFor();
+    await saveScreenshot('health-denied');
+    await returnWithScenario(page, { health: 'available' });
+    await getChart(page, 'Steps').waitFor();
+    await saveScreenshot('health-week', { height: 1400 });
+    await getButton(page, 'Show each day: Sleep').click();
+    await saveScreenshot('health-each-day', { height: 1400 });
+    for (const health of ['stepsOnly', 'empty', 'updateRequired', 'unavailable', 'failing']) {
+      await returnWithScenario(page, { health });
+      await saveScreenshot(`health-${health.replace(/[A-Z]/, '-$&').toLowerCase()}`);
+    }
+  });
+});
