@@ -25,7 +25,6 @@ interface IdentityCardProps {
 
 export function IdentityCard({ label, product, basis }: IdentityCardProps) {
   const isCompact = useIsCompact();
-  const description = describeProduct({ ...product, genericName: label.genericName });
   return (
     <Card>
       <View style={styles.row}>
@@ -35,7 +34,7 @@ export function IdentityCard({ label, product, basis }: IdentityCardProps) {
             {product.productName}
           </Text>
           <Text variant="small" isSecondary>
-            {[description, label.maker].filter(Boolean).join('\n')}
+            {describeProduct({ ...label, ...product }).join('\n')}
           </Text>
         </View>
       </View>

@@ -1,14 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { AllergyFindingCard } from '@/components/findings/AllergyFindingCard';
 import { RecallCard } from '@/components/findings/RecallCard';
 import { RepeatedIngredientNotice } from '@/components/findings/RepeatedIngredientNotice';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { ErrorState } from '@/components/ui/StateView';
-import type { LabelParams } from '@/hooks/label/labelRoute';
+import { getSearchHref, type LabelParams } from '@/hooks/label/labelRoute';
 import { useLabel } from '@/hooks/label/useLabel';
 import { useLabelSubject } from '@/hooks/label/useLabelSubject';
+import { useAllergyNames } from '@/hooks/useAllergyNames';
+import { useProfiles } from '@/hooks/useProfiles';
 
 import { BarcodeLinkNotice } from './BarcodeLinkNotice';
 import { IdentityCard } from './IdentityCard';
@@ -21,13 +24,23 @@ export function LabelScreen() {
   const params = useLocalSearchParams<LabelParams>();
   const { label, refreshError, refresh } = useLabel(params);
   const subject = useLabelSubject(label, params);
+  // The label waits for the allergies, so that it never shows without its match.
+  const allergyNames = useAllergyNames(useProfiles().activeProfile.id);
 
-  if (!label || !subject) {
+  if (!label || !subject || allergyNames.isPending) {
     const isFailed = !label && refreshError;
     return (
       <Screen title="Label">
         {isFailed ? (
-          <ErrorState error={refreshError} onRetry={refresh} />
+          <ErrorState error={refreshError} onRetry={refresh}>
+            <Button
+              label="Search for it"
+              variant="outline"
+              onPress={() =>
+                router.replace(getSearchHref({ linkItemId: params.itemId ?? params.linkItemId }))
+              }
+            />
+          </ErrorState>
         ) : (
           <Skeleton cardCount={5} />
         )}

@@ -1,5 +1,5 @@
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
 import { useFormatter } from '@/hooks/useClock';
 import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
 
@@ -23,7 +23,7 @@ export function SavedCopyNotice({ fetchedAt, error, onRetry }: SavedCopyNoticePr
         isOffline ? 'You’re offline, so the label may have changed since.' : `${description.title}.`
       }
     >
-      <Button label="Check for a newer label" variant="outline" size="small" onPress={onRetry} />
+      <TextLink label="Check for a newer label" icon="refresh" onPress={onRetry} />
     </Notice>
   );
 }

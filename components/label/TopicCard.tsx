@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { LabelRecord, LabelSection } from '@/domain/label';
 import type { Highlighter } from '@/domain/labels/allergyHighlights';
@@ -36,7 +36,15 @@ export function TopicCard(props: TopicCardProps) {
         </Text>
       )}
       {sections.map((section, index) => (
-        <QuotedSection key={index} section={section} {...sectionProps} />
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {sections.length > 1 && (
+            <Text role="heading" variant="smallStrong" isSecondary>
+              {section.heading}
+            </Text>
+          )}
+          <QuotedSection section={section} {...sectionProps} />
+        </Fragment>
       ))}
     </Card>
   );

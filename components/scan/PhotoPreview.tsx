@@ -35,7 +35,7 @@ export function PhotoPreview({ uri, onRetake, onConfirm }: PhotoPreviewProps) {
         Can you read the name?
       </Text>
       <Text variant="small" isSecondary isCentered>
-        The photo is sent only to read its text, and is not kept.
+        It is sent only to be read, and not kept.
       </Text>
     </Screen>
   );

@@ -14,9 +14,9 @@ interface CandidateRowProps {
 }
 
 export function CandidateRow({ candidate, onPress }: CandidateRowProps) {
-  const { productName, kind, maker, packageDetail, isRepackager } = candidate;
+  const { productName, kind, packageDetail, isRepackager } = candidate;
   const isCompact = useIsCompact();
-  const lines = [describeProduct(candidate), maker ?? 'Maker not listed', packageDetail];
+  const lines = [...describeProduct(candidate), packageDetail].filter(Boolean);
   const marks = [kind === 'supplement' && KIND_NAMES[kind], isRepackager && 'Repackager'].filter(
     (mark) => mark !== false,
   );
@@ -24,8 +24,8 @@ export function CandidateRow({ candidate, onPress }: CandidateRowProps) {
     <ListRow
       isStrong
       title={productName}
-      subtitle={lines.filter(Boolean).join('\n')}
-      accessibilityLabel={[productName, ...lines, ...marks].filter(Boolean).join(', ')}
+      subtitle={lines.join('\n')}
+      accessibilityLabel={[productName, ...lines, ...marks].join(', ')}
       leading={isCompact ? undefined : <ProductTile kind={kind} />}
       onPress={onPress}
     >

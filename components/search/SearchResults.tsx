@@ -2,6 +2,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { ErrorState } from '@/components/ui/StateView';
 import type { Candidate } from '@/domain/label';
 import type { NameSearch } from '@/hooks/search/useNameSearch';
+import { isInputError } from '@/services/identification/searchByName';
 
 import { CandidateList } from './CandidateList';
 import { FilterChips } from './FilterChips';
@@ -36,7 +37,12 @@ export function SearchResults({ query, search, canScanInstead, onSelect }: Searc
       <SearchPage>
         {filterChips}
         {results.isPending && <Skeleton cardCount={4} />}
-        {results.isError && <ErrorState error={results.error} onRetry={results.refetch} />}
+        {results.isError && (
+          <ErrorState
+            error={results.error}
+            onRetry={isInputError(results.error) ? undefined : results.refetch}
+          />
+        )}
         {results.isSuccess && <NoSearchResults query={query} canScanInstead={canScanInstead} />}
       </SearchPage>
     );

@@ -42,12 +42,12 @@ export function SearchStart({ onSelect }: { onSelect(query: string): void }) {
         <ListRow
           icon="text-outline"
           title="A brand or an ingredient"
-          subtitle="Add the strength or maker for a shorter list"
+          subtitle="Add the strength or the maker to get a shorter list"
         />
         <ListRow
           icon="barcode-outline"
           title="A code from the package"
-          subtitle="The NDC, or the digits under the barcode"
+          subtitle="The NDC number, or the digits under the barcode"
         />
       </RowGroup>
     </>

@@ -7,17 +7,19 @@ export const SOURCE_NAMES: Record<LabelSource, { short: string; full: string }> 
   supplementLabel: { short: 'NIH label', full: 'NIH Dietary Supplement Label Database' },
 };
 
-type DescribedFields = Pick<Candidate, 'productName' | 'genericName' | 'strength' | 'form'>;
+type DescribedFields = Pick<
+  Candidate,
+  'productName' | 'genericName' | 'strength' | 'form' | 'maker'
+>;
 
-/** Returns "Loratadine · 10 mg · Tablet". It omits a generic name that the product's name has. */
-export function describeProduct({
-  productName,
-  genericName,
-  strength,
-  form,
-}: DescribedFields): string {
-  const isGenericNameRepeated = productName
-    .toLowerCase()
-    .includes(genericName?.toLowerCase() ?? '');
-  return [!isGenericNameRepeated && genericName, strength, form].filter(Boolean).join(' · ');
+/** Returns the lines under a product's name. It omits a generic name that the name already has. */
+export function describeProduct(product: DescribedFields): string[] {
+  const { productName, genericName, strength, form, maker } = product;
+  const isGenericNameNew =
+    !!genericName && !productName.toLowerCase().includes(genericName.toLowerCase());
+  return [
+    isGenericNameNew ? genericName : '',
+    [strength, form].filter(Boolean).join(' · '),
+    maker ?? 'Maker not listed',
+  ].filter(Boolean);
 }

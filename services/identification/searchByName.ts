@@ -1,6 +1,7 @@
 import type { Candidate, LabelRecord } from '@/domain/label';
 import { toProduct } from '@/domain/labels/productIdentity';
 import { type Identification, identifyName, type NameRequest } from '@/services/api';
+import { ApiError } from '@/services/apiClient';
 import type { Services } from '@/services/services';
 
 export type SearchFilters = NonNullable<NameRequest['filters']>;
@@ -35,4 +36,9 @@ export function getNextOffset(pages: Identification[]): number | undefined {
   const loadedCount = pages.reduce((count, page) => count + page.candidates.length, 0);
   const hasMore = lastPage.candidates.length > 0 && loadedCount < (lastPage.total ?? 0);
   return hasMore ? loadedCount : undefined;
+}
+
+/** True when the query itself was refused, so that sending it again cannot help. */
+export function isInputError(error: unknown): boolean {
+  return error instanceof ApiError && ['invalidBarcode', 'invalidRequest'].includes(error.code);
 }
