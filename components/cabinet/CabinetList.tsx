@@ -8,9 +8,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { pageContent, spacing } from '@/constants/layout';
+import { useCurrentDoses } from '@/hooks/cabinet/useCurrentDoses';
 import { useDeleteItem } from '@/hooks/cabinet/useDeleteItem';
 import type { ItemOverview } from '@/services/items/loadItems';
 
+import { CurrentDoseRow } from './CurrentDoseRow';
 import { ItemCard } from './ItemCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -25,6 +27,7 @@ function groupItems(items: ItemOverview[]) {
 
 export function CabinetList({ items, onAdd }: { items: ItemOverview[]; onAdd(): void }) {
   const deletion = useDeleteItem();
+  const currentDoses = useCurrentDoses();
   const header = (
     <View style={styles.header}>
       <ExactAlarmNotice />
@@ -57,7 +60,9 @@ export function CabinetList({ items, onAdd }: { items: ItemOverview[]; onAdd(): 
       renderItem={({ item }) => (
         <View style={styles.row}>
           <SwipeToDelete name={item.name} onDelete={() => deletion.run(item)}>
-            <ItemCard item={item} onDelete={() => deletion.run(item)} />
+            <ItemCard item={item} onDelete={() => deletion.run(item)}>
+              <CurrentDoseRow itemId={item.id} doses={currentDoses} />
+            </ItemCard>
           </SwipeToDelete>
         </View>
       )}

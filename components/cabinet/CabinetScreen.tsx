@@ -13,11 +13,6 @@ import { loadItems } from '@/services/items/loadItems';
 import { AddMedicineSheet } from './AddMedicineSheet';
 import { CabinetList } from './CabinetList';
 
-function describeItemCount(itemCount: number | undefined): string {
-  if (!itemCount) return 'Medicines and supplements';
-  return formatCount(itemCount, 'medicine or supplement', 'medicines and supplements');
-}
-
 export function CabinetScreen() {
   const { id: profileId, name } = useProfiles().activeProfile;
   const items = useDatabaseQuery(['cabinetItems', profileId], (services) =>
@@ -29,7 +24,7 @@ export function CabinetScreen() {
   return (
     <TabScreen
       title="Cabinet"
-      subtitle={describeItemCount(items.data?.length)}
+      subtitle={items.data ? formatCount(items.data.length, 'item') : '…'}
       hasOwnScrolling={items.isSuccess && items.data.length > 0}
     >
       <QueryView query={items}>
@@ -40,7 +35,7 @@ export function CabinetScreen() {
             <StateView
               icon="medkit-outline"
               title={`${name}’s Cabinet is empty`}
-              message="Scan a box or bottle to read its label and set reminders."
+              message="Scan a box or bottle to read its official label and set reminders."
             >
               <Button
                 label="Scan a medicine"

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
 import { Badge } from '@/components/ui/Badge';
@@ -9,95 +10,91 @@ import { ProductTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, spacing } from '@/constants/layout';
-import { describeDoseTime } from '@/domain/items/describeDoseTime';
-import { toWallClock } from '@/domain/wallClock';
-import { useCabinetFindings } from '@/hooks/findings/useCabinetFindings';
+import { spacing } from '@/constants/layout';
+import { useProductKinds } from '@/hooks/doses/useProductKinds';
 import { useFormatter, useWallClock } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useServices';
-import { createThemedStyles, useIsCompact } from '@/hooks/useTheme';
+import { useIsCompact } from '@/hooks/useTheme';
 import type { ItemOverview } from '@/services/items/loadItems';
 
-import { describeCourse, getSupplyBadge, summarizeSchedule } from './itemWording';
+import { describeCourse, describeTiming, getSupplyBadge } from './itemWording';
 
 interface ItemCardProps {
   item: ItemOverview;
   onDelete(): void;
+  /** Controls under the summary, outside its press target. */
+  children: ReactNode;
 }
 
-export function ItemCard({ item, onDelete }: ItemCardProps) {
-  const styles = useStyles();
+export function ItemCard({ item, onDelete, children }: ItemCardProps) {
   const isCompact = useIsCompact();
   const timeZone = useServices().clock.getTimeZone();
   const context = { formatter: useFormatter(), today: useWallClock().date };
-  const kind = useCabinetFindings().data?.find((findings) => findings.item.id === item.id)?.label
-    ?.kind;
-  const { course, supply, lastTakenAt } = item;
+  const kind = useProductKinds().get(item.id);
+  const { course, supply } = item;
   const isCurrent = !course?.isFinished;
-  const details = [
-    item.doseText,
-    isCurrent && summarizeSchedule(item, context),
-    item.isAsNeeded &&
-      lastTakenAt &&
-      `Last taken ${describeDoseTime(toWallClock(lastTakenAt, timeZone), context)}`,
-  ];
+  const details = [item.doseText, isCurrent && describeTiming(item, context, timeZone)];
 
   return (
-    <View style={styles.backing}>
+    <Card style={styles.card}>
       <Touchable
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={onDelete}
         onPress={() => router.push(`/items/${item.id}`)}
+        style={styles.summary}
       >
-        <Card style={styles.card}>
-          {!isCompact && <ProductTile kind={kind} />}
-          <View style={styles.content}>
-            <View style={styles.titleRow}>
-              <Text variant="bodyStrong" style={styles.name}>
-                {item.name}
-              </Text>
-              <Icon name="chevron-forward" size={20} />
-            </View>
-            {details.filter(Boolean).map((detail, index) => (
-              <Text key={index} variant="small" isSecondary>
-                {detail}
-              </Text>
-            ))}
-            {course && isCurrent && (
-              <View style={styles.progress}>
-                <ProgressBar
-                  value={course.takenCount}
-                  total={course.doseCount}
-                  accessibilityLabel="Course"
-                />
-              </View>
-            )}
-            {course && (
-              <Text variant="small" isSecondary>
-                {describeCourse(course, context)}
-              </Text>
-            )}
-            <View style={styles.badges}>
-              <ItemFindingBadges itemId={item.id} />
-              {isCurrent && supply && <Badge {...getSupplyBadge(supply)} />}
-              {isCurrent && !item.isAsNeeded && !item.remindersOn && (
-                <Badge label="Reminders off" icon="notifications-off-outline" />
-              )}
-            </View>
+        {!isCompact && <ProductTile kind={kind} />}
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            <Text variant="bodyStrong" style={styles.name}>
+              {item.name}
+            </Text>
+            <Icon name="chevron-forward" size={20} />
           </View>
-        </Card>
+          {details.filter(Boolean).map((detail, index) => (
+            <Text key={index} variant="small" isSecondary>
+              {detail}
+            </Text>
+          ))}
+          {course && isCurrent && (
+            <View style={styles.progress}>
+              <ProgressBar
+                value={course.takenCount}
+                total={course.doseCount}
+                accessibilityLabel="Course"
+              />
+            </View>
+          )}
+          {course && (
+            <Text variant="small" isSecondary>
+              {describeCourse(course, context)}
+            </Text>
+          )}
+          <View style={styles.badges}>
+            <ItemFindingBadges itemId={item.id} />
+            {isCurrent && supply && <Badge {...getSupplyBadge(supply)} />}
+            {isCurrent && !item.isAsNeeded && !item.remindersOn && (
+              <Badge label="Reminders off" icon="notifications-off-outline" />
+            )}
+          </View>
+        </View>
       </Touchable>
-    </View>
+      {children}
+    </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  // Hides the swipe action while the pressed card is dimmed.
-  backing: { borderRadius: radius.lg, backgroundColor: colors.background },
-  card: { flexDirection: 'row', paddingBottom: spacing.md },
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   content: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   progress: { marginTop: spacing.sm, marginBottom: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
-}));
+});

@@ -1,15 +1,21 @@
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { CourseProgress } from '@/domain/doses/course';
 import { formatCount } from '@/domain/formatter';
-import { describeDay, type WordingContext } from '@/domain/items/describeDoseTime';
+import {
+  describeDay,
+  describeDoseTime,
+  type WordingContext,
+} from '@/domain/items/describeDoseTime';
 import { describeDays, describeSchedule } from '@/domain/items/describeSchedule';
 import type { Supply } from '@/domain/items/supply';
+import { toWallClock } from '@/domain/wallClock';
 import type { ItemOverview } from '@/services/items/loadItems';
 
 /** More times than this are counted instead of listed. */
 const MAX_LISTED_TIMES = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
-export function summarizeSchedule(item: ItemOverview, context: WordingContext): string {
+function summarizeSchedule(item: ItemOverview, context: WordingContext): string {
   const { formatter, today } = context;
   const { times, courseStart } = item;
   const summary =
@@ -20,13 +26,25 @@ export function summarizeSchedule(item: ItemOverview, context: WordingContext): 
   return startsLater ? `${summary} · starts ${describeDay(courseStart, context)}` : summary;
 }
 
+/** The schedule, or for an as-needed item its last dose. */
+export function describeTiming(
+  item: ItemOverview,
+  context: WordingContext,
+  timeZone: string,
+): string {
+  if (!item.isAsNeeded) return summarizeSchedule(item, context);
+  if (!item.lastTakenAt) return 'No dose logged yet';
+  return `Last taken ${describeDoseTime(toWallClock(item.lastTakenAt, timeZone), context)}`;
+}
+
 /** Returns "7 of 21 doses taken · ends Jun 11". */
 export function describeCourse(course: CourseProgress, context: WordingContext): string {
   const { takenCount, doseCount, endDate, isFinished } = course;
   const progress = `${takenCount} of ${formatCount(doseCount, 'dose')} taken`;
   if (!endDate) return progress;
   const verb = isFinished && endDate <= context.today ? 'ended' : 'ends';
-  return `${progress} · ${verb} ${describeDay(endDate, context)}`;
+  const ending = `${verb} ${describeDay(endDate, context)}`.replaceAll(' ', NO_BREAK_SPACE);
+  return `${progress} · ${ending}`;
 }
 
 export function getSupplyBadge({ doseCount, needsRefill }: Supply): BadgeProps {

@@ -31,10 +31,11 @@ export function EditorFindings({ itemId, label }: EditorFindingsProps) {
     () => allergyNames && checkAllergies(allergyNames, { label, itemName }),
     [allergyNames, itemName, label],
   );
+  if (!finding || (!label && itemName.trim() === '')) return null;
 
   return (
     <>
-      {finding && finding.status !== 'match' && !isExpanded ? (
+      {finding.status !== 'match' && !isExpanded ? (
         <Touchable aria-expanded={false} onPress={() => setIsExpanded(true)} style={styles.summary}>
           <Text variant="smallStrong" style={styles.title}>
             Allergies
@@ -43,7 +44,7 @@ export function EditorFindings({ itemId, label }: EditorFindingsProps) {
           <Icon name="chevron-down" size={20} />
         </Touchable>
       ) : (
-        finding && <AllergyFindingCard label={label} itemName={itemName} canSwitchProfile={false} />
+        <AllergyFindingCard label={label} itemName={itemName} canSwitchProfile={false} />
       )}
       {label && <RepeatedIngredientNotice label={label} itemId={itemId} />}
     </>

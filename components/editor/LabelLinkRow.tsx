@@ -9,7 +9,7 @@ import type { Item } from '@/domain/items/item';
 import type { LabelSummary } from '@/domain/label';
 import { SOURCE_NAMES } from '@/domain/labels/describeProduct';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';
-import { openLabelSearch } from '@/hooks/editor/useSaveItem';
+import { getSearchHref } from '@/hooks/label/labelRoute';
 
 interface LabelLinkRowProps {
   item: Item | null;
@@ -21,12 +21,12 @@ export function LabelLinkRow({ item, label, onUnlink }: LabelLinkRowProps) {
   const { getValues } = useItemFormContext();
   if (label) {
     const params = { source: label.source, id: label.id, itemId: item?.id };
-    // A new item's label is the screen behind the editor.
     const openLabel = () => router.push({ pathname: '/label/[source]/[id]', params });
     return (
       <View style={styles.row}>
         <Badge label={SOURCE_NAMES[label.source].short} tone="info" icon="link" />
         <View style={styles.links}>
+          {/* A new item’s label is the screen behind the editor. */}
           {item && <TextLink label="View label" onPress={openLabel} />}
           <TextLink label="Unlink" accessibilityLabel="Unlink label" onPress={onUnlink} />
         </View>
@@ -44,7 +44,7 @@ export function LabelLinkRow({ item, label, onUnlink }: LabelLinkRowProps) {
     <TextLink
       label="Link a label"
       icon="link"
-      onPress={() => openLabelSearch({ id: item.id, name: getValues('name') })}
+      onPress={() => router.push(getSearchHref({ linkItemId: item.id }, getValues('name')))}
     />
   );
 }

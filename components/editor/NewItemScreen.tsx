@@ -13,12 +13,10 @@ import { ItemEditor } from './ItemEditor';
 
 const TITLE = 'Add to Cabinet';
 
-type NewItemParams = Partial<
-  Record<'labelId' | 'name' | 'strength' | 'lot' | 'expiryDate', string>
->;
+type NewItemParams = Partial<Record<'labelId' | 'strength' | 'lot' | 'expiryDate', string>>;
 
 export function NewItemScreen() {
-  const { labelId, name, strength, lot, expiryDate } = useLocalSearchParams<NewItemParams>();
+  const { labelId, strength, lot, expiryDate } = useLocalSearchParams<NewItemParams>();
   const subject = useEditorSubject({ labelId });
   const [isLinked, setIsLinked] = useState(true);
   if (!subject.data) {
@@ -37,7 +35,7 @@ export function NewItemScreen() {
   const label = isLinked ? subject.data.label : null;
   const details = {
     ...NEW_ITEM_DETAILS,
-    name: suggestItemName(name ?? label?.productName ?? '', strength),
+    name: suggestItemName(label?.productName ?? '', strength),
     labelRecordId: label?.id ?? null,
     lot: lot ?? null,
     expiryDate: localDateSchema.safeParse(expiryDate).data ?? null,

@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
-import type { SectionProps } from './BackupSection';
+import type { SectionProps } from './sectionProps';
 
 /** What keeps this phone from showing reminders, if anything. */
 export function DeliveryNotices({ status, actions }: SectionProps) {

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { useIsCompact } from '@/hooks/useTheme';
 
-import type { SectionProps } from './BackupSection';
+import type { SectionProps } from './sectionProps';
 
 export function PhoneSection({ status, actions }: SectionProps) {
   const hasIcons = !useIsCompact();
@@ -16,8 +16,8 @@ export function PhoneSection({ status, actions }: SectionProps) {
       <GroupCaption title="On this phone" />
       <RowGroup>
         <SwitchRow
-          title="Next dose on the lock screen"
-          subtitle="Anyone who sees your phone can read it."
+          title="Lock screen"
+          subtitle="Shows the next dose to anyone who sees your phone."
           icon={hasIcons ? 'lock-closed-outline' : undefined}
           value={status.isLockScreenOn}
           onChange={actions.switchLockScreen.run}

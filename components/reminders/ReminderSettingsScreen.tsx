@@ -4,9 +4,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useReminderStatus } from '@/hooks/reminders/useReminderStatus';
 
-import { BackupSection } from './BackupSection';
 import { DeliveryNotices } from './DeliveryNotices';
 import { PhoneSection } from './PhoneSection';
+import { ServerSection } from './ServerSection';
 
 export function ReminderSettingsScreen() {
   const statusQuery = useReminderStatus();
@@ -17,8 +17,8 @@ export function ReminderSettingsScreen() {
         {(status) => (
           <>
             <DeliveryNotices status={status} actions={actions} />
+            <ServerSection status={status} actions={actions} />
             <PhoneSection status={status} actions={actions} />
-            <BackupSection status={status} actions={actions} />
             <Button
               label="Delete server reminder data"
               variant="danger"

@@ -23,15 +23,13 @@ function describePending(title: string, outlook: string, failure: SyncFailure | 
   return { title, message, tone: 'warning', icon: 'time-outline', canRetry: true } as const;
 }
 
-function describeSynced({ hasReminderItems, permission }: ReminderStatus): StatusDescription {
-  if (hasReminderItems && permission === 'granted') {
-    const message = 'The server has your current reminder times.';
+function describeSynced({ hasReminderItems }: ReminderStatus): StatusDescription {
+  if (hasReminderItems) {
+    const message = 'The server takes over where this phone’s own reminders end.';
     return { title: 'Up to date', message, tone: 'info', icon: 'cloud-done-outline' };
   }
-  const message = hasReminderItems
-    ? 'Backup reminders need notifications too.'
-    : 'Backup starts when a medicine has reminders.';
-  return { title: 'Nothing to send yet', message, tone: 'neutral', icon: 'cloud-outline' };
+  const message = 'No medicine has reminders yet.';
+  return { title: 'Nothing to send', message, tone: 'neutral', icon: 'cloud-outline' };
 }
 
 export function describeServerStatus(status: ReminderStatus): StatusDescription {
@@ -59,7 +57,7 @@ export function describeServerStatus(status: ReminderStatus): StatusDescription 
       };
     case 'unavailable':
       return {
-        title: 'Backup isn’t available',
+        title: 'Server reminders aren’t available',
         message: `${FAILURE_REASONS.pushUnavailable} It stored nothing, and this phone still reminds you.`,
         tone: 'warning',
         icon: 'cloud-offline-outline',
@@ -68,7 +66,7 @@ export function describeServerStatus(status: ReminderStatus): StatusDescription 
     case 'off':
       return {
         title: 'Nothing is on the server',
-        message: 'This phone reminds you by itself. Open Doseleaf every few days to keep it going.',
+        message: 'Open Doseleaf every few days, so that this phone can set your next reminders.',
         tone: 'neutral',
         icon: 'phone-portrait-outline',
       };

@@ -69,7 +69,7 @@ export async function fillEditor(page: Page, entry: ItemEntry) {
 
 /** Answers the first-reminder question if it comes, and dismisses the toast that follows a save. */
 export async function finishSaving(page: Page, { hasServerBackup }: ItemEntry = {}) {
-  const answer = getButton(page, hasServerBackup ? 'Remind me, with backup' : 'Only on this phone');
+  const answer = getButton(page, hasServerBackup ? 'Use phone and server' : 'Only on this phone');
   const toast = page.getByRole('status').getByText(/^(Added|Saved) /);
   await expect(answer.or(toast)).toBeVisible();
   if (await answer.isVisible()) await answer.click();
@@ -98,4 +98,20 @@ export async function openNewItem(page: Page) {
 export async function addItem(page: Page, entry: ItemEntry & { name: string }) {
   await openNewItem(page);
   await saveEditor(page, entry);
+}
+
+/** Drags an item's card to the left with a finger, which uncovers its Delete button. */
+export async function swipeItem(page: Page, name: string) {
+  const card = getItemCard(page, name);
+  await card.scrollIntoViewIfNeeded();
+  const box = (await card.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 0; distance <= 160; distance += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + box.width - 40 - distance, y: box.y + 30 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(getButton(page, `Delete ${name}`)).toBeVisible();
 }

@@ -23,8 +23,10 @@ interface SaveOptions {
   closeEditor(): void;
 }
 
-export function openLabelSearch(item: Pick<Item, 'id' | 'name'>): void {
-  router.push(getSearchHref({ linkItemId: item.id }, item.name));
+/** Linking returns to the item's editor, so the editor goes under Search. */
+function openLabelSearch({ id, name }: Item): void {
+  router.push(`/items/${id}`);
+  router.push(getSearchHref({ linkItemId: id }, name));
 }
 
 /** Asks the questions that a save needs, saves, and closes the editor. */

@@ -22,12 +22,12 @@ export async function askAboutReminders(
     const reason =
       permission === 'granted'
         ? 'This phone reminds you when a dose is due.'
-        : 'To remind you when a dose is due, Doseleaf needs to show notifications.';
+        : 'Doseleaf needs notifications to remind you of doses.';
     const hasConsented = await askChoice({
       title: 'Turn on reminders',
-      message: `${reason}\n\nWith backup, they continue even if you don’t open the app for days. Our server then stores your ${STORED_REMINDER_DATA}.`,
+      message: `${reason}\n\nOur server can take over if the app stays closed for days. It then stores your ${STORED_REMINDER_DATA}.`,
       choices: [
-        { label: 'Remind me, with backup', value: true, variant: 'primary' },
+        { label: 'Use phone and server', value: true, variant: 'primary' },
         { label: 'Only on this phone', value: false, variant: 'outline' },
       ],
     });

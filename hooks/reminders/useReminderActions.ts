@@ -40,7 +40,7 @@ export function useReminderActions() {
       const isConfirmed = await askConfirmation({
         title: 'Delete server reminder data?',
         message:
-          'This turns off backup reminders. Your medicines stay on this phone, and it still reminds you.',
+          'This turns off server reminders. Your medicines stay on this phone, and it still reminds you.',
         confirmLabel: 'Delete from the server',
         isDestructive: true,
       });

@@ -14,6 +14,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
 const isAndroid = Platform.OS === 'android';
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
 const onChange = jest.fn();

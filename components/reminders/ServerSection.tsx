@@ -1,40 +1,35 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/layout';
 import { STORED_REMINDER_DATA } from '@/hooks/reminders/askAboutReminders';
-import type { ReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { ReminderStatus } from '@/services/reminders/reminderSettings';
 
 import { describeServerStatus } from './describeServerStatus';
+import type { SectionProps } from './sectionProps';
 
-export interface SectionProps {
-  status: ReminderStatus;
-  actions: ReminderActions;
-}
-
-export function BackupSection({ status, actions }: SectionProps) {
+export function ServerSection({ status, actions }: SectionProps) {
   const { canRetry, ...description } = describeServerStatus(status);
   useAnnouncement(description.title);
   return (
     <>
-      <GroupCaption title="From the server" />
       <RowGroup>
         <SwitchRow
-          title="Backup reminders"
-          subtitle="They continue when you don’t open the app for days. Off deletes your data from the server, and this phone still reminds you."
+          title="Server reminders"
+          subtitle="Keep reminders coming when you don’t open the app for days."
           isStrong
           value={status.serverReminders === 'on'}
           onChange={actions.switchServerReminders.run}
         />
+        <Text variant="small" isSecondary style={styles.explanation}>
+          While this is on, our server stores your {STORED_REMINDER_DATA}. Turning it off deletes
+          them there, and this phone still reminds you.
+        </Text>
       </RowGroup>
-      <Text variant="small" isSecondary>
-        While this is on, our server stores your {STORED_REMINDER_DATA}. It never gets people’s
-        names, allergies or history.
-      </Text>
       <Notice {...description}>
         {canRetry && (
           <Button
@@ -50,3 +45,5 @@ export function BackupSection({ status, actions }: SectionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingVertical: spacing.md } });
