@@ -1,6 +1,7 @@
 """The stand-in's ASGI application. It routes by path alone, so it serves both providers' hosts."""
 
 import asyncio
+import time
 from collections import Counter
 from collections.abc import Mapping
 from functools import cached_property
@@ -46,8 +47,12 @@ class ProviderStub:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         request = Request(scope)
         self.request_counts[request.url.path] += 1
-        await asyncio.sleep(self.settings.latency_ms / 1000)
-        await self._route_request(request)(scope, receive, send)
+        # The latency includes the search, as a provider's response time does.
+        respond_at = time.monotonic() + self.settings.latency_ms / 1000
+        await asyncio.sleep(self.settings.latency_ms / 2000)
+        response = self._route_request(request)
+        await asyncio.sleep(respond_at - time.monotonic())
+        await response(scope, receive, send)
 
     def _route_request(self, request: Request) -> Response:
         path = request.url.path

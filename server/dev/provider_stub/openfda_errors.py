@@ -11,6 +11,11 @@ class BadRequestError(OpenFdaError):
     code = "BAD_REQUEST"
 
 
+class ApiKeyMissingError(OpenFdaError):
+    status_code = 403
+    code = "API_KEY_MISSING"
+
+
 class NotFoundError(OpenFdaError):
     status_code = 404
     code = "NOT_FOUND"

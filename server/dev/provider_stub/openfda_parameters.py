@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from dev.provider_stub.openfda_endpoints import EXACT_SUFFIX
-from dev.provider_stub.openfda_errors import BadRequestError
+from dev.provider_stub.openfda_errors import ApiKeyMissingError, BadRequestError
 
 _PARAMETER_NAMES = {"api_key", "search", "sort", "count", "limit", "skip"}
 _SUPPORTED_SEARCH = re.compile(r"""[A-Za-z0-9 &@%/\\',._:()"\[\]{}\-+><=*]*""")
@@ -13,6 +13,7 @@ _UNLIMITED_COUNT_FIELDS = {"openfda.brand_name", "openfda.generic_name", "openfd
 _DEFAULT_SEARCH_LIMIT = 1
 _DEFAULT_COUNT_LIMIT = 100
 _MAX_LIMIT = 1000
+_MAX_LIMIT_WITHOUT_KEY = 999
 _MAX_SKIP = 25_000
 
 
@@ -41,6 +42,9 @@ def parse_parameters(parameters: Mapping[str, str]) -> OpenFdaParameters:
         parameters, "limit", _DEFAULT_COUNT_LIMIT if count else _DEFAULT_SEARCH_LIMIT
     )
     skip = _parse_integer(parameters, "skip", 0)
+    # Clients report this rule of the gateway, which FDA's documentation and source lack.
+    if limit > _MAX_LIMIT_WITHOUT_KEY and not parameters.get("api_key"):
+        raise ApiKeyMissingError("No api_key was supplied.")
     if not _SUPPORTED_SEARCH.fullmatch(search):
         raise BadRequestError(f"Search not supported: {search}")
     if limit > _MAX_LIMIT and count.removesuffix(EXACT_SUFFIX) not in _UNLIMITED_COUNT_FIELDS:

@@ -51,15 +51,23 @@ class BarcodeService:
         codes = DrugCodes(gtins, [ndc for item in ndc_digits for ndc in list_ndc_layouts(item)])
         if codes.ndcs:
             # The drug prefix makes a supplement unlikely, so DSLD is asked only after a miss.
-            drug_result = await self._drugs.identify(codes)
-            return drug_result or await self._supplements.identify(digits, gtins)
+            return await self._search_providers(digits, codes)
 
         prefetch = asyncio.create_task(self._prefetch_supplements(digits, gtins))
         try:
-            drug_result = await self._drugs.identify(codes)
-            return drug_result or await self._supplements.identify(digits, gtins)
+            return await self._search_providers(digits, codes)
         finally:
             prefetch.cancel()
+
+    async def _search_providers(self, digits: str, codes: DrugCodes) -> Identification | None:
+        try:
+            drug_result = await self._drugs.identify(codes)
+        except ProviderUnavailableError:
+            # A supplement label that confirms the code needs nothing from openFDA.
+            if supplement_result := await self._supplements.identify(digits, codes.gtins):
+                return supplement_result
+            raise
+        return drug_result or await self._supplements.identify(digits, codes.gtins)
 
     async def _prefetch_supplements(self, digits: str, gtins: list[str]) -> None:
         """Start the first DSLD request early. The lookup that needs it reports a failure."""

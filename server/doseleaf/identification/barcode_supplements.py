@@ -3,6 +3,7 @@
 import asyncio
 from itertools import accumulate, pairwise
 
+from doseleaf.errors import ProviderUnavailableError
 from doseleaf.identification.barcode_candidates import build_dsld_candidate
 from doseleaf.identification.schemas import Candidate, Identification
 from doseleaf.labels.dates import parse_date
@@ -27,7 +28,7 @@ _GROUPINGS = {
         (1, 10, 1),
         (6, 6),
     ],
-    13: [(1, 6, 6), (1, 6, 5, 1), (2, 5, 5, 1), (7, 6)],
+    13: [(1, 6, 6), (1, 6, 5, 1), (1, 5, 6, 1), (2, 5, 5, 1), (7, 6)],
 }
 
 
@@ -65,9 +66,19 @@ class SupplementCodeLookup:
         # DSLD documents only single phrases. The bare digits, the next most common spelling,
         # therefore get their own request when the result depends on them.
         _, *spellings = _list_spellings(code, gtins)
-        queries = [spellings] if has_usual_hits else [spellings[:1], spellings[1:]]
-        pages = await asyncio.gather(*map(self._search_phrases, queries))
-        return [hit for page in pages for hit in page.hits]
+        if has_usual_hits:
+            return await self._search_rare_spellings(spellings)
+        digits_page, rare_hits = await asyncio.gather(
+            self._search_phrases(spellings[:1]), self._search_rare_spellings(spellings[1:])
+        )
+        return digits_page.hits + rare_hits
+
+    async def _search_rare_spellings(self, spellings: list[str]) -> list[DsldHit]:
+        """DSLD may reject a query of several phrases, which must not fail every lookup."""
+        try:
+            return (await self._search_phrases(spellings)).hits
+        except ProviderUnavailableError:
+            return []
 
     async def _search_phrases(self, phrases: list[str]) -> DsldPage:
         query = " ".join(f'"{phrase}"' for phrase in phrases)
@@ -107,11 +118,11 @@ def _build_candidate(hit: DsldHit) -> Candidate:
     details = [
         *sizes[:1],
         entry_date and f"listed {entry_date:%B %Y}",
-        "no longer sold" if hit.source.get("offMarket") else None,
+        "no longer sold" if hit.is_off_market else None,
     ]
     package_detail = ", ".join(filter(None, details)) or None
     return build_dsld_candidate(hit).model_copy(update={"package_detail": package_detail})
 
 
 def _get_recency(hit: DsldHit) -> tuple[bool, str]:
-    return not hit.source.get("offMarket"), hit.source.get("entryDate") or ""
+    return not hit.is_off_market, hit.source.get("entryDate") or ""

@@ -42,7 +42,7 @@ class NameService:
         if not ranked:
             return Identification(status="unidentified", reason="noNameMatch", query=request.query)
 
-        page = await asyncio.to_thread(create_page, ranked, request)
+        page = await asyncio.to_thread(create_page, ranked, query, request)
         page.unavailable_sources = sorted(collector.errors)
         page.is_truncated = collector.is_truncated
         is_list_whole = not collector.errors and not collector.is_truncated

@@ -2,16 +2,19 @@
 
 import asyncio
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 
 from doseleaf.errors import ApiError, ProviderUnavailableError
 from doseleaf.labels.drugs.parser import parse_drug_label
+from doseleaf.labels.identity import LabelIdentity, get_label_identity, read_drug_identity
 from doseleaf.labels.schemas import LabelRecord, LabelReference
 from doseleaf.labels.supplements.parser import parse_supplement_label
 from doseleaf.providers.clients import Providers
 from doseleaf.providers.json_client import JsonObject
-from doseleaf.providers.openfda_query import match_phrase
+from doseleaf.providers.openfda import OpenFdaPage
+from doseleaf.providers.openfda_query import match_any_phrase
 from doseleaf.providers.shared_cache import SharedCache
 
 # An upper estimate of a parsed label's memory use relative to the length of its JSON.
@@ -52,6 +55,21 @@ class LabelService:
             raise LabelNotFoundError("The provider has no label with this id.")
         return label
 
+    async def get_drug_identities(self, set_ids: list[str]) -> dict[str, LabelIdentity]:
+        """Fetch the uncached labels in one request. An id that has no label is omitted."""
+        identities = {
+            set_id.lower(): get_label_identity(label)
+            for set_id in set_ids
+            if (label := self._cache.get_cached(("drugLabel", set_id.lower())))
+        }
+        valid_ids = set(filter(_ID_PATTERNS["drugLabel"].fullmatch, map(str.lower, set_ids)))
+        if uncached_ids := sorted(valid_ids - identities.keys()):
+            page = await self._search_drug_labels(uncached_ids)
+            with _report_malformed_label():
+                for record in page.records:
+                    identities[record["set_id"].lower()] = read_drug_identity(record)
+        return {key: identities[key.lower()] for key in set_ids if key.lower() in identities}
+
     async def parse_drug_record(self, record: JsonObject, fetched_at: datetime) -> LabelRecord:
         """Parse a record that a search returned, so that `get_label` need not fetch it again."""
         return await self._cache.get(
@@ -59,10 +77,13 @@ class LabelService:
             lambda: _parse_in_thread(parse_drug_label, record, fetched_at),
         )
 
-    async def _fetch_drug_label(self, set_id: str) -> LabelRecord | None:
-        page = await self._providers.openfda.search(
-            "drug/label", match_phrase("set_id", set_id), limit=1
+    async def _search_drug_labels(self, set_ids: list[str]) -> OpenFdaPage:
+        return await self._providers.openfda.search(
+            "drug/label", match_any_phrase("set_id", set_ids), limit=len(set_ids)
         )
+
+    async def _fetch_drug_label(self, set_id: str) -> LabelRecord | None:
+        page = await self._search_drug_labels([set_id])
         for record in page.records:
             if record.get("set_id", "").lower() == set_id:
                 return await self.parse_drug_record(record, page.fetched_at)
@@ -83,7 +104,13 @@ class LabelService:
 async def _parse_in_thread(
     parse: Callable[[JsonObject, datetime], LabelRecord], record: JsonObject, fetched_at: datetime
 ) -> LabelRecord:
-    try:
+    with _report_malformed_label():
         return await asyncio.to_thread(parse, record, fetched_at)
+
+
+@contextmanager
+def _report_malformed_label() -> Iterator[None]:
+    try:
+        yield
     except (AttributeError, KeyError, TypeError, ValueError) as error:
         raise ProviderUnavailableError("The provider sent a malformed label.") from error

@@ -4,13 +4,13 @@ import re
 from dataclasses import dataclass
 
 from doseleaf.labels.display_names import format_display_name
-from doseleaf.labels.drugs.fields import get_openfda_values, get_texts
+from doseleaf.labels.drugs.fields import get_openfda_values
+from doseleaf.labels.drugs.product_data import read_listed_name
 from doseleaf.labels.drugs.strengths import find_dosage_form, list_active_ingredients
 from doseleaf.labels.schemas import ActiveIngredient
 from doseleaf.providers.json_client import JsonObject
 
 UNNAMED_PRODUCT = "Unnamed product"
-MAX_LISTED_NAME_WORD_COUNT = 6
 MAX_COMBINED_STRENGTH_COUNT = 4
 
 
@@ -28,8 +28,9 @@ def summarize_drug_label(record: JsonObject) -> ProductSummary:
         _format_name(next(iter(get_openfda_values(record, field)), None))
         for field in ("brand_name", "generic_name", "manufacturer_name")
     )
+    name = brand_name or generic_name or _format_name(read_listed_name(record))
     return ProductSummary(
-        product_name=brand_name or generic_name or _read_listed_name(record) or UNNAMED_PRODUCT,
+        product_name=name or UNNAMED_PRODUCT,
         generic_name=generic_name,
         maker=maker,
         strength=_join_strengths(list_active_ingredients(record)),
@@ -75,23 +76,6 @@ def _join_strengths(ingredients: list[ActiveIngredient]) -> str | None:
     strengths = [ingredient.strength for ingredient in ingredients if ingredient.strength]
     is_complete = len(strengths) == len(ingredients) <= MAX_COMBINED_STRENGTH_COUNT
     return " / ".join(strengths) if strengths and is_complete else None
-
-
-def _read_listed_name(record: JsonObject) -> str | None:
-    """Return the name with which the product data of a label without `openfda` begins.
-
-    The generic name and the ingredients follow it without a delimiter, so the name ends where a
-    word repeats or the letter case changes.
-    """
-    words = " ".join(get_texts(record, "spl_product_data_elements")).split()
-    name_words = words[:1]
-    for word in words[1:MAX_LISTED_NAME_WORD_COUNT]:
-        is_repeat = word.lower() in (name_word.lower() for name_word in name_words)
-        changes_case = len(word) > 3 and word[0].isalpha() and word.isupper() != words[0].isupper()
-        if is_repeat or changes_case or word.endswith(","):
-            break
-        name_words.append(word)
-    return _format_name(" ".join(name_words))
 
 
 def _format_ndc_strength(strength: str) -> str | None:

@@ -12,6 +12,8 @@ from doseleaf.providers.json_client import (
 )
 
 ON_AND_OFF_MARKET_STATUS = 2
+# A hit lists every ingredient, so the default page of 1,000 hits is several megabytes.
+PAGE_SIZE = 200
 
 
 @dataclass(frozen=True)
@@ -19,6 +21,11 @@ class DsldHit:
     id: str
     source: JsonObject
     """The hit's `_source`, which has no `upcSku` and no `statements`."""
+
+    @property
+    def is_off_market(self) -> bool:
+        # Clients have recorded this flag both as a number and as a string.
+        return self.source.get("offMarket") in (1, "1")
 
 
 @dataclass(frozen=True)

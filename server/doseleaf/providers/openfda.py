@@ -14,6 +14,9 @@ from doseleaf.providers.json_client import (
 
 OpenFdaEndpoint = Literal["drug/label", "drug/ndc", "drug/enforcement", "food/enforcement"]
 
+# The documented maximum of 1,000 gets a 403 API_KEY_MISSING unless the request has an API key.
+MAX_LIMIT = 999
+
 
 @dataclass(frozen=True)
 class OpenFdaPage:

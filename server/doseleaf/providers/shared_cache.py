@@ -29,10 +29,14 @@ class SharedCache(Generic[Value]):
         value = self.get_cached(key)
         if value is not None:
             return value
-        if key not in self._pending:
+        self.prefetch(key, start_load)
+        return await asyncio.shield(self._pending[key])
+
+    def prefetch(self, key: Hashable, start_load: Callable[[], Coroutine[Any, Any, Value]]) -> None:
+        """Call `start_load` if `key` is neither cached nor pending, without waiting for it."""
+        if key not in self._values and key not in self._pending:
             self._pending[key] = asyncio.create_task(start_load())
             self._pending[key].add_done_callback(lambda task: self._finish_load(key, task))
-        return await asyncio.shield(self._pending[key])
 
     def get_cached(self, key: Hashable) -> Value | None:
         value: Value | None = self._values.get(key)

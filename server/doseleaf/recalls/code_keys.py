@@ -27,6 +27,10 @@ class CodeKeys:
     has_upc: bool
     """Whether a UPC with a valid check digit is certainly present."""
 
+    @property
+    def labeler_codes(self) -> set[str]:
+        return {key.partition("-")[0] for key in self.keys if "-" in key}
+
 
 def create_label_keys(product_codes: Iterable[str]) -> CodeKeys:
     """`product_codes` holds hyphenated NDCs and GTINs; other values are ignored."""

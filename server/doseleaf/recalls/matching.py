@@ -26,9 +26,16 @@ def can_rule_out_recalls(product: ProductIdentity, records: Iterable[RecallRecor
     """Whether the label says enough for the absence of a match to mean that none applies."""
     if product.name_words and product.firm_names:
         return True
-    # A label that is no longer marketed can have an NDC but no firm.
+    # A label that is no longer marketed has no firm, and only the NDCs in its package text.
+    # Another NDC of the same labeler can therefore belong to it too.
     return bool(product.codes.keys) and not any(
-        _is_name_candidate(product, record) for record in records if not record.is_terminated
+        _names_product(product, record)
+        and (
+            not _names_other_code(product, record)
+            or not product.codes.labeler_codes.isdisjoint(record.text_codes.labeler_codes)
+        )
+        for record in records
+        if not record.is_terminated
     )
 
 
@@ -40,17 +47,14 @@ def _match_recall(product: ProductIdentity, record: RecallRecord) -> MatchKind |
         if not record.text_codes.has_ndc and not record.text_codes.has_upc:
             return "code"
         return "nameAndFirm" if _matches_name(product, record) else None
-    if _is_name_candidate(product, record) and (
-        _matches_firm(product, record) or _matches_brand(product, record)
-    ):
-        return "nameAndFirm"
-    return None
+    if _names_other_code(product, record) or not _names_product(product, record):
+        return None
+    is_same_source = _matches_firm(product, record) or _matches_brand(product, record)
+    return "nameAndFirm" if is_same_source else None
 
 
-def _is_name_candidate(product: ProductIdentity, record: RecallRecord) -> bool:
-    return not _names_other_code(product, record) and (
-        _matches_name(product, record) or _starts_with_generic_name(product, record)
-    )
+def _names_product(product: ProductIdentity, record: RecallRecord) -> bool:
+    return _matches_name(product, record) or _starts_with_generic_name(product, record)
 
 
 def _names_other_code(product: ProductIdentity, record: RecallRecord) -> bool:

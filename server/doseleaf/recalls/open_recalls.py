@@ -4,8 +4,9 @@ import asyncio
 
 from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
 from doseleaf.providers.shared_cache import SharedCache
-from doseleaf.recalls.recall_pages import ENFORCEMENT_ENDPOINTS, RecallSet, fetch_recall_set
+from doseleaf.recalls.recall_pages import RecallSet, fetch_recall_set
 
+ENFORCEMENT_ENDPOINTS: tuple[OpenFdaEndpoint, ...] = ("drug/enforcement", "food/enforcement")
 # FDA updates its data weekly.
 CACHE_TTL_SECONDS = 6 * 60 * 60
 # The negation includes any status that FDA adds later.

@@ -3,7 +3,8 @@
 import re
 from dataclasses import dataclass
 
-from doseleaf.labels.schemas import LabelRecord, ProductKind
+from doseleaf.labels.identity import LabelIdentity
+from doseleaf.labels.schemas import ProductKind
 from doseleaf.recalls.code_keys import CodeKeys, create_label_keys
 from doseleaf.recalls.firm_names import FirmName, parse_firm_names
 from doseleaf.recalls.word_lists import DESCRIPTIVE_WORDS, OPTIONAL_NAME_WORDS, SALT_WORDS
@@ -16,7 +17,7 @@ _LOWERCASE_WORD = re.compile(r"(?<= )[a-z]+\b(?!\.[a-z])")
 
 @dataclass(frozen=True)
 class ProductIdentity:
-    label: LabelRecord
+    label: LabelIdentity
     codes: CodeKeys
     name_words: list[str]
     generic_name_words: list[str]
@@ -26,7 +27,7 @@ class ProductIdentity:
     """Whether the name has a coined word, such as Advil, which no other firm can use."""
 
 
-def create_product_identity(label: LabelRecord) -> ProductIdentity:
+def create_product_identity(label: LabelIdentity) -> ProductIdentity:
     firm_names = parse_firm_names(label.maker or "")
     name_words = _list_name_words(label, firm_names)
     ingredient_names = [label.generic_name or "", *(item.name for item in label.active_ingredients)]
@@ -54,7 +55,7 @@ def _list_required_words(name: str, kind: ProductKind) -> list[str]:
     return words[:1] + [word for word in words[1:] if word not in SALT_WORDS]
 
 
-def _list_name_words(label: LabelRecord, firm_names: list[FirmName]) -> list[str]:
+def _list_name_words(label: LabelIdentity, firm_names: list[FirmName]) -> list[str]:
     """Omits the firm's words, which a recall can give in `recalling_firm` alone."""
     words = _list_required_words(label.product_name, label.kind)
     firm_words = {word for name in firm_names for word in name}
@@ -65,9 +66,12 @@ def _list_name_words(label: LabelRecord, firm_names: list[FirmName]) -> list[str
     return split_words(label.product_name)
 
 
-def _has_brand(label: LabelRecord, name_words: list[str], ingredient_words: frozenset[str]) -> bool:
-    # A supplement's brand is its `maker`. Without ingredients, a generic name would look coined.
-    if label.kind == "supplement" or not ingredient_words:
+def _has_brand(
+    label: LabelIdentity, name_words: list[str], ingredient_words: frozenset[str]
+) -> bool:
+    # A supplement's brand is its `maker`. A generic name would look coined without the complete
+    # ingredients, which a label without a maker can lack.
+    if label.kind == "supplement" or not label.maker or not ingredient_words:
         return False
     # A label capitalizes its brand, so a word that it prints in lower case is an ordinary one.
     lowercase_words = set(_LOWERCASE_WORD.findall(label.purpose or ""))

@@ -7,13 +7,10 @@ from datetime import date
 import orjson
 
 from doseleaf.errors import ProviderUnavailableError
-from doseleaf.providers.json_client import JsonObject
-from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint, OpenFdaPage
+from doseleaf.providers.openfda import MAX_LIMIT, OpenFdaClient, OpenFdaEndpoint, OpenFdaPage
 from doseleaf.recalls.recall_record import RecallRecord
 from doseleaf.recalls.schemas import NotCheckedReason
 
-ENFORCEMENT_ENDPOINTS: tuple[OpenFdaEndpoint, ...] = ("drug/enforcement", "food/enforcement")
-PAGE_SIZE = 1000
 MAX_PAGE_COUNT = 20
 
 
@@ -33,26 +30,30 @@ async def fetch_recall_set(
     async def fetch_page(skip: int) -> OpenFdaPage | None:
         try:
             async with asyncio.timeout_at(deadline):
-                return await openfda.search(endpoint, search, limit=PAGE_SIZE, skip=skip)
+                return await openfda.search(endpoint, search, limit=MAX_LIMIT, skip=skip)
         except (ProviderUnavailableError, TimeoutError):
             return None
 
     first_page = await fetch_page(0)
     if first_page is None:
         return RecallSet(failure="providerUnavailable")
-    page_size = len(first_page.records) or PAGE_SIZE
+    page_size = len(first_page.records) or MAX_LIMIT
     skips = range(page_size, min(first_page.total, page_size * MAX_PAGE_COUNT), page_size)
-    pages = [first_page, *filter(None, await asyncio.gather(*map(fetch_page, skips)))]
+    # The first page is parsed while the later ones are in transit.
+    later_pages, records = await asyncio.gather(
+        asyncio.gather(*map(fetch_page, skips)), asyncio.to_thread(_parse_records, [first_page])
+    )
+    received_pages = list(filter(None, later_pages))
+    records |= await asyncio.to_thread(_parse_records, received_pages)
 
-    # Records shift between pages if FDA updates its data during the download.
-    records = {orjson.dumps(record): record for page in pages for record in page.records}
-    is_complete = all(page.total == len(records) for page in pages)
+    is_complete = all(page.total == len(records) for page in (first_page, *received_pages))
     return RecallSet(
-        records=await asyncio.to_thread(_parse_records, list(records.values())),
+        records=list(records.values()),
         data_date=first_page.last_updated,
         failure=None if is_complete else "incompleteData",
     )
 
 
-def _parse_records(records: list[JsonObject]) -> list[RecallRecord]:
-    return [RecallRecord(record) for record in records]
+def _parse_records(pages: list[OpenFdaPage]) -> dict[bytes, RecallRecord]:
+    """Keyed by content, because a record repeats if FDA updates its data during the download."""
+    return {orjson.dumps(record): RecallRecord(record) for page in pages for record in page.records}

@@ -1,24 +1,23 @@
 """Checks labels against FDA's drug and food recalls."""
 
 import asyncio
+from collections import ChainMap
 from collections.abc import Awaitable, Iterable
 from datetime import date
 
-from doseleaf.errors import ApiError, ProviderUnavailableError
-from doseleaf.labels.schemas import LabelReference
+from doseleaf.labels.schemas import LabelReference, LabelSource
 from doseleaf.labels.service import LabelService
 from doseleaf.providers.clients import Providers
 from doseleaf.recalls.matching import can_rule_out_recalls, find_recalls
 from doseleaf.recalls.open_recalls import OpenRecalls
-from doseleaf.recalls.product_identity import ProductIdentity, create_product_identity
+from doseleaf.recalls.product_identity import ProductIdentity
+from doseleaf.recalls.product_loading import LoadedProducts, start_product_loads
 from doseleaf.recalls.recall_pages import RecallSet
 from doseleaf.recalls.schemas import NotCheckedReason, Recall, RecallCheckResult
 from doseleaf.recalls.terminated_recalls import fetch_terminated_sets
 
 # Leaves time for matching within the check's limit of 8 seconds.
 FETCH_TIMEOUT_SECONDS = 7.5
-
-_LoadedLabel = tuple[LabelReference, ProductIdentity | NotCheckedReason]
 
 
 class RecallService:
@@ -38,46 +37,37 @@ class RecallService:
         """Returns one result per reference, in order. A failure is a `notChecked` result."""
         deadline = asyncio.get_running_loop().time() + self._timeout_seconds
         open_sets = asyncio.create_task(self._open_recalls.get_sets(deadline))
-        label_tasks = [asyncio.create_task(self._load_label(item, deadline)) for item in references]
+        loads = start_product_loads(self._labels, references, deadline=deadline)
         # Late labels form a second batch, so that they do not use up the others' time.
-        batches = await asyncio.wait(label_tasks, timeout=self._timeout_seconds / 2)
+        batches = await asyncio.wait(loads, timeout=self._timeout_seconds / 2)
         batch_results = await asyncio.gather(
             *(self._check_batch(batch, open_sets, deadline) for batch in batches)
         )
         results = {(item.source, item.id): item for batch in batch_results for item in batch}
         return [results[reference.source, reference.id] for reference in references]
 
-    async def _load_label(self, reference: LabelReference, deadline: float) -> _LoadedLabel:
-        try:
-            async with asyncio.timeout_at(deadline):
-                label = await self._labels.get_label(reference)
-        except (ProviderUnavailableError, TimeoutError):
-            return reference, "providerUnavailable"
-        except ApiError:
-            return reference, "labelUnavailable"
-        return reference, create_product_identity(label)
-
     async def _check_batch(
         self,
-        label_tasks: Iterable[Awaitable[_LoadedLabel]],
+        loads: Iterable[Awaitable[LoadedProducts]],
         open_sets: Awaitable[list[RecallSet]],
         deadline: float,
     ) -> list[RecallCheckResult]:
-        loaded_labels = await asyncio.gather(*label_tasks)
-        products = [item for _, item in loaded_labels if isinstance(item, ProductIdentity)]
-        terminated_sets = await fetch_terminated_sets(self._openfda, products, deadline=deadline)
+        products = ChainMap(*await asyncio.gather(*loads))
+        identities = [item for item in products.values() if isinstance(item, ProductIdentity)]
+        terminated_sets = await fetch_terminated_sets(self._openfda, identities, deadline=deadline)
         recall_sets = [*await open_sets, *terminated_sets]
-        return [_create_result(reference, item, recall_sets) for reference, item in loaded_labels]
+        return await asyncio.to_thread(
+            lambda: [_create_result(*key, item, recall_sets) for key, item in products.items()]
+        )
 
 
 def _create_result(
-    reference: LabelReference,
+    source: LabelSource,
+    label_id: str,
     product: ProductIdentity | NotCheckedReason,
     recall_sets: list[RecallSet],
 ) -> RecallCheckResult:
-    result = RecallCheckResult(
-        source=reference.source, id=reference.id, status="notChecked", recalls=[]
-    )
+    result = RecallCheckResult(source=source, id=label_id, status="notChecked", recalls=[])
     if not isinstance(product, ProductIdentity):
         result.not_checked_reason = product
         return result

@@ -52,7 +52,7 @@ def create_services(tmp_path, requested_paths):
 
         async def forward_request(request):
             requested_paths.append(request.url.path)
-            if failing_path and failing_path in request.url.path:
+            if failing_path and failing_path in str(request.url):
                 return httpx.Response(503)
             return await stub.handle_async_request(request)
 
@@ -183,10 +183,13 @@ async def test_a_dsld_hit_with_another_upc_is_no_match(identify_barcode):
     assert (await identify_barcode(UPC, supplements=supplements)).status == "unidentified"
 
 
-async def test_a_shared_supplement_code_lists_the_current_label_first(identify_barcode):
+@pytest.mark.parametrize("flag_type", [int, str])
+async def test_a_shared_supplement_code_lists_the_current_label_first(identify_barcode, flag_type):
     supplements = [
-        create_supplement_record(1, upcSku="0 42100 00526 4", offMarket=1),
-        create_supplement_record(2, upcSku="0 42100 00526 4", entryDate="2020-01-01"),
+        create_supplement_record(1, upcSku="0 42100 00526 4", offMarket=flag_type(1)),
+        create_supplement_record(
+            2, upcSku="0 42100 00526 4", entryDate="2020-01-01", offMarket=flag_type(0)
+        ),
     ]
     result = await identify_barcode(UPC, supplements=supplements)
     assert [(item.id, item.package_detail) for item in result.candidates] == [
@@ -205,3 +208,10 @@ async def test_a_provider_failure_is_not_unidentified(identify_barcode, failing_
 async def test_a_confirmed_label_survives_a_failure_elsewhere(identify_barcode, code, failing_path):
     drugs = [create_drug_record(1, {"upc": f"0{code}"})]
     assert (await identify_barcode(code, drugs=drugs, failing_path=failing_path)).status == "match"
+
+
+@pytest.mark.parametrize("failing_path", ["drug/label", "%22+%22"], ids=["openFDA", "phrases"])
+async def test_a_confirmed_supplement_survives_a_failure_elsewhere(identify_barcode, failing_path):
+    supplements = [create_supplement_record(1, upcSku="0 42100 00526 4")]
+    result = await identify_barcode(UPC, supplements=supplements, failing_path=failing_path)
+    assert result.status == "match"

@@ -49,3 +49,34 @@ def test_a_label_without_openfda_takes_its_codes_from_the_package():
 
 def test_a_placeholder_upc_is_not_a_product_code():
     assert parse_otc({"upc": "0300000000001"}).product_codes == ["12345-678"]
+
+
+@pytest.mark.parametrize(
+    ("product_data", "expected_names"),
+    [
+        ("Dolorin Sodium dolorin sodium TALC DOLORIN SODIUM DOLORIN", ["Dolorin Sodium"]),
+        ("CALMOL dolorin DOLORIN DOLORIN TALC", ["Dolorin"]),
+        ("CALMOL dolorin and pralin DOLORIN DOLORIN PRALIN PRALIN", ["Dolorin", "Pralin"]),
+        ("Calmol DS dolorin DOCUSATE SODIUM DOLORIN DOCUSATE SODIUM", []),
+    ],
+)
+def test_a_label_without_openfda_takes_active_ingredients_from_its_generic_name(
+    product_data, expected_names
+):
+    label = parse_otc({}, spl_product_data_elements=product_data)
+    assert [item.name for item in label.active_ingredients] == expected_names
+
+
+@pytest.mark.parametrize(
+    ("drug_facts", "expected_names"),
+    [
+        ("Dolorin USP 500 mg Pain reliever Pralin HCl 25 mg", ["Dolorin", "Pralin Hydrochloride"]),
+        ("Misspelled HCl 25 mg", []),
+    ],
+)
+def test_a_label_without_openfda_takes_active_ingredients_from_drug_facts(
+    drug_facts, expected_names
+):
+    product_data = "Pain Reliever Dolorin, Pralin HCl DOLORIN DOLORIN PRALIN HYDROCHLORIDE PRALIN"
+    label = parse_otc({}, spl_product_data_elements=product_data, active_ingredient=drug_facts)
+    assert [item.name for item in label.active_ingredients] == expected_names

@@ -9,11 +9,11 @@ from doseleaf.identification.names.drug_directory import (
 )
 from doseleaf.identification.names.entries import EntrySet, create_supplement_entry
 from doseleaf.providers.clients import Providers
+from doseleaf.providers.dsld import PAGE_SIZE
 from doseleaf.providers.shared_cache import SharedCache
 
 _MAX_CACHED_ENTRY_COUNT = 20_000
 _CACHE_TTL_SECONDS = 3600
-_SUPPLEMENT_PAGE_SIZE = 200
 
 
 class ProductDirectory:
@@ -43,6 +43,6 @@ class ProductDirectory:
         )
 
     async def _fetch_supplement_entries(self, tokens: tuple[str, ...]) -> EntrySet:
-        page = await self._providers.dsld.search(" ".join(tokens), size=_SUPPLEMENT_PAGE_SIZE)
+        page = await self._providers.dsld.search(" ".join(tokens), size=PAGE_SIZE)
         entries = await asyncio.to_thread(lambda: list(map(create_supplement_entry, page.hits)))
         return EntrySet(entries, is_complete=len(entries) >= page.total)

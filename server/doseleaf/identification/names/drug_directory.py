@@ -14,13 +14,12 @@ from doseleaf.identification.names.entries import (
     create_ndc_entry,
 )
 from doseleaf.providers.json_client import JsonObject
-from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
+from doseleaf.providers.openfda import MAX_LIMIT, OpenFdaClient, OpenFdaEndpoint
 from doseleaf.providers.openfda_query import join_and, join_or, match_any_phrase, match_phrase
 
 PatternGroups = tuple[tuple[str, ...], ...]
 """A record must match one pattern of every group. A pattern is openFDA query syntax."""
 
-MAX_PAGE_SIZE = 1000
 _MAX_PAGE_COUNT = 4
 # A prescription label has a median size of 114 KB, an OTC label of 4 KB.
 _MAX_LABEL_COUNT = 50
@@ -37,11 +36,11 @@ async def fetch_drug_entries(openfda: OpenFdaClient, groups: PatternGroups) -> E
     (ndc_records, is_ndc_complete), set_id_counts = await asyncio.gather(
         _fetch_pages(openfda, "drug/ndc", _build_search(_NDC_FIELDS, groups)),
         openfda.count(
-            "drug/label", "openfda.spl_set_id.exact", search=label_search, limit=MAX_PAGE_SIZE
+            "drug/label", "openfda.spl_set_id.exact", search=label_search, limit=MAX_LIMIT
         ),
     )
     set_ids = {item.term for item in set_id_counts}
-    has_all_set_ids = len(set_ids) < MAX_PAGE_SIZE
+    has_all_set_ids = len(set_ids) < MAX_LIMIT
     entries = await asyncio.to_thread(_create_ndc_entries, ndc_records)
     if has_all_set_ids:
         # A row whose label openFDA does not serve could not be opened.
@@ -94,13 +93,13 @@ async def _fetch_pages(
     openfda: OpenFdaClient, endpoint: OpenFdaEndpoint, search: str
 ) -> tuple[list[JsonObject], bool]:
     """Return all records and True, or the first page and False if there are too many pages."""
-    first_page = await openfda.search(endpoint, search, limit=MAX_PAGE_SIZE)
-    if first_page.total > MAX_PAGE_SIZE * _MAX_PAGE_COUNT:
+    first_page = await openfda.search(endpoint, search, limit=MAX_LIMIT)
+    if first_page.total > MAX_LIMIT * _MAX_PAGE_COUNT:
         return first_page.records, False
     further_pages = await asyncio.gather(
         *(
-            openfda.search(endpoint, search, limit=MAX_PAGE_SIZE, skip=skip)
-            for skip in range(MAX_PAGE_SIZE, first_page.total, MAX_PAGE_SIZE)
+            openfda.search(endpoint, search, limit=MAX_LIMIT, skip=skip)
+            for skip in range(MAX_LIMIT, first_page.total, MAX_LIMIT)
         )
     )
     records = [record for page in (first_page, *further_pages) for record in page.records]

@@ -101,7 +101,7 @@ def create_supplement_entry(hit: DsldHit) -> Entry:
     entry_year = (hit.source.get("entryDate") or "")[:4]
     entry = _create_entry(
         candidate,
-        is_off_market=bool(hit.source.get("offMarket")),
+        is_off_market=hit.is_off_market,
         package_detail=", ".join(filter(None, [contents, entry_year and f"{entry_year} label"])),
     )
     # DSLD gives a package a new id each time that it enters the label again.

@@ -5,6 +5,7 @@ from collections import Counter
 from collections.abc import Hashable, Iterable
 from operator import itemgetter
 
+from doseleaf.identification.names.query import NameQuery, TermRole
 from doseleaf.identification.names.ranking import RankedEntry
 from doseleaf.identification.names.words import fold_text
 from doseleaf.identification.schemas import (
@@ -20,7 +21,9 @@ from doseleaf.identification.schemas import (
 PAGE_SIZE = 20
 
 
-def create_page(ranked: list[RankedEntry], request: NameRequest) -> Identification:
+def create_page(
+    ranked: list[RankedEntry], query: NameQuery, request: NameRequest
+) -> Identification:
     filters = request.filters or CandidateFilters()
     candidates = _list_candidates(ranked)
     filtered = _filter_candidates(candidates, filters)
@@ -30,8 +33,17 @@ def create_page(ranked: list[RankedEntry], request: NameRequest) -> Identificati
         total=len(filtered),
         available_filters=_count_filter_options(candidates, filters),
         query=_apply_corrections(request.query, ranked[0].corrections),
-        unmatched_words=ranked[0].missing_keywords,
+        unmatched_words=_list_unmatched_words(query, ranked[0]),
     )
+
+
+def _list_unmatched_words(query: NameQuery, item: RankedEntry) -> list[str]:
+    """A number can be what tells products apart: Tylenol 3 contains codeine."""
+    return [
+        term.word
+        for term in query.terms
+        if term.role in (TermRole.KEYWORD, TermRole.NUMBER) and term not in item.word_matches
+    ]
 
 
 def _apply_corrections(text: str, corrections: dict[str, str]) -> str:

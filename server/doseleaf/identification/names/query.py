@@ -19,6 +19,14 @@ MIN_PREFIX_LENGTH = 3
 
 _PRODUCT_CODE = re.compile(r"(?:(?:ndc|upc|ean|gtin)[ :#]*)?([0-9][0-9 -]*)")
 _MIN_CODE_DIGIT_COUNT = 8
+# What a pharmacy prints around the name. "Once Daily" and "One A Day" are product names.
+_PHARMACY_WORDING = re.compile(
+    r"""\b(?:take\ (?:[0-9]{1,2}|one|two)(?![0-9.])|once\ (?:a|per)\ day
+    |(?:twice|(?:[2-6]|two|three|four)\ times)(?:\ a|\ per)?\ (?:day|daily)
+    |every\ (?:day|morning|evening|night|[0-9]{1,2}\ hours)|by\ mouth|as\ needed|at\ bedtime
+    |with\ (?:food|meals)|generic|rx[\ #:]{0,3}[0-9]{5,12})\b""",
+    re.VERBOSE,
+)
 _DASHES = re.compile("[\u2010-\u2015\u2212]")
 
 
@@ -61,13 +69,15 @@ def parse_query(text: str) -> NameQuery:
     """Raise InvalidRequestError if `text` has no Latin letter or digit."""
     if not split_words(text):
         raise InvalidRequestError("query must contain a Latin letter or a digit.")
-    words = [word for word in split_words(remove_amounts(text)) if word not in STOP_WORDS]
+    name = _PHARMACY_WORDING.sub(" ", remove_amounts(text))
+    words = [word for word in split_words(name) if word not in STOP_WORDS]
     words = list(dict.fromkeys(words or split_words(text)))[:MAX_TERM_COUNT]
     terms = [Term(word, _classify_word(word)) for word in words]
     if all(term.role is not TermRole.KEYWORD for term in terms):
         # "Extra Strength Pain Relief" is a whole product name.
         terms = [Term(word, TermRole.KEYWORD) for word in words]
-    return NameQuery(tuple(terms), tuple(find_amounts(text)), tuple(split_provider_tokens(text)))
+    provider_tokens = split_provider_tokens(_PHARMACY_WORDING.sub(" ", fold_text(text)))
+    return NameQuery(tuple(terms), tuple(find_amounts(text)), tuple(provider_tokens))
 
 
 def _classify_word(word: str) -> TermRole:

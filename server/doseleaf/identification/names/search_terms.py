@@ -79,6 +79,8 @@ def _list_short_compounds(word: str, query: NameQuery) -> list[str]:
 
 
 def _list_corrections(word: str, vocabulary: Vocabulary) -> list[str]:
+    if word in vocabulary:
+        return vocabulary.find_common_spellings(word)[:_MAX_ALTERNATIVE_COUNT]
     if vocabulary.find_completions(word):
         return []
     corrections = vocabulary.find_corrections(word) or vocabulary.split_joined_words(word) or []

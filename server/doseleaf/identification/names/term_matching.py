@@ -21,9 +21,11 @@ class Similarity(float, Enum):
     """An unfinished or abbreviated word."""
     TYPO = 0.75
     TWO_TYPOS = 0.6
+    COMMON_SPELLING = 0.55
+    """The term is a rare word of the records, which can be a typo there or another drug."""
 
 
-TYPO_SIMILARITIES = (Similarity.TYPO, Similarity.TWO_TYPOS)
+TYPO_SIMILARITIES = (Similarity.TYPO, Similarity.TWO_TYPOS, Similarity.COMMON_SPELLING)
 WordSimilarities = dict[str, Similarity]
 
 
@@ -40,6 +42,8 @@ def match_terms(
         word = term.word
         matches[term] = {}
         if term.role is not TermRole.NUMBER:
+            common_spellings = vocabulary.find_common_spellings(word)
+            matches[term] |= dict.fromkeys(common_spellings, Similarity.COMMON_SPELLING)
             if word not in whole_words and word not in vocabulary:
                 matches[term] |= _find_typos(word, whole_words)
             is_unfinished = term is query.terms[-1] and word not in whole_words

@@ -12,6 +12,8 @@ from doseleaf.identification.names.words import fold_text, split_provider_tokens
 
 _MIN_CORRECTABLE_LENGTH = 4
 _MIN_TWO_EDIT_LENGTH = 9
+_MIN_MISSPELLED_RECORD_WORD_LENGTH = 6
+_COMMON_SPELLING_FACTOR = 10
 _MIN_PART_LENGTH = 3
 _MAX_WORD_LENGTH = 30
 _HYPHENATED_WORD = re.compile(r"\b[a-z]+(?:-[a-z]+)+")
@@ -74,6 +76,16 @@ class Vocabulary:
         )
         nearest = [neighbor for neighbor, distance, _ in neighbors if distance == neighbors[0][1]]
         return sorted(nearest, key=self.get_record_count, reverse=True)
+
+    def find_common_spellings(self, word: str) -> list[str]:
+        """Return the words one edit away that far more records have. Labels have typos too."""
+        if len(word) < _MIN_MISSPELLED_RECORD_WORD_LENGTH:
+            return []
+        min_record_count = _COMMON_SPELLING_FACTOR * max(1, self.get_record_count(word))
+        neighbors = process.extract(
+            word, self._sorted_words, scorer=OSA.distance, score_cutoff=1, limit=None
+        )
+        return [item for item, _, _ in neighbors if self.get_record_count(item) >= min_record_count]
 
     def correct_word(self, word: str) -> str | None:
         """Return `word` if it is known, else its best correction, else None."""

@@ -6,9 +6,11 @@ from dataclasses import dataclass, field
 from functools import lru_cache
 
 from doseleaf.errors import ProviderUnavailableError
-from doseleaf.identification.names.drug_directory import MAX_PAGE_SIZE, OTC_LABEL_SEARCH
+from doseleaf.identification.names.drug_directory import OTC_LABEL_SEARCH
 from doseleaf.identification.names.vocabulary import Vocabulary
 from doseleaf.providers.clients import Providers
+from doseleaf.providers.dsld import PAGE_SIZE
+from doseleaf.providers.openfda import MAX_LIMIT
 from doseleaf.providers.quota import current_client_key
 from doseleaf.providers.shared_cache import SharedCache
 
@@ -16,17 +18,20 @@ _PROVIDER_TTL_SECONDS = 24 * 3600
 # A provider that failed is asked again after this time.
 _VOCABULARY_TTL_SECONDS = 60
 
-# A count returns at most 1,000 terms, so OTC and other labels are counted separately.
+# A count returns only the most frequent terms, so OTC and other labels are counted separately.
 _LABEL_SEARCHES = (OTC_LABEL_SEARCH, f"NOT {OTC_LABEL_SEARCH}")
 _PRODUCT_FIELDS = ("brand_name", "generic_name", "substance_name")
+# With an API key, openFDA lifts the limit for these fields. A brand with one maker has few labels,
+# so even a well-known one can be missing from the first 999 terms.
+_PRODUCT_TERM_LIMIT_WITH_KEY = 10_000
 # DSLD has no counts. Most brands sell these products, so their hits name most brands.
-_SUPPLEMENT_SAMPLE_SIZES = {
-    "*": MAX_PAGE_SIZE,
-    "multivitamin": 200,
-    "vitamin d3": 200,
-    "fish oil": 200,
-    "probiotic": 200,
-    "melatonin": 200,
+_SUPPLEMENT_PAGE_COUNTS = {
+    "*": 5,
+    "multivitamin": 1,
+    "vitamin d3": 1,
+    "fish oil": 1,
+    "probiotic": 1,
+    "melatonin": 1,
 }
 
 
@@ -45,10 +50,14 @@ class VocabularySource:
         self._vocabulary_cache = SharedCache[Vocabulary](
             max_size=1, ttl_seconds=_VOCABULARY_TTL_SECONDS, get_size=lambda _: 1
         )
+        self._latest_vocabulary: Vocabulary | None = None
 
     async def get_vocabulary(self) -> Vocabulary:
-        """Raise ProviderUnavailableError if both providers fail."""
-        return await self._vocabulary_cache.get("vocabulary", self._build_vocabulary)
+        """Only the first load is waited for. Raise ProviderUnavailableError if it gets nothing."""
+        if self._latest_vocabulary is None:
+            return await self._vocabulary_cache.get("vocabulary", self._build_vocabulary)
+        self._vocabulary_cache.prefetch("vocabulary", self._build_vocabulary)
+        return self._latest_vocabulary
 
     async def _build_vocabulary(self) -> Vocabulary:
         # This runs in a task of its own, and serves every client.
@@ -62,14 +71,18 @@ class VocabularySource:
         for error in (result for result in results if isinstance(result, BaseException)):
             if not loaded or not isinstance(error, ProviderUnavailableError):
                 raise error
-        return await asyncio.to_thread(_create_vocabulary, loaded)
+        self._latest_vocabulary = await asyncio.to_thread(_create_vocabulary, loaded)
+        return self._latest_vocabulary
 
     async def _fetch_drug_names(self) -> _Names:
         names = _Names()
+        has_key = self._providers.settings.openfda_api_key is not None
 
         async def count_names(name_field: str, search: str, counts: Counter[str]) -> None:
+            is_unlimited = has_key and name_field in _PRODUCT_FIELDS
+            limit = _PRODUCT_TERM_LIMIT_WITH_KEY if is_unlimited else MAX_LIMIT
             for item in await self._providers.openfda.count(
-                "drug/label", f"openfda.{name_field}.exact", search=search, limit=MAX_PAGE_SIZE
+                "drug/label", f"openfda.{name_field}.exact", search=search, limit=limit
             ):
                 counts[item.term] += item.count
 
@@ -87,8 +100,9 @@ class VocabularySource:
     async def _fetch_supplement_names(self) -> _Names:
         pages = await asyncio.gather(
             *(
-                self._providers.dsld.search(query, size=size)
-                for query, size in _SUPPLEMENT_SAMPLE_SIZES.items()
+                self._providers.dsld.search(query, size=PAGE_SIZE, offset=index * PAGE_SIZE)
+                for query, page_count in _SUPPLEMENT_PAGE_COUNTS.items()
+                for index in range(page_count)
             )
         )
         names = _Names()

@@ -18,7 +18,7 @@ MODIFIER_WORDS = _parse_words(
     """
     acting adult adults advanced coated count ct delayed dietary extended extra fast fever film
     flavor formula high hour hr hydrobromide hydrochloride max maximum medicine new oral original
-    pain potency rapid reducer regular release relief reliever strength supplement topical
+    pain pen potency rapid reducer regular release relief reliever strength supplement topical
     """
 )
 

@@ -16,6 +16,7 @@ _STANDARD_WORDS = {
     "hcl": "hydrochloride",
     "hctz": "hydrochlorothiazide",
     "paracetamol": "acetaminophen",
+    "vit": "vitamin",
 }
 
 

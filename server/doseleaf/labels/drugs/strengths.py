@@ -4,6 +4,7 @@ import re
 
 from doseleaf.labels.display_names import format_display_name
 from doseleaf.labels.drugs.fields import get_openfda_values, get_texts
+from doseleaf.labels.drugs.product_data import read_active_names
 from doseleaf.labels.schemas import ActiveIngredient
 from doseleaf.labels.text.sentences import list_words
 from doseleaf.providers.json_client import JsonObject
@@ -17,7 +18,10 @@ _FORM = re.compile(r"tablet|caplet|capsule|softgel|gelcap|lozenge|suppository|pa
 
 def list_active_ingredients(record: JsonObject) -> list[ActiveIngredient]:
     """Strengths are given only if the label has one product and one amount for every name."""
-    names = get_openfda_values(record, "substance_name")
+    has_openfda = bool(record.get("openfda"))
+    names = (
+        get_openfda_values(record, "substance_name") if has_openfda else read_active_names(record)
+    )
     text = " ".join(get_texts(record, "active_ingredient"))
     first_words = ["".join(list_words(name)[:1]) for name in names]
     strengths = [_find_strength(word, text) for word in first_words]

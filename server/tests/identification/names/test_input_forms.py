@@ -30,6 +30,8 @@ def server(request, start_server):
         ("calmol liquid", "Children's Calmol"),
         ("vitamin b12", "Vitamin B-12 1,000 mcg"),
         ("vit b 6", "Vitamin B6 100 mg"),
+        ("vit. c", "Vitamin C"),
+        ("take 1 tablet prednisone by mouth twice a day", "Prednisone"),
         ("b6", "Vitamin B6 100 mg"),
         ("oxycodone apap", "Oxycodone and Acetaminophen"),
         ("vitamin c", "Vitamin C"),
@@ -56,6 +58,29 @@ def test_known_name_does_not_list_its_look_alike(server):
 
 def test_reports_the_words_that_no_candidate_has(server):
     assert server.search_name("cornershop prednisone")["unmatchedWords"] == ["cornershop"]
+
+
+def test_reports_a_number_that_the_first_candidate_lacks(server):
+    assert server.search_name("calmol #3")["unmatchedWords"] == ["3"]
+
+
+@pytest.mark.parametrize(
+    "query", ["Rx# 7654321 generic for prednisone", "prednisone 3 times daily with food as needed"]
+)
+def test_pharmacy_wording_is_not_part_of_the_name(server, query):
+    assert server.search_name(query)["unmatchedWords"] == []
+
+
+def test_typo_that_a_label_shares_also_lists_the_common_spelling(start_server):
+    drugs = [create_drug(index, "Dolorin", f"Maker {index}") for index in range(10)]
+    server = start_server([*drugs, create_drug(20, "Dolrin Plus", "Elmwood Inc.")])
+    assert set(server.list_values("dolrin")) == {"Dolorin", "Dolrin Plus"}
+
+
+def test_rare_name_precedes_its_common_look_alike(start_server):
+    drugs = [create_drug(index, "Dolorin", f"Maker {index}") for index in range(10)]
+    server = start_server([*drugs, create_drug(20, "Dolarin", "Elmwood Inc.")])
+    assert server.list_values("dolarin")[0] == "Dolarin"
 
 
 def test_reports_the_corrected_query(server):
