@@ -3,23 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/layout';
 
+import { getTakeAllLabel } from './doseWording';
+
 interface AnswerButtonsProps {
   onAnswer(state: 'taken' | 'skipped'): void;
+  doseCount: number;
   isDisabled: boolean;
 }
 
-export function AnswerButtons({ onAnswer, isDisabled }: AnswerButtonsProps) {
+export function AnswerButtons({ onAnswer, doseCount, isDisabled }: AnswerButtonsProps) {
+  const isSingle = doseCount === 1;
   return (
     <View style={styles.row}>
       <Button
-        label="Taken"
-        icon="checkmark"
+        label={isSingle ? 'Taken' : getTakeAllLabel(doseCount)}
+        icon={isSingle ? 'checkmark' : undefined}
         isDisabled={isDisabled}
         onPress={() => onAnswer('taken')}
         style={styles.taken}
       />
       <Button
-        label="Skip"
+        label={isSingle ? 'Skip' : 'Skip all'}
         variant="subtle"
         isDisabled={isDisabled}
         onPress={() => onAnswer('skipped')}

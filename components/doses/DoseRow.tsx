@@ -13,7 +13,13 @@ import type { Formatter } from '@/domain/formatter';
 import type { ProductKind } from '@/domain/label';
 import { useColors, useIsCompact } from '@/hooks/useTheme';
 
-import { describeTakenAt, getDoseTitle, getStateBadge, joinDetails } from './doseWording';
+import {
+  describeDueTime,
+  describeTakenAt,
+  getDoseTitle,
+  getStateBadge,
+  joinDetails,
+} from './doseWording';
 
 interface DoseRowProps {
   dose: Dose;
@@ -23,9 +29,9 @@ interface DoseRowProps {
   /** Replaces the state badge with a button that marks the dose taken. */
   onTake?(): void;
   isTakeDisabled?: boolean;
-  /** Replaces the line with the time and the dose text. */
-  details?: string;
-  /** Replaces the state badge under the details. */
+  /** Replaces the scheduled time above the name. Null removes it. */
+  timeLabel?: string | null;
+  /** Replaces the state badge under the dose text. */
   badges?: ReactNode;
 }
 
@@ -58,42 +64,61 @@ function TakeButton({ dose, formatter, onTake, isTakeDisabled }: DoseRowProps) {
   );
 }
 
+function StateSummary({ dose, formatter }: DoseRowProps) {
+  const takenAt = describeTakenAt(dose, formatter);
+  return (
+    <>
+      <Badge {...getStateBadge(dose)} />
+      {takenAt !== '' && (
+        <Text variant="caption" isSecondary>
+          {takenAt}
+        </Text>
+      )}
+    </>
+  );
+}
+
 /** One dose in a `RowGroup`. */
 export function DoseRow(props: DoseRowProps) {
   const { dose, kind, formatter, onOpen, onTake } = props;
+  const { timeLabel = describeDueTime(dose, formatter) } = props;
+  const colors = useColors();
   const isCompact = useIsCompact();
-  const badge = getStateBadge(dose);
-  const details =
-    props.details ??
-    joinDetails(dose.isAsNeeded ? 'As needed' : formatter.formatTime(dose.time), dose.doseText);
-  const note = describeTakenAt(dose, formatter);
-  const isBadgeBelow = onTake ? dose.isDue : isCompact;
-  const badges = props.badges ?? (isBadgeBelow && <Badge {...badge} />);
+  const isStateBelow = onTake ? dose.isDue : isCompact;
+  const badges = props.badges ?? (isStateBelow && <StateSummary {...props} />);
 
   return (
     <View style={[styles.row, isCompact && styles.stacked]}>
       <Touchable
-        aria-label={`${getDoseTitle(dose, formatter)}, ${badge.label}`}
-        accessibilityHint={joinDetails(dose.doseText, note)}
+        aria-label={`${getDoseTitle(dose, formatter)}, ${getStateBadge(dose).label}`}
+        accessibilityHint={joinDetails(describeTakenAt(dose, formatter), dose.doseText)}
         onPress={() => onOpen(dose)}
         style={[styles.summary, !isCompact && styles.fill]}
       >
         {!isCompact && <ProductTile kind={kind} />}
-        <View style={styles.texts}>
+        <View style={styles.fill}>
+          {timeLabel !== null && (
+            <Text variant="captionStrong" color={colors.tones.info.text}>
+              {timeLabel}
+            </Text>
+          )}
           <Text variant="bodyStrong">{dose.itemName}</Text>
-          {details !== '' && (
+          {dose.doseText !== '' && (
             <Text variant="small" isSecondary>
-              {details}
+              {dose.doseText}
             </Text>
           )}
-          {note !== '' && (
-            <Text variant="caption" isSecondary>
-              {note}
-            </Text>
+          {badges && (
+            <View style={styles.badges}>
+              <WrapRow>{badges}</WrapRow>
+            </View>
           )}
-          {badges && <WrapRow>{badges}</WrapRow>}
         </View>
-        {!isCompact && !onTake && <Badge {...badge} />}
+        {!isCompact && !onTake && (
+          <View style={styles.state}>
+            <StateSummary {...props} />
+          </View>
+        )}
       </Touchable>
       <TakeButton {...props} />
     </View>
@@ -105,6 +130,7 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  texts: { flex: 1, gap: 2 },
+  badges: { marginTop: spacing.xs },
+  state: { alignItems: 'center', gap: 2 },
   circle: { alignItems: 'flex-end', justifyContent: 'center', alignSelf: 'stretch', width: 52 },
 });

@@ -13,7 +13,7 @@ import { type CorrectedState, useDoseCorrection } from '@/hooks/doses/useDoseCor
 import { useFormatter } from '@/hooks/useClock';
 
 import { AnswerButtons } from './AnswerButtons';
-import { getStateBadge, joinDetails } from './doseWording';
+import { describeDueTime, getStateBadge, joinDetails } from './doseWording';
 
 const STATE_OPTIONS: { state: CorrectedState; title: string }[] = [
   { state: 'taken', title: 'Taken' },
@@ -74,6 +74,7 @@ function UpcomingDoseActions({ dose, answers, onClose }: DoseSheetProps) {
   }
   return (
     <AnswerButtons
+      doseCount={1}
       isDisabled={answers.isLocked}
       onAnswer={(state) => {
         onClose();
@@ -88,13 +89,13 @@ export function DoseSheet(props: DoseSheetProps) {
   const { dose, onClose } = props;
   const formatter = useFormatter();
   const { getDayName } = useDayWording();
-  const schedule = dose.isAsNeeded ? 'As needed' : formatter.formatTime(dose.time);
+  const schedule = describeDueTime(dose, formatter);
   const isUpcoming = isOpen(dose) && !dose.isDue;
   return (
     <Sheet title={dose.itemName} onClose={onClose}>
       <WrapRow>
         <Text isSecondary>{joinDetails(getDayName(dose.date), schedule, dose.doseText)}</Text>
-        {isOpen(dose) && <Badge {...getStateBadge(dose)} />}
+        {dose.isDue && <Badge {...getStateBadge(dose)} />}
       </WrapRow>
       {isUpcoming ? <UpcomingDoseActions {...props} /> : <CorrectionForm {...props} />}
     </Sheet>

@@ -7,8 +7,14 @@ export function getStateBadge(dose: Dose): BadgeProps {
   if (dose.state === 'missed') return { label: 'Missed', tone: 'danger', icon: 'close' };
   if (dose.state === 'skipped') return { label: 'Skipped', icon: 'remove' };
   if (!dose.isDue) return { label: 'Upcoming' };
+  // “Due now” would invite a dose that may be hours late.
+  if (dose.zoneChangeEffect === 'passed') return { label: 'Not marked', tone: 'warning' };
   const label = dose.state === 'notYet' ? 'Not yet taken' : 'Due now';
   return { label, tone: 'warning', icon: 'alarm-outline' };
+}
+
+export function describeDueTime(dose: Dose, formatter: Formatter): string {
+  return dose.isAsNeeded ? 'As needed' : formatter.formatTime(dose.time);
 }
 
 export function joinDetails(...details: string[]): string {
@@ -24,13 +30,13 @@ export function getDoseTitle(dose: Dose, formatter: Formatter): string {
   return `${dose.itemName}, ${time}`;
 }
 
-/** Returns "Taken at 8:05 AM", with the date if that is not the dose's own. */
+/** Returns "at 8:05 AM" for a taken dose, with the date if that is not the dose's own. */
 export function describeTakenAt(dose: Dose, formatter: Formatter): string {
   if (dose.state !== 'taken' || !dose.actedAt) return '';
   const time = formatter.formatInstantTime(dose.actedAt);
   const date = formatter.formatInstantDate(dose.actedAt, 'monthDay');
   const isSameDate = date === formatter.formatDate(dose.date, 'monthDay');
-  return isSameDate ? `Taken at ${time}` : `Taken ${date} at ${time}`;
+  return isSameDate ? `at ${time}` : `${date}, ${time}`;
 }
 
 export function describeTakenCount(counts: { takenCount: number; doseCount: number }): string {

@@ -64,7 +64,7 @@ export function AsNeededSection({ data: { day, items, now }, controls }: AsNeede
       {day.asNeededDoses.length > 0 && (
         <RowGroup>
           {day.asNeededDoses.map((dose) => (
-            <TodayDoseRow key={dose.id} dose={dose} controls={controls} details={dose.doseText} />
+            <TodayDoseRow key={dose.id} dose={dose} controls={controls} timeLabel={null} />
           ))}
         </RowGroup>
       )}

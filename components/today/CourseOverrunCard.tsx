@@ -44,7 +44,7 @@ export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps)
             key={dose.id}
             dose={dose}
             controls={controls}
-            details={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
+            timeLabel={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
           />
         ))}
       </RowGroup>

@@ -1,6 +1,9 @@
+import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StateView } from '@/components/ui/StateView';
+import type { Dose } from '@/domain/doses/dose';
+import { isOpen } from '@/domain/doses/doseEvent';
 import type { TodayData } from '@/hooks/today/useToday';
 
 import { AsNeededSection } from './AsNeededSection';
@@ -12,7 +15,7 @@ import { NextDoseCard } from './NextDoseCard';
 import { NotificationsBanner } from './NotificationsBanner';
 import { PeriodGroup } from './PeriodGroup';
 import { RefillNotices } from './RefillNotices';
-import type { DoseControls } from './TodayDoseRow';
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 import { ZoneChangeCard } from './ZoneChangeCard';
 
 interface DayViewProps {
@@ -21,7 +24,7 @@ interface DayViewProps {
 }
 
 export function CurrentDayView({ data, controls }: DayViewProps) {
-  const { day, items, nextDoses, zoneChange, courseOverruns } = data;
+  const { day, items, nextDoses, now, zoneChange, courseOverruns } = data;
   if (items.length === 0) {
     return (
       <>
@@ -31,7 +34,10 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
     );
   }
 
-  const nextDoseIds = nextDoses.map(({ id }) => id);
+  const idsShownAbove = [...nextDoses, ...(zoneChange?.passedDoses ?? [])].map(({ id }) => id);
+  const isEarlier = (dose: Dose) => !isOpen(dose) && dose.time <= now.time;
+  const isRemaining = (dose: Dose) => !isEarlier(dose) && !idsShownAbove.includes(dose.id);
+  const earlierDoses = day.periods.flatMap(({ doses }) => doses.filter(isEarlier));
   return (
     <>
       {zoneChange && <ZoneChangeCard notice={zoneChange} controls={controls} />}
@@ -47,10 +53,20 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
         <PeriodGroup
           key={period}
           period={period}
-          doses={doses.filter(({ id }) => !nextDoseIds.includes(id))}
+          doses={doses.filter(isRemaining)}
           controls={controls}
         />
       ))}
+      {earlierDoses.length > 0 && (
+        <>
+          <SectionHeading title="Earlier today" icon="time-outline" />
+          <RowGroup>
+            {earlierDoses.map((dose) => (
+              <TodayDoseRow key={dose.id} dose={dose} controls={controls} />
+            ))}
+          </RowGroup>
+        </>
+      )}
       <AsNeededSection data={data} controls={controls} />
     </>
   );

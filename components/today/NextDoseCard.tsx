@@ -1,10 +1,10 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { AnswerButtons } from '@/components/doses/AnswerButtons';
-import { describeTakenCount, getTakeAllLabel } from '@/components/doses/doseWording';
+import { describeTakenCount } from '@/components/doses/doseWording';
 import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
 import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { ProductTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -14,8 +14,7 @@ import { useDayWording } from '@/hooks/doses/useDayWording';
 import type { TodayData } from '@/hooks/today/useToday';
 import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 
-import { NextDoseListItem } from './NextDoseListItem';
-import type { DoseControls } from './TodayDoseRow';
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 import { getCountdownBadge } from './todayWording';
 
 interface NextDoseCardProps {
@@ -26,54 +25,44 @@ interface NextDoseCardProps {
 function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }) {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const { answers } = controls;
   const course = data.items.find(({ id }) => id === dose.itemId)?.course;
   return (
-    <>
-      <View style={styles.dose}>
-        {!isCompact && <ProductTile kind={controls.productKinds.get(dose.itemId)} size={52} />}
-        <View style={styles.texts}>
-          <Text variant={isCompact ? 'bodyStrong' : 'headline'}>{dose.itemName}</Text>
-          {dose.doseText !== '' && (
-            <Text variant={isCompact ? 'small' : 'body'}>{dose.doseText}</Text>
-          )}
-          {course && (
-            <Text variant="caption" isSecondary>
-              {describeTakenCount(course)}
-            </Text>
-          )}
-          <WrapRow>
-            <ItemFindingBadges itemId={dose.itemId} />
-          </WrapRow>
-        </View>
+    <View style={styles.dose}>
+      {!isCompact && <ProductTile kind={controls.productKinds.get(dose.itemId)} size={52} />}
+      <View style={styles.texts}>
+        <Text variant={isCompact ? 'bodyStrong' : 'headline'}>{dose.itemName}</Text>
+        {dose.doseText !== '' && (
+          <Text variant={isCompact ? 'small' : 'body'}>{dose.doseText}</Text>
+        )}
+        {course && (
+          <Text variant="caption" isSecondary>
+            {`Course: ${describeTakenCount(course)}`}
+          </Text>
+        )}
+        <WrapRow>
+          <ItemFindingBadges itemId={dose.itemId} />
+        </WrapRow>
       </View>
-      <AnswerButtons
-        isDisabled={answers.isLocked}
-        onAnswer={(state) => answers.answer([dose], state)}
-      />
-    </>
+    </View>
   );
 }
 
-function SeveralDoses({ data: { nextDoses }, controls }: NextDoseCardProps) {
-  const { answers } = controls;
+function SeveralDoses({ data, controls }: NextDoseCardProps) {
   return (
-    <>
-      <View>
-        {nextDoses.map((dose) => (
-          <View key={dose.id}>
-            <Divider />
-            <NextDoseListItem dose={dose} controls={controls} />
-          </View>
-        ))}
-      </View>
-      <Button
-        label={getTakeAllLabel(nextDoses.length)}
-        icon="checkmark-done"
-        isDisabled={answers.isLocked}
-        onPress={() => answers.answer(nextDoses, 'taken')}
-      />
-    </>
+    <View>
+      {data.nextDoses.map((dose) => (
+        <Fragment key={dose.id}>
+          <Divider />
+          <TodayDoseRow
+            isNextDose
+            dose={dose}
+            controls={controls}
+            timeLabel={null}
+            badges={<ItemFindingBadges itemId={dose.itemId} />}
+          />
+        </Fragment>
+      ))}
+    </View>
   );
 }
 
@@ -83,7 +72,7 @@ export function NextDoseCard(props: NextDoseCardProps) {
   const colors = useColors();
   const { getDayName } = useDayWording();
   const { nextDoses, now } = props.data;
-  const { formatter } = props.controls;
+  const { answers, formatter } = props.controls;
   const [dose] = nextDoses;
   const isSingle = nextDoses.length === 1;
   const badges: BadgeProps[] = [];
@@ -111,6 +100,11 @@ export function NextDoseCard(props: NextDoseCardProps) {
         ))}
       </View>
       {isSingle ? <SingleDose {...props} dose={dose} /> : <SeveralDoses {...props} />}
+      <AnswerButtons
+        doseCount={nextDoses.length}
+        isDisabled={answers.isLocked}
+        onAnswer={(state) => answers.answer(nextDoses, state)}
+      />
     </Card>
   );
 }

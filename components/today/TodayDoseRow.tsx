@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { DoseRow } from '@/components/doses/DoseRow';
 import type { Dose } from '@/domain/doses/dose';
 import { isOpen } from '@/domain/doses/doseEvent';
@@ -23,20 +25,23 @@ export function canTakeFromList(dose: Dose, today: LocalDate): boolean {
 interface TodayDoseRowProps {
   dose: Dose;
   controls: DoseControls;
-  details?: string;
+  /** Shows the take button on a later day’s dose too. */
+  isNextDose?: boolean;
+  timeLabel?: string | null;
+  badges?: ReactNode;
 }
 
-export function TodayDoseRow({ dose, controls, details }: TodayDoseRowProps) {
+export function TodayDoseRow({ dose, controls, isNextDose, ...rowProps }: TodayDoseRowProps) {
   const { answers } = controls;
   const takeDose = () => answers.answer([dose], 'taken');
   return (
     <DoseRow
       dose={dose}
-      details={details}
+      {...rowProps}
       kind={controls.productKinds.get(dose.itemId)}
       formatter={controls.formatter}
       onOpen={controls.openDose}
-      onTake={canTakeFromList(dose, controls.today) ? takeDose : undefined}
+      onTake={isNextDose || canTakeFromList(dose, controls.today) ? takeDose : undefined}
       isTakeDisabled={answers.isLocked}
     />
   );

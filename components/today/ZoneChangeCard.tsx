@@ -1,4 +1,3 @@
-import { joinDetails } from '@/components/doses/doseWording';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -23,14 +22,14 @@ function AffectedDoses({ explanation, doses, controls }: AffectedDosesProps) {
   if (doses.length === 0) return null;
   return (
     <>
-      <Text variant="smallStrong">{explanation}</Text>
+      <Text variant="small">{explanation}</Text>
       <RowGroup>
         {doses.map((dose) => (
           <TodayDoseRow
             key={dose.id}
             dose={dose}
             controls={controls}
-            details={joinDetails(getDayName(dose.date), controls.formatter.formatTime(dose.time))}
+            timeLabel={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
           />
         ))}
       </RowGroup>
@@ -58,7 +57,7 @@ export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
       message={`${shiftSentence}Doses now follow ${getZoneName(notice.timeZone)} time.`}
     >
       <AffectedDoses
-        explanation="These times have already passed here. Mark any dose that you took."
+        explanation="These times have already passed here. Mark what you took; the rest will count as missed."
         doses={passedDoses}
         controls={controls}
       />
@@ -68,7 +67,7 @@ export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
         controls={controls}
       />
       <Button
-        label={passedDoses.length > 0 ? 'I didn’t take the rest' : 'Got it'}
+        label="Got it"
         variant="outline"
         size="small"
         isDisabled={controls.answers.isLocked}

@@ -25,9 +25,9 @@ export function getCountdownBadge(dose: Dose, now: Moment, formatter: Formatter)
 }
 
 export function describeSupply({ doseCount, dayCount }: Supply): string {
-  if (doseCount === 0) return 'None left.';
+  if (doseCount === 0) return 'None left';
   const coverage = dayCount ? `, about ${formatCount(dayCount, 'day')}` : '';
-  return `${formatCount(doseCount, 'dose')} left${coverage}.`;
+  return `${formatCount(doseCount, 'dose')} left${coverage}`;
 }
 
 /** Returns "Los Angeles" for America/Los_Angeles. */

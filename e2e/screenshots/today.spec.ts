@@ -59,6 +59,7 @@ test.describe('with notifications denied', () => {
 
   test('Today from empty to done', async ({ page, saveScreenshot, hasLargestText }) => {
     await completeOnboarding(page);
+    await getButton(page, 'Add a medicine').waitFor();
     await saveScreenshot('today-empty');
     await openTab(page, 'History');
     await getText(page, 'No history yet').waitFor();
@@ -82,7 +83,7 @@ test.describe('with notifications denied', () => {
     await travelTo(page, 'Europe/London');
     await getText(page, 'Your time zone changed').waitFor();
     await saveScreenshot('today-zone-change', { height: 1200 });
-    await getButton(page, 'I didn’t take the rest').click();
+    await getButton(page, 'Got it').click();
     await advanceClock(page, '17:30');
     await getText(page, 'Did you take these 2 doses?').waitFor();
     await saveScreenshot('today-course-overrun', { height: 1200 });

@@ -36,6 +36,16 @@ export function getNotification(page: Page, title: string) {
   return page.getByRole('group', { name: `Notification: ${title}` });
 }
 
+/** Waits until the stand-in holds a reminder for the coming hour, which a clock jump would outrun. */
+export async function waitForScheduledReminder(page: Page) {
+  await page.waitForFunction(() => {
+    const { pending } = JSON.parse(localStorage.getItem('dev.notifications') ?? '{"pending":[]}');
+    return pending.some(
+      ({ timestamp }: { timestamp: number }) => timestamp - Date.now() <= 3_600_000,
+    );
+  });
+}
+
 export async function answerNotification(page: Page, title: string, action: string | RegExp) {
   await getNotification(page, title).getByRole('button', { name: action }).click();
   await expect(getNotification(page, title)).toBeHidden();

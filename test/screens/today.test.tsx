@@ -1,0 +1,55 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { ServicesContext } from '@/hooks/useServices';
+import { loadDay } from '@/services/doses/loadDay';
+import { createPhone } from '@/test/support/reminders/createPhone';
+
+// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
+const FIND_OPTIONS = { timeout: 20_000 };
+
+afterEach(() => jest.useRealTimers());
+
+async function renderApp(initialUrl: string, now: string) {
+  const phone = await createPhone();
+  await phone.saveItem({ name: 'Metformin' });
+  await phone.openAppAt(now);
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
+  });
+  return phone;
+}
+
+async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }, FIND_OPTIONS));
+}
+
+test('Taken on Today records the next dose', async () => {
+  const { services, profile } = await renderApp('/', '2027-06-07T08:01');
+
+  await pressControl('button', 'Taken');
+
+  await screen.findByText('1 of 2 doses taken', {}, FIND_OPTIONS);
+  const { periods } = await loadDay(services, profile.id, '2027-06-07');
+  expect(periods.flatMap(({ doses }) => doses)).toMatchObject([
+    { time: '08:00', state: 'taken', actedAt: services.clock.getNow() },
+    { time: '20:00', state: 'pending' },
+  ]);
+});
+
+test('a missed dose is corrected from History’s calendar', async () => {
+  await renderApp('/history', '2027-06-07T17:00');
+
+  await pressControl('radio', 'Calendar');
+  await pressControl('button', /^Metformin, 8:00\sAM, Missed$/);
+  await pressControl('radio', /^Taken/);
+  await pressControl('button', 'Save');
+
+  const name = 'Monday, June 7, 1 of 2 doses taken';
+  expect(await screen.findByRole('button', { name }, FIND_OPTIONS)).toBeSelected();
+});
