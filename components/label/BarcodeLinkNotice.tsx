@@ -28,7 +28,13 @@ export function BarcodeLinkNotice({ gtin, product, isLinked }: BarcodeLinkNotice
         title="You linked this barcode"
         message={`On this phone, ${formatGtin(gtin)} opens this label.`}
       >
-        <Button label="Unlink barcode" variant="outline" size="small" onPress={unlink.run} />
+        <Button
+          label="Unlink barcode"
+          variant="outline"
+          size="small"
+          isLoading={unlink.isRunning}
+          onPress={unlink.run}
+        />
       </Notice>
     );
   }
@@ -39,7 +45,13 @@ export function BarcodeLinkNotice({ gtin, product, isLinked }: BarcodeLinkNotice
       title="Is this the package you scanned?"
       message={`If the name, strength and maker are the same, barcode ${formatGtin(gtin)} can open this label next time.`}
     >
-      <Button label="Yes, link the barcode" variant="outline" size="small" onPress={link.run} />
+      <Button
+        label="Yes, link the barcode"
+        variant="outline"
+        size="small"
+        isLoading={link.isRunning}
+        onPress={link.run}
+      />
     </Notice>
   );
 }

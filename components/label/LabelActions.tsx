@@ -9,6 +9,9 @@ import { useIsCompact } from '@/hooks/useTheme';
 import { setItemLabel } from '@/services/items/saveItem';
 import { showToast } from '@/stores/overlayStore';
 
+/** Search and Result, which lie above the screen where linking began. */
+const LINKING_SCREEN_COUNT = 2;
+
 export function LabelActions({ subject }: { subject: LabelSubject }) {
   const size = useIsCompact() ? 'small' : 'regular';
   const askAura = () =>
@@ -29,7 +32,7 @@ function CabinetButton({ subject }: { subject: LabelSubject }) {
     await setItemLabel(services, itemId, product.id);
     void notificationAsync(NotificationFeedbackType.Success);
     showToast('Label linked');
-    router.dismissTo(`/items/${itemId}`);
+    router.dismiss(LINKING_SCREEN_COUNT);
   });
 
   if (cabinetItem) {

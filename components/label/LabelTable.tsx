@@ -72,7 +72,7 @@ export function LabelTable({ table, highlighter }: LabelTableProps) {
         <View style={styles.hint}>
           <Icon name="swap-horizontal" size={18} />
           <Text variant="caption" isSecondary>
-            Swipe sideways to see every column
+            Swipe sideways for more
           </Text>
         </View>
       )}

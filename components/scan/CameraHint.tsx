@@ -4,16 +4,16 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import type { BarcodeProblem } from '@/domain/barcodes/parseBarcode';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 import type { ScanMode } from '@/stores/scanStore';
 
 export type HintName = ScanMode | BarcodeProblem | 'offline' | 'unknownBarcode';
 
 const HINTS: Record<HintName, { title: string; message: string; isWarning?: boolean }> = {
-  barcode: { title: 'Hold the barcode in the frame', message: 'It scans by itself' },
-  label: { title: 'Fill the frame with the label', message: 'Show the name and strength' },
+  barcode: { title: 'Aim at the barcode', message: 'It scans by itself' },
+  label: { title: 'Aim at the label', message: 'Show the name and strength' },
   unknownBarcode: {
-    title: 'Photograph the same package',
+    title: 'Aim at the same package',
     message: 'Then you can link its barcode',
   },
   offline: {
@@ -27,8 +27,8 @@ const HINTS: Record<HintName, { title: string; message: string; isWarning?: bool
     isWarning: true,
   },
   notProductCode: {
-    title: 'That looks like a pharmacy’s own barcode',
-    message: 'It doesn’t name the product. Use Label, or type the name.',
+    title: 'Not a product barcode',
+    message: 'It may be the pharmacy’s own. Use Label, or type the name.',
     isWarning: true,
   },
 };
@@ -36,10 +36,11 @@ const HINTS: Record<HintName, { title: string; message: string; isWarning?: bool
 export function CameraHint({ name }: { name: HintName }) {
   const styles = useStyles();
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { title, message, isWarning } = HINTS[name];
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View style={[styles.hint, isWarning && styles.warning]}>
+    <View style={styles.hint}>
       <Text
         variant="bodyStrong"
         color={isWarning ? colors.headerWarning : colors.onHeader}
@@ -48,9 +49,11 @@ export function CameraHint({ name }: { name: HintName }) {
       >
         {title}
       </Text>
-      <Text variant="small" color={colors.onHeader} maxFontSizeMultiplier={1.2} isCentered>
-        {message}
-      </Text>
+      {(isWarning || !isCompact) && (
+        <Text variant="small" color={colors.onHeader} maxFontSizeMultiplier={1.2} isCentered>
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
@@ -61,7 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
-    backgroundColor: colors.cameraScrim,
+    backgroundColor: colors.camera,
   },
-  warning: { backgroundColor: colors.camera },
 }));

@@ -13,8 +13,7 @@ const STATES: Record<NoCameraReason, ComponentProps<typeof StateView> & { action
   notAsked: {
     icon: 'scan',
     title: 'Scan a barcode or label',
-    message:
-      'Barcodes are read on your phone. A label photo is sent only to read its text, and is not kept.',
+    message: 'Barcodes are read on your phone. A photo is sent only to be read, and not kept.',
     actionLabel: 'Turn on the camera',
   },
   denied: {

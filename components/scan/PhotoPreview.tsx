@@ -35,7 +35,7 @@ export function PhotoPreview({ uri, onRetake, onConfirm }: PhotoPreviewProps) {
         Can you read the name?
       </Text>
       <Text variant="small" isSecondary isCentered>
-        It is sent only to be read, and not kept.
+        We read the photo and don’t keep it.
       </Text>
     </Screen>
   );

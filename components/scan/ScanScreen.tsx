@@ -52,7 +52,7 @@ function OfflineView() {
         icon="cloud-offline-outline"
         tone="warning"
         title={OFFLINE_DESCRIPTION.title}
-        message="Labels are looked up online. Your Cabinet, its saved labels and your reminders still work."
+        message="New labels are looked up online. Your Cabinet and reminders still work."
       >
         <Button label="Open Cabinet" onPress={() => router.navigate('/cabinet')} />
         <Button

@@ -3,6 +3,8 @@ import type { TableBlock } from '@/domain/label';
 /** In characters. A longer word or cell wraps, so that one column cannot take the whole table. */
 const MAX_WORD_LENGTH = 18;
 const MAX_CELL_LENGTH = 28;
+/** A word or number up to this length is never broken to make a table fit. */
+const UNBROKEN_WORD_LENGTH = 10;
 
 export interface ColumnLength {
   /** The characters that the column needs to keep its words whole. */
@@ -37,16 +39,28 @@ export function measureColumns({ rows }: TableBlock): ColumnLength[] {
   });
 }
 
+function sumLengths(lengths: number[]): number {
+  return lengths.reduce((total, length) => total + length, 0);
+}
+
+function shareSpareLength(columns: ColumnLength[], spareLength: number): number[] {
+  const weights = columns.map(({ minimum, preferred }) => preferred - minimum + 1);
+  const lengthPerWeight = spareLength / sumLengths(weights);
+  return columns.map(({ minimum }, index) => minimum + lengthPerWeight * weights[index]);
+}
+
 /**
- * Shares `availableLength` between `columns`. The result's sum exceeds `availableLength` only when
- * the columns' words do not fit, and the table must then scroll sideways.
+ * Shares `availableLength` between `columns`. Breaking a long word is preferred to scrolling, which
+ * can show half a number. If that is not enough, the result's sum exceeds `availableLength`.
  */
 export function fitColumns(columns: ColumnLength[], availableLength: number): number[] {
-  const spareLength = columns.reduce((length, { minimum }) => length - minimum, availableLength);
-  if (spareLength < 0) return columns.map(({ minimum, preferred }) => (minimum + preferred) / 2);
-  const weights = columns.map(({ minimum, preferred }) => preferred - minimum + 1);
-  const totalWeight = weights.reduce((total, weight) => total + weight, 0);
-  return columns.map(
-    ({ minimum }, index) => minimum + (spareLength * weights[index]) / totalWeight,
-  );
+  for (let wordLength = MAX_WORD_LENGTH; wordLength >= UNBROKEN_WORD_LENGTH; wordLength -= 1) {
+    const narrowedColumns = columns.map((column) => ({
+      ...column,
+      minimum: Math.min(column.minimum, wordLength),
+    }));
+    const spareLength = availableLength - sumLengths(narrowedColumns.map(({ minimum }) => minimum));
+    if (spareLength >= 0) return shareSpareLength(narrowedColumns, spareLength);
+  }
+  return columns.map(({ minimum, preferred }) => minimum + (preferred - minimum) / 4);
 }

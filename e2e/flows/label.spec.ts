@@ -7,7 +7,12 @@ import {
   openTab,
 } from '../support/appSteps';
 import { expect, test } from '../support/fixtures';
-import { getCandidateRows, openSampleLabel, searchByName } from '../support/labelSteps';
+import {
+  getCandidateRows,
+  openSampleLabel,
+  searchByName,
+  serveLongList,
+} from '../support/labelSteps';
 import { RECALL_OUTAGE_SERVER_PORT } from '../support/ports';
 
 test.beforeEach(({ page }) => completeOnboarding(page, { allergies: ['lactose'] }));
@@ -30,6 +35,32 @@ test('a filter narrows the list of makers', async ({ page }) => {
 
   await expect(getText(page, /^2 labels\.$/)).toBeVisible();
   await expect(getCandidateRows(page, 'Ibuprofen')).toHaveCount(1);
+});
+
+test('scrolling loads the next page of a long list', async ({ page }) => {
+  await serveLongList(page, { total: 45 });
+  await searchByName(page, 'ibuprofen');
+  await expect(getText(page, '45 labels.').first()).toBeVisible();
+
+  await expect(async () => {
+    await getCandidateRows(page, 'Ibuprofen').last().scrollIntoViewIfNeeded();
+    await expect(getText(page, /Maker 45$/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('a list that lacks one source says so', async ({ page }) => {
+  await serveLongList(page, { unavailableSources: ['supplementLabel'] });
+  await searchByName(page, 'ibuprofen');
+
+  await expect(getText(page, /supplements may be missing/)).toBeVisible();
+});
+
+test('Ask Aura opens the chat about the label', async ({ page }) => {
+  await openSampleLabel(page, 'Low Dose Aspirin');
+  await getButton(page, 'Ask Aura').click();
+
+  await expect(page.getByRole('tab', { name: 'Aura' })).toHaveAttribute('aria-selected', 'true');
+  await expect(getText(page, /Low Dose Aspirin/).first()).toBeVisible();
 });
 
 test('a corrected spelling is pointed out', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { completeOnboarding, getButton, getField, getText, LONG_NAME } from '../support/appSteps';
 import { test } from '../support/fixtures';
-import { getCandidateRows, searchByName } from '../support/labelSteps';
+import { getCandidateRows, searchByName, serveLongList } from '../support/labelSteps';
 import { stallRequests } from '../support/scanSteps';
 
 const LABELS = {
@@ -45,6 +45,14 @@ test('search', async ({ page, saveScreenshot }) => {
   await field.fill('036000291453');
   await getText(page, /doesn’t add up/).waitFor();
   await saveScreenshot('search-error');
+  await serveLongList(page, {
+    total: 300,
+    isTruncated: true,
+    unavailableSources: ['supplementLabel'],
+  });
+  await field.fill('ibuprofen 200');
+  await getText(page, 'This list is incomplete').waitFor();
+  await saveScreenshot('search-incomplete');
   await stallRequests(page, 'identifications/name');
   await field.fill('aspirin');
   await page.getByRole('progressbar').waitFor();

@@ -54,6 +54,7 @@ test('barcodes', async ({ page, context, setCameraPicture, saveScreenshot }) => 
   await getButton(page, 'Yes, link the barcode').waitFor();
   await saveScreenshot('label-link-question');
   await getButton(page, 'Yes, link the barcode').click();
+  await getButton(page, 'Unlink barcode').waitFor();
   await saveScreenshot('label-linked-barcode');
 });
 

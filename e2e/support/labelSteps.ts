@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Identification } from '@/services/api';
+
 import { getButton, getField, openTab } from './appSteps';
 
 export async function searchByName(page: Page, query: string) {
@@ -18,4 +20,19 @@ export async function openSampleLabel(page: Page, name: string) {
   await searchByName(page, name);
   await getCandidateRows(page, name).first().click();
   await expect(getButton(page, 'Ask Aura')).toBeVisible();
+}
+
+/** The sample records fill no more than one page, so this repeats a search's first row. */
+export async function serveLongList(page: Page, overrides: Partial<Identification>) {
+  const pageSize = 20;
+  await page.route('**/v1/identifications/name', async (route) => {
+    const { offset, ...request } = route.request().postDataJSON();
+    const response = await route.fetch({ postData: request });
+    const result: Identification = { ...(await response.json()), ...overrides };
+    const candidates = Array.from({ length: result.total ?? 0 }, (_, index) => ({
+      ...result.candidates[0],
+      maker: `Maker ${index + 1}`,
+    })).slice(offset, offset + pageSize);
+    await route.fulfill({ response, json: { ...result, candidates } });
+  });
 }

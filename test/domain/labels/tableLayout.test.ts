@@ -24,3 +24,11 @@ test('columns keep their words whole when the table does not fit', () => {
   const column = { minimum: 12, preferred: 12 };
   expect(fitColumns([column, column, column], 20)).toEqual([12, 12, 12]);
 });
+
+test('a long ingredient name is broken so that its amount stays in view', () => {
+  const columns = [
+    { minimum: 18, preferred: 28 },
+    { minimum: 7, preferred: 18 },
+  ];
+  expect(fitColumns(columns, 20)).toEqual([13, 7]);
+});

@@ -1,0 +1,64 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { ServicesContext } from '@/hooks/useServices';
+import { createProfile } from '@/services/profiles/profiles';
+import { createIdentification } from '@/test/support/createIdentification';
+import { createLabel } from '@/test/support/createLabel';
+import { createTestServices } from '@/test/support/createTestServices';
+
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ status: 'granted' }, jest.fn(), jest.fn()],
+}));
+
+// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
+const WAIT_OPTIONS = { timeout: 20_000 };
+
+afterEach(() => jest.useRealTimers());
+
+const queryCamera = () => screen.root.findAll((node) => String(node.type) === 'CameraView')[0];
+
+async function renderScan() {
+  const services = await createTestServices();
+  await createProfile(services, { name: 'Sam', allergyNames: ['lactose'] });
+  renderRouter('./app', {
+    initialUrl: '/scan',
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await screen.findByText('It scans by itself', {}, WAIT_OPTIONS);
+  return services;
+}
+
+test('the light button turns on the torch', async () => {
+  await renderScan();
+  fireEvent.press(screen.getByRole('button', { name: 'Turn the light on' }));
+  expect(queryCamera().props.enableTorch).toBe(true);
+});
+
+test('leaving the tab stops the camera', async () => {
+  await renderScan();
+  fireEvent.press(screen.getByRole('button', { name: 'Type a name' }));
+  await screen.findByText('You can type', {}, WAIT_OPTIONS);
+  expect(queryCamera()).toBeUndefined();
+});
+
+test('a wrong check digit is explained on the camera', async () => {
+  await renderScan();
+  act(() => queryCamera().props.onBarcodeScanned({ type: 'upc_a', data: '036000291453' }));
+  expect(screen.getByText('That barcode didn’t read correctly')).toBeTruthy();
+});
+
+test('a scanned barcode opens its label with the allergy match', async () => {
+  const { server } = await renderScan();
+  server.setHandler('POST /v1/identifications/barcode', () => ({
+    body: createIdentification({ status: 'match', label: createLabel() }),
+  }));
+  act(() => queryCamera().props.onBarcodeScanned({ type: 'upc_a', data: '036000291452' }));
+  expect(await screen.findByText(/Matches your recorded allergy/, {}, WAIT_OPTIONS)).toBeTruthy();
+});
