@@ -5,7 +5,6 @@ import {
   MINUTE_MS,
   type Moment,
   toInstant,
-  toLocalDateTime,
   type WallClock,
 } from '@/domain/wallClock';
 
@@ -85,7 +84,18 @@ export function getCurrentState(event: DoseEvent, now: Moment): DoseState {
   return event.state;
 }
 
+function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function compareByTime(first: WallClock, second: WallClock): number {
-  const [firstKey, secondKey] = [toLocalDateTime(first), toLocalDateTime(second)];
-  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+  return compareStrings(first.date, second.date) || compareStrings(first.time, second.time);
+}
+
+/** Avoids localeCompare, which calls native code on Hermes and would run thousands of times. */
+export function compareDoses(first: DoseEvent, second: DoseEvent): number {
+  return (
+    compareByTime(first, second) ||
+    compareStrings(first.itemName.toLowerCase(), second.itemName.toLowerCase())
+  );
 }

@@ -8,7 +8,7 @@ import {
   summarizeDay,
   toDose,
 } from '@/domain/doses/dose';
-import { compareByTime } from '@/domain/doses/doseEvent';
+import { compareDoses } from '@/domain/doses/doseEvent';
 import { getLastStoredDate } from '@/domain/doses/eventPlan';
 import { projectDoses } from '@/domain/doses/projection';
 import { groupBy } from '@/domain/groupBy';
@@ -23,10 +23,6 @@ export interface Day {
   periods: { period: DayPeriod; doses: Dose[] }[];
   asNeededDoses: Dose[];
   summary: DaySummary | null;
-}
-
-export function compareDoses(first: Dose, second: Dose): number {
-  return compareByTime(first, second) || first.itemName.localeCompare(second.itemName);
 }
 
 async function selectProjectedDoses(

@@ -2,14 +2,13 @@ import { selectOpenEventsBetween, selectUnconfirmedMisses } from '@/db/doseEvent
 import { selectActiveItems } from '@/db/itemRepository';
 import { isCourseOverrun } from '@/domain/doses/course';
 import { type Dose, toDose } from '@/domain/doses/dose';
-import { compareByTime, isOpen, isOverdue } from '@/domain/doses/doseEvent';
+import { compareByTime, compareDoses, isOpen, isOverdue } from '@/domain/doses/doseEvent';
 import type { Item } from '@/domain/items/item';
 import { addDays, type LocalDate } from '@/domain/wallClock';
 import { type ItemOverview, selectItemOverviews } from '@/services/items/loadItems';
 
 import { type DoseContext, type DoseServices, readDoses } from './doseContext';
 import { type ItemState, selectItemStates } from './itemStates';
-import { compareDoses } from './loadDay';
 import { selectZoneChange, type ZoneChangeNotice } from './zoneChange';
 
 /** A dose-count course that missed doses have extended. Answer with `resolveCourseOverrun`. */
