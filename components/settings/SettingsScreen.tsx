@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { ActivityIndicator } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, WrapRow } from '@/components/ui/Badge';
@@ -14,8 +13,8 @@ import { useProfiles } from '@/hooks/useProfiles';
 import { useIsCompact } from '@/hooks/useTheme';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-import { summarizeReminders } from './reminderSummary';
 import { TEXT_SIZE_NAMES } from './TextSizeScreen';
+import { summarizeReminders } from './reminderSummary';
 
 export function SettingsScreen() {
   const { profiles, activeProfile } = useProfiles();
@@ -96,7 +95,7 @@ export function SettingsScreen() {
           isDestructive
           icon="trash-outline"
           title="Erase everything"
-          trailing={erase.isRunning ? <ActivityIndicator /> : null}
+          trailing={null}
           onPress={erase.run}
         />
       </RowGroup>
@@ -105,18 +104,20 @@ export function SettingsScreen() {
 }
 
 function RemindersRow() {
-  const { data: status } = useReminderStatus();
-  const summary = status && summarizeReminders(status);
+  const { data: status, isError } = useReminderStatus();
+  const { text, needsAttention } = status
+    ? summarizeReminders(status)
+    : { text: isError ? 'Not checked' : 'Checking…', needsAttention: isError };
   return (
     <ListRow
       icon="notifications-outline"
       title="Reminders"
-      subtitle={summary?.needsAttention ? undefined : summary?.text}
+      subtitle={needsAttention ? undefined : text}
       onPress={() => router.push('/settings/reminders')}
     >
-      {summary?.needsAttention && (
+      {needsAttention && (
         <WrapRow>
-          <Badge tone="warning" icon="alert-circle" label={summary.text} />
+          <Badge tone="warning" icon="alert-circle" label={text} />
         </WrapRow>
       )}
     </ListRow>

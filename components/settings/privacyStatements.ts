@@ -54,12 +54,27 @@ export const PRIVACY_SECTIONS: { caption: string; statements: PrivacyStatement[]
       {
         icon: 'people-outline',
         title: 'People and their records',
-        text: 'Profile names, allergies, notes, dose amounts, dose history, and the lot numbers and expiry dates you save.',
+        text: 'Profile names, allergies, notes, dose amounts, dose history, and the lot numbers and expiry dates you save. The exception is what you put in a search, question or photo yourself.',
       },
       {
         icon: 'pulse-outline',
         title: 'Health Week',
         text: 'Steps, sleep and heart rate are read on this phone and not saved by Doseleaf.',
+      },
+    ],
+  },
+  {
+    caption: 'Seen by others',
+    statements: [
+      {
+        icon: 'storefront-outline',
+        title: 'Apple and Google',
+        text: 'They give this phone its notification address and handle any purchase. On Android, Google’s barcode reader can send Google usage statistics, but no pictures.',
+      },
+      {
+        icon: 'open-outline',
+        title: 'Links you open',
+        text: 'A link to an official label opens in your browser, so that site sees your visit.',
       },
     ],
   },

@@ -41,7 +41,7 @@ function parseRows(tableName: TableName, rows: unknown): unknown[] {
   return rows.map((row, rowIndex) => {
     const result = ROW_SCHEMAS[tableName].safeParse(row);
     if (result.success) return result.data;
-    const field = result.error.issues[0].path.join('.');
+    const field = result.error.issues[0].path.filter((key) => typeof key === 'string').join('.');
     throw new BackupError({ cause: 'invalidValue', tableName, rowIndex, field });
   });
 }

@@ -1,7 +1,7 @@
 import type { Formatter } from '@/domain/formatter';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import type { LabelSummary } from '@/domain/label';
-import type { LocalDate } from '@/domain/wallClock';
+import type { LocalDate, LocalTime } from '@/domain/wallClock';
 
 import { html, type Html } from './html';
 import type { ListedItem } from './medicineList';
@@ -27,6 +27,12 @@ function describeDates(item: ListedItem, formatter: Formatter): string | null {
   return `${formatDate(courseStart)} to ${formatDate(course.endDate)}`;
 }
 
+/** Keeps a line from breaking inside "8:00 PM". */
+function describeUnbrokenSchedule(item: ListedItem, formatter: Formatter): string {
+  const formatTime = (time: LocalTime) => formatter.formatTime(time).replace(/ /g, '\u00A0');
+  return describeSchedule(item, { ...formatter, formatTime });
+}
+
 function renderDetail(detail: string | null): Html {
   return html`${detail && html`<p class="detail">${detail}</p>`}`;
 }
@@ -39,7 +45,7 @@ function renderItem(item: ListedItem, formatter: Formatter): Html {
       <th scope="row">${name}${renderDetail(label && describeLabel(label))}</th>
       <td>${doseText || renderDetail('Not recorded')}</td>
       <td>
-        ${describeSchedule(item, formatter)} ${renderDetail(describeDates(item, formatter))}
+        ${describeUnbrokenSchedule(item, formatter)} ${renderDetail(describeDates(item, formatter))}
         ${renderDetail(course && `${course.takenCount} of ${course.doseCount} doses taken`)}
       </td>
     </tr>
@@ -56,8 +62,8 @@ export function renderItemTable(items: ListedItem[], formatter: Formatter): Html
   return html`<table>
     <thead>
       <tr>
-        <th style="width: 36%">Name</th>
-        <th style="width: 24%">Dose</th>
+        <th style="width: 34%">Medicine</th>
+        <th style="width: 23%">Dose</th>
         <th>When</th>
       </tr>
     </thead>

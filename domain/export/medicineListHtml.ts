@@ -42,7 +42,7 @@ function renderRecentDoses(list: MedicineList, formatter: Formatter): Html {
   const from = formatter.formatDate(dates[0], 'monthDay');
   const to = formatter.formatDate(list.createdAt.date, 'withYear');
   return html`<section class="unbroken">
-    <h2>Doses taken, ${from} to ${to}</h2>
+    <h2>Doses taken by ${list.profile.name}, ${from} to ${to}</h2>
     ${
       rows.length > 0
         ? renderRecentDoseTable(rows, dates, formatter)

@@ -6,7 +6,13 @@ const { navy, text, textSecondary, fill, tones } = colorSchemes.light;
 
 /** Borders and weights repeat what the tints say, since the list is often printed in gray. */
 export const MEDICINE_LIST_STYLES = `
-@page { margin: ${PAGE_MARGIN_POINTS}pt; }
+@page {
+  margin: ${PAGE_MARGIN_POINTS}pt;
+  @bottom-right {
+    content: 'Page ' counter(page) ' of ' counter(pages); color: ${textSecondary};
+    font: 8pt Roboto, sans-serif;
+  }
+}
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
   margin: 0; color: ${text}; font: 10.5pt/1.35 -apple-system, Roboto, Helvetica, sans-serif;
@@ -41,8 +47,9 @@ tbody th { font-weight: 600; }
 .note { padding-top: 0; }
 .doses { margin-top: 6pt; font-size: 9pt; }
 .doses th, .doses td { padding: 4pt 0; text-align: center; vertical-align: middle; }
+.doses td { font-size: 8pt; }
 .doses thead th { letter-spacing: 0; text-transform: none; vertical-align: bottom; }
-.doses th:first-child { width: 26%; padding-right: 6pt; text-align: left; }
+.doses th:first-child { width: 23%; padding-right: 6pt; text-align: left; }
 .doses .total { width: 8%; background: ${fill}; font-weight: 600; }
 .doses .incomplete {
   background: ${tones.warning.tint}; color: ${tones.warning.text}; font-weight: 700;

@@ -40,7 +40,7 @@ export function renderRecentDoseTable(
     <table class="doses">
       <thead>
         <tr>
-          <th>Name</th>
+          <th>Medicine</th>
           ${dates.map(renderDate)}
           <th class="total">Total</th>
         </tr>

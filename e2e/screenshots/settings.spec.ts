@@ -1,6 +1,7 @@
 import {
   completeOnboarding,
   getButton,
+  getText,
   LONG_NAME,
   startWithSampleFamily,
 } from '../support/appSteps';
@@ -16,11 +17,12 @@ import {
 test('settings pages', async ({ page, saveScreenshot, hasLargestText }) => {
   await completeOnboarding(page, { name: hasLargestText ? LONG_NAME : 'Sam' });
   await openSettings(page);
+  await getText(page, 'None set yet').waitFor();
   await saveScreenshot('settings', { height: hasLargestText ? 1500 : 1150 });
   for (const [rowName, name, height] of [
     ['Text size', 'settings-text-size', 850],
     ['Export and restore', 'settings-export', 1150],
-    ['Privacy', 'settings-privacy', 2000],
+    ['Privacy', 'settings-privacy', 2400],
     ['About', 'settings-about', 1050],
   ] as const) {
     await getButton(page, new RegExp(`^${rowName}`)).click();
@@ -51,12 +53,15 @@ test('restore', async ({ page, saveScreenshot }) => {
 test('list for a doctor', async ({ page, saveScreenshot }) => {
   await startWithSampleFamily(page);
   await openSettings(page);
+  await getText(page, 'Notifications are off').last().waitFor();
   await saveScreenshot('settings-notifications-off');
   await getButton(page, 'Export and restore').click();
   const { text } = await exportFile(page, 'Share PDF');
 
-  await page.goto('about:blank');
-  await page.setContent(text);
+  await page.route('**/medicine-list', (route) =>
+    route.fulfill({ contentType: 'text/html', body: text }),
+  );
+  await page.goto('/medicine-list');
   await page.addStyleTag({ content: 'body { padding: 42pt }' });
   await page.setViewportSize({ width: 816, height: 1056 });
   await saveScreenshot('export-pdf');

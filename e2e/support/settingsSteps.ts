@@ -1,7 +1,7 @@
+import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
 
 import { getButton } from './appSteps';
 

@@ -1,7 +1,6 @@
 /** The fixtures are what version 1 left on phones. Never regenerate or edit them after a release. */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import initSqlJs from 'sql.js';
 
 import { selectUserTables } from '@/db/backupRepository';

@@ -64,12 +64,10 @@ test('a cancelled pick gives null', async () => {
 
 test('a picked file has the size of its copy', async () => {
   const { uri } = createCachedFile('DocumentPicker/backup.json', '{}');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name: 'backup.json', lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: 'backup.json', lastModified: 0 }],
+  });
 
   expect((await deviceFiles.pickFile())?.byteCount).toBe(2);
 });
