@@ -30,7 +30,8 @@ function createServer(port: number, env: Record<string, string> = {}) {
 }
 
 const appServer = {
-  command: `expo export dev --platform web --output-dir dist && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
+  cwd: 'dev',
+  command: `expo export --platform web && serve dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
   url: `http://127.0.0.1:${APP_PORT}`,
   env: { NO_UPDATE_CHECK: '1' },
   timeout: 600_000,

@@ -57,7 +57,7 @@ function createMargaret(today: LocalDate): SamplePerson {
         isAsNeeded: true,
         lot: 'A2291',
         expiryDate: addDays(today, 200),
-        barcode: '012345678905',
+        barcode: '099001102967',
         takenHoursAgo: [19, 115, 260],
       },
     ],
