@@ -26,7 +26,7 @@ CORPORATE_WORDS = _parse_words(
     """
     ag america brands co company consumer corp corporation dba gmbh group health healthcare
     holdings inc incorporated industries international lab laboratories labs limited llc lp ltd
-    pharma pharmaceutical pharmaceuticals plc private products pvt s u us usa
+    pharma pharmaceutical pharmaceuticals plc private products pvt rx s u us usa
     """
 )
 

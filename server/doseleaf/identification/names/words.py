@@ -8,6 +8,7 @@ _CHARACTER_REPLACEMENTS = str.maketrans(
     dict.fromkeys("®™℠©", " ") | dict.fromkeys("’‘ʼ`´", "'") | dict.fromkeys("µμ", "u")
 )
 _THOUSANDS_SEPARATOR = re.compile(r"(?<=[0-9]),(?=[0-9]{3}(?![0-9]))")
+_DECIMAL_COMMA = re.compile(r"(?<=[0-9]),(?=[0-9]{1,2} ?(?:mg|mcg|g|ml|%)(?![a-z]))")
 _WORD = re.compile(r"[0-9]+(?:\.[0-9]+)?|(?<![a-z])\.[0-9]+|[a-z]+")
 _PROVIDER_TOKEN = re.compile(r"[a-z0-9]+(?:['.][a-z]+)*")
 _STANDARD_WORDS = {
@@ -30,7 +31,8 @@ def fold_text(text: str) -> str:
             for character in unicodedata.normalize("NFKD", text)
             if unicodedata.category(character) not in {"Mn", "Cf"}
         )
-    return _THOUSANDS_SEPARATOR.sub("", " ".join(text.casefold().split()))
+    text = _THOUSANDS_SEPARATOR.sub("", " ".join(text.casefold().split()))
+    return _DECIMAL_COMMA.sub(".", text)
 
 
 def split_words(text: str) -> list[str]:

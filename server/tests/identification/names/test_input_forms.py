@@ -83,6 +83,11 @@ def test_rare_name_precedes_its_common_look_alike(start_server):
     assert server.list_values("dolarin")[0] == "Dolarin"
 
 
+def test_prescription_number_alone_is_unidentified(start_server):
+    server = start_server([create_drug(20, "Prednisone", "Aspen Rx")])
+    assert server.search_name("Rx 7654321")["status"] == "unidentified"
+
+
 def test_reports_the_corrected_query(server):
     assert server.search_name("Metfromin 500 mg")["query"] == "metformin 500 mg"
 

@@ -28,7 +28,13 @@ def test_split_words(text, expected_words):
 
 @pytest.mark.parametrize(
     ("text", "expected_milligrams"),
-    [("25 µg", ["0.025"]), ("1g", ["1000"]), ("49/51 mg", ["49", "51"]), ("160 mg/5 mL", ["160"])],
+    [
+        ("25 µg", ["0.025"]),
+        ("2,5 mg", ["2.5"]),
+        ("1g", ["1000"]),
+        ("49/51 mg", ["49", "51"]),
+        ("160 mg/5 mL", ["160"]),
+    ],
 )
 def test_masses_are_converted_to_milligrams(text, expected_milligrams):
     assert find_amounts(text) == [Amount(Decimal(value), "mg") for value in expected_milligrams]
