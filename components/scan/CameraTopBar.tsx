@@ -53,7 +53,7 @@ export function CameraTopBar({ mode, isTorchOn, onToggleTorch }: CameraTopBarPro
           accessibilityLabel="What to scan"
           options={MODE_OPTIONS}
           value={mode}
-          onChange={setScanMode}
+          onChange={(newMode) => newMode !== mode && setScanMode(newMode)}
         />
       </View>
     </View>

@@ -48,6 +48,7 @@ export function ScanCamera({ isOnline, onMountError }: ScanCameraProps) {
         onCameraReady={() => setIsCameraReady(true)}
         onMountError={onMountError}
       />
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <CameraTopBar
         mode={mode}
         isTorchOn={isTorchOn}
@@ -73,6 +74,8 @@ export function ScanCamera({ isOnline, onMountError }: ScanCameraProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.camera },
+  // Keeps the white brackets visible over a white package.
+  scrim: { opacity: 0.3, backgroundColor: colors.camera },
   overlay: {
     ...pageColumn,
     flex: 1,

@@ -92,7 +92,7 @@ test('a DataMatrix sends only its GTIN, once, and its lot reaches the recall', a
   const requestBodies = recordBarcodeRequests(page);
   await openTab(page, 'Scan');
 
-  await expect(getText(page, /A2291/).first()).toBeVisible();
+  await expect(getText(page, /names your lot/)).toBeVisible();
   await expect(getText(page, /Feb 29, 2028/)).toBeVisible();
   expect(requestBodies).toEqual([{ code: '00399001102968' }]);
 });
@@ -154,7 +154,7 @@ test.describe('an unknown barcode', () => {
   test('can be linked to the product that a photo finds', async ({ page, setCameraPicture }) => {
     await setCameraPicture(drawLabel(ALLERGY_RELIEF_LABEL));
     await getButton(page, 'Photograph the label').click();
-    await getButton(page, 'Take photo').click();
+    await takeLabelPhoto(page);
     await getButton(page, 'Use this photo').click();
 
     await expect(getButton(page, 'Yes, link the barcode')).toBeVisible({ timeout: 60_000 });

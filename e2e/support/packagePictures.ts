@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 export const PICTURE_SIZE = { width: 960, height: 1280 };

@@ -2,9 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { getButton } from './appSteps';
 
-/** In Barcode mode, switches to Label, takes a photo and stops at its preview. */
+/** Selects Label mode, takes a photo and stops at its preview. */
 export async function takeLabelPhoto(page: Page) {
   await page.getByRole('radio', { name: 'Label' }).click();
+  // The fake camera's first frames are blank.
+  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.5);
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Use this photo').waitFor();
 }
