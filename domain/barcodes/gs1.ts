@@ -19,7 +19,7 @@ const FIXED_LENGTHS: [RegExp, number][] = [
   [/^41/, 16],
 ];
 
-export interface Gs1Fields extends PackageDetails {
+interface Gs1Fields extends PackageDetails {
   gtin: string;
 }
 

@@ -17,7 +17,7 @@ export interface ScannedBarcode extends PackageDetails {
 
 export type BarcodeProblem = 'wrongCheckDigit' | 'notProductCode';
 
-export type BarcodeReading = { barcode: ScannedBarcode } | { problem: BarcodeProblem };
+type BarcodeReading = { barcode: ScannedBarcode } | { problem: BarcodeProblem };
 
 function createReading(barcode: ScannedBarcode): BarcodeReading {
   if (!hasValidCheckDigit(barcode.gtin)) return { problem: 'wrongCheckDigit' };

@@ -2,7 +2,7 @@ import { getSearchTerms } from '@/domain/allergies/allergyTerms';
 import { classifyMention } from '@/domain/allergies/classifyMention';
 import { createMentionFinder } from '@/domain/allergies/findMentions';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isHighlighted: boolean;
 }

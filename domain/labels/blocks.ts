@@ -19,7 +19,7 @@ function truncateBlock(block: LabelBlock, minLength: number): LabelBlock {
   return { ...block, text: `${block.text.slice(0, end)} …` };
 }
 
-export interface BlockExcerpt {
+interface BlockExcerpt {
   blocks: LabelBlock[];
   isComplete: boolean;
 }

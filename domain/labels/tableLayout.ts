@@ -6,7 +6,7 @@ const MAX_CELL_LENGTH = 28;
 /** A word or number up to this length is never broken to make a table fit. */
 const UNBROKEN_WORD_LENGTH = 10;
 
-export interface ColumnLength {
+interface ColumnLength {
   /** The characters that the column needs to keep its words whole. */
   minimum: number;
   /** The characters that the column needs to keep its cells on one line. */

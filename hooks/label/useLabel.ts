@@ -4,7 +4,7 @@ import type { LabelRecord, LabelReference } from '@/domain/label';
 import { useServices } from '@/hooks/useServices';
 import { loadCachedLabel, refreshLabel } from '@/services/labels/loadLabel';
 
-export interface LabelState {
+interface LabelState {
   label: LabelRecord | null;
   /** Why the current label could not be fetched. `label` is then the cached copy, if any. */
   refreshError: Error | null;
