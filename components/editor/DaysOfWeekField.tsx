@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, spacing } from '@/constants/layout';
+import { MIN_TARGET_SIZE, radius, spacing } from '@/constants/layout';
 import { describeDays } from '@/domain/items/describeSchedule';
 import { ALL_DAYS_OF_WEEK } from '@/domain/items/schedule';
 import { addDays, getDayOfWeek } from '@/domain/wallClock';
@@ -64,11 +64,13 @@ export function DaysOfWeekField() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // On a narrow phone, the seven targets extend into the card's padding.
   days: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginHorizontal: -spacing.md,
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: ALL_DAYS_OF_WEEK.length * MIN_TARGET_SIZE,
   },
   wrappedDays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   target: { alignItems: 'center', justifyContent: 'center' },

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AllergyFindingCard } from '@/components/findings/AllergyFindingCard';
-import { getAllergyBadge } from '@/components/findings/findingWording';
 import { RepeatedIngredientNotice } from '@/components/findings/RepeatedIngredientNotice';
+import { getAllergyBadge } from '@/components/findings/findingWording';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { radius, spacing } from '@/constants/layout';
 import type { DateTimePickerProps } from '@/device/dateTimePicker';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
 
 /** The browser's own input, with a month calendar under a date. */
 export function BrowserDateTimePicker({ mode, value, accentColor, onChange }: DateTimePickerProps) {

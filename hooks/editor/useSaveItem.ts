@@ -9,7 +9,7 @@ import { type Action, useAction } from '@/hooks/useAction';
 import { useFormatter, useWallClock } from '@/hooks/useClock';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
-import { loadItems } from '@/services/items/loadItems';
+import { loadItem, loadItems } from '@/services/items/loadItems';
 import { previewSchedule } from '@/services/items/previewSchedule';
 import { saveItem } from '@/services/items/saveItem';
 import { showToast } from '@/stores/overlayStore';
@@ -21,12 +21,6 @@ interface SaveOptions {
   itemId?: string;
   allowLeaving(): void;
   closeEditor(): void;
-}
-
-/** Linking returns to the item's editor, so the editor goes under Search. */
-function openLabelSearch({ id, name }: Item): void {
-  router.push(`/items/${id}`);
-  router.push(getSearchHref({ linkItemId: id }, name));
 }
 
 /** Asks the questions that a save needs, saves, and closes the editor. */
@@ -53,7 +47,9 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
 
   /** Resolves with null when the user returns to the form. */
   async function storeItem(details: ItemDetails): Promise<Item | null> {
-    const request = { profileId: activeProfile.id, itemId, details };
+    // Linking and unlinking write at once, and the form can still hold the earlier label.
+    const { labelRecordId } = (itemId && (await loadItem(services, itemId))) || details;
+    const request = { profileId: activeProfile.id, itemId, details: { ...details, labelRecordId } };
     let result = await saveItem(services, request);
     if (result.status === 'needsPastDoseChoice') {
       const preview = await previewSchedule(services, details, itemId);
@@ -71,7 +67,8 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
         onPress: () => router.push('/settings/reminders'),
       });
     } else if (!itemId && item.labelRecordId === null) {
-      showToast(message, { label: 'Link a label', onPress: () => openLabelSearch(item) });
+      const searchHref = getSearchHref({ linkItemId: item.id }, item.name);
+      showToast(message, { label: 'Link a label', onPress: () => router.push(searchHref) });
     } else {
       showToast(message);
     }
