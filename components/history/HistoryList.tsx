@@ -70,7 +70,7 @@ export function HistoryList({ itemId, filter, controls }: HistoryViewProps) {
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={7}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={renderEmptyState()}

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/layout';
 import { useDueProfileIds } from '@/hooks/doses/useDueProfileIds';
 import { useProfiles } from '@/hooks/useProfiles';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 
 import { ProfileSheet } from './ProfileSheet';
 
@@ -16,6 +16,7 @@ import { ProfileSheet } from './ProfileSheet';
 export function ProfileSwitcher() {
   const styles = useStyles();
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { activeProfile } = useProfiles();
   const [isOpen, setIsOpen] = useState(false);
   const dueProfileIds = useDueProfileIds();
@@ -27,9 +28,9 @@ export function ProfileSwitcher() {
       <Touchable
         aria-label={`Switch person. Now showing ${activeProfile.name}${dueSentence}`}
         onPress={() => setIsOpen(true)}
-        style={styles.pill}
+        style={[styles.pill, isCompact && styles.pillWithoutAvatar]}
       >
-        <Avatar name={activeProfile.name} size={30} />
+        {!isCompact && <Avatar name={activeProfile.name} size={30} />}
         <Text
           variant="smallStrong"
           color={colors.onHeader}
@@ -61,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.headerControl,
   },
+  pillWithoutAvatar: { paddingLeft: spacing.md },
   dueMark: {
     position: 'absolute',
     top: -5,

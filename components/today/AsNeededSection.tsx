@@ -72,7 +72,10 @@ export function AsNeededSection({ data: { day, items, now }, controls }: AsNeede
         <LogDoseSheet
           item={loggingItem}
           lastDoseDescription={describeLastDose(loggingItem)}
-          onClose={() => setLoggingItem(null)}
+          onClose={() => {
+            setLoggingItem(null);
+            void controls.answers.runLocked();
+          }}
         />
       )}
     </>

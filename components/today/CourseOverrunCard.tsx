@@ -5,7 +5,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/formatter';
 import { useDayWording } from '@/hooks/doses/useDayWording';
-import { useAction } from '@/hooks/useAction';
 import { resolveCourseOverrun } from '@/services/doses/answerDoses';
 import type { CourseOverrun } from '@/services/doses/loadToday';
 
@@ -22,9 +21,8 @@ interface CourseOverrunCardProps {
 export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps) {
   const { item, missedDoses } = overrun;
   const { getDayName } = useDayWording();
-  const resolve = useAction((services, state: 'taken' | 'missed') =>
-    resolveCourseOverrun(services, item.id, state),
-  );
+  const resolveOverrun = (state: 'taken' | 'missed') =>
+    controls.answers.runLocked((services) => resolveCourseOverrun(services, item.id, state));
   const isSingle = missedDoses.length === 1;
   const pronoun = isSingle ? 'it' : 'them';
   const unlistedCount = missedDoses.length - MAX_LISTED_DOSE_COUNT;
@@ -57,14 +55,14 @@ export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps)
           variant="outline"
           size="small"
           isDisabled={controls.answers.isLocked}
-          onPress={() => resolve.run('taken')}
+          onPress={() => resolveOverrun('taken')}
         />
         <Button
           label={`No, I missed ${pronoun}`}
           variant="outline"
           size="small"
           isDisabled={controls.answers.isLocked}
-          onPress={() => resolve.run('missed')}
+          onPress={() => resolveOverrun('missed')}
         />
       </ButtonRow>
     </Notice>

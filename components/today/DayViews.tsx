@@ -28,8 +28,8 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
   if (items.length === 0) {
     return (
       <>
-        <NotificationsBanner />
         <EmptyToday />
+        <NotificationsBanner />
       </>
     );
   }

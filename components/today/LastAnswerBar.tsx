@@ -6,7 +6,6 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import type { Dose } from '@/domain/doses/dose';
 import { useUndoableDoses } from '@/hooks/today/useUndoableDoses';
-import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors, useIsCompact } from '@/hooks/useTheme';
 import { undoDoses } from '@/services/doses/answerDoses';
@@ -25,12 +24,7 @@ export function LastAnswerBar({ controls }: { controls: DoseControls }) {
   const colors = useColors();
   const isCompact = useIsCompact();
   const doses = useUndoableDoses(controls.answers.lastAnsweredIds);
-  const undo = useAction((services) =>
-    undoDoses(
-      services,
-      doses.map(({ id }) => id),
-    ),
-  );
+  const doseIds = doses.map(({ id }) => id);
   const message = describeAnswer(doses, controls);
   useAnnouncement(message);
 
@@ -48,7 +42,7 @@ export function LastAnswerBar({ controls }: { controls: DoseControls }) {
         variant="outline"
         size="small"
         isDisabled={controls.answers.isLocked}
-        onPress={undo.run}
+        onPress={() => controls.answers.runLocked((services) => undoDoses(services, doseIds))}
       />
     </View>
   );

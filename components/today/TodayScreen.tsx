@@ -34,6 +34,11 @@ function ProfileToday({ today }: { today: LocalDate }) {
     openDose,
   };
 
+  function closeDose(): void {
+    openDose(null);
+    void controls.answers.runLocked();
+  }
+
   function getSubtitle({ day }: TodayData): string {
     const summary = describeDaySummary(day.summary);
     return day.date === today ? summary : `${getDayName(day.date)}: ${summary.toLowerCase()}`;
@@ -57,9 +62,7 @@ function ProfileToday({ today }: { today: LocalDate }) {
           }
         </QueryView>
       </ScrollView>
-      {openedDose && (
-        <DoseSheet dose={openedDose} answers={controls.answers} onClose={() => openDose(null)} />
-      )}
+      {openedDose && <DoseSheet dose={openedDose} answers={controls.answers} onClose={closeDose} />}
     </TabScreen>
   );
 }

@@ -4,7 +4,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Dose } from '@/domain/doses/dose';
 import { useDayWording } from '@/hooks/doses/useDayWording';
-import { useAction } from '@/hooks/useAction';
 import { useProfiles } from '@/hooks/useProfiles';
 import { dismissZoneChange, type ZoneChangeNotice } from '@/services/doses/zoneChange';
 
@@ -44,7 +43,8 @@ interface ZoneChangeCardProps {
 
 export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
   const profileId = useProfiles().activeProfile.id;
-  const dismiss = useAction((services) => dismissZoneChange(services, profileId));
+  const dismissNotice = () =>
+    controls.answers.runLocked((services) => dismissZoneChange(services, profileId));
   const { shiftMinutes, passedDoses, closerDoses } = notice;
   const shift = `${formatDuration(Math.abs(shiftMinutes))} ${shiftMinutes > 0 ? 'forward' : 'back'}`;
   const shiftSentence = shiftMinutes === 0 ? '' : `The clock moved ${shift}. `;
@@ -71,7 +71,7 @@ export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
         variant="outline"
         size="small"
         isDisabled={controls.answers.isLocked}
-        onPress={dismiss.run}
+        onPress={dismissNotice}
       />
     </Notice>
   );

@@ -21,7 +21,14 @@ import {
   waitForScheduledReminder,
 } from '../support/doseSteps';
 import { expect, test } from '../support/fixtures';
-import { addItem, getItemCard, openCabinet } from '../support/itemSteps';
+import {
+  addItem,
+  fillEditor,
+  getItemCard,
+  openCabinet,
+  openNewItem,
+  saveEditor,
+} from '../support/itemSteps';
 
 const MORNING_REMINDER = 'Metformin due 8:00 AM';
 
@@ -125,5 +132,20 @@ test.describe('with a reminder for someone else', () => {
 
     await expect(getButton(page, 'Switch person. Now showing Sam')).toBeVisible();
     await expect(getNextDoseCard(page)).toContainText('Due now');
+  });
+
+  test('a tap on it leaves an unsaved item with the person that it was typed for', async ({
+    page,
+  }) => {
+    await openHistoryOfSecondProfile(page);
+    await openNewItem(page);
+    await fillEditor(page, { name: 'Iron' });
+    await advanceClock(page, '08:00');
+    await getButton(page, /^Doseleaf notification/).click();
+    await getButton(page, 'Keep editing').click();
+    await saveEditor(page);
+
+    await expect(getButton(page, /^Switch person. Now showing Mum/)).toBeVisible();
+    await expect(getItemCard(page, 'Iron')).toBeVisible();
   });
 });

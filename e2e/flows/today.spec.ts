@@ -68,6 +68,16 @@ test('a second tap 300 ms after the first marks nothing', async ({ page }) => {
   await expect(getText(page, '1 of 2 doses taken')).toBeVisible();
 });
 
+test('Taken is disabled right after Undo, which moves it under the finger', async ({ page }) => {
+  await startWithItems(page, TWICE_DAILY_ITEM);
+  await getButton(page, 'Taken').click();
+  await getButton(page, 'Undo').click({ trial: true });
+  await page.clock.pauseAt(new Date('2027-06-07T07:55:30-04:00'));
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(page, 'Taken')).toBeDisabled();
+});
+
 test('a dose more than 2 hours early is recorded only after a confirmation', async ({ page }) => {
   await startWithItems(page, EVENING_ITEM);
   await getButton(page, 'Taken').click();

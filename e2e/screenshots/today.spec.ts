@@ -9,6 +9,7 @@ import {
 } from '../support/appSteps';
 import {
   advanceClock,
+  dismissToast,
   getNextDoseCard,
   startWithItems,
   travelTo,
@@ -29,7 +30,10 @@ test('Today and History of a family', async ({ page, saveScreenshot }) => {
   await saveScreenshot('today-whole-day', TALL);
   await getButton(page, /^Log dose/).click();
   await saveScreenshot('today-log-dose');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Log this dose').click();
+  await dismissToast(page, 'Dose logged');
+  await getButton(page, /^Sample Antacid, /).scrollIntoViewIfNeeded();
+  await saveScreenshot('today-as-needed');
   await getButton(page, /^Sunday, June 6/).click();
   await getButton(page, 'Back to today').waitFor();
   await saveScreenshot('today-other-day');

@@ -5,6 +5,7 @@ import type { Dose } from '@/domain/doses/dose';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useClock';
 import { type AnswerOptions, answerDoses } from '@/services/doses/answerDoses';
+import type { Services } from '@/services/services';
 import { askConfirmation } from '@/stores/overlayStore';
 
 import { useDayWording } from './useDayWording';
@@ -15,11 +16,14 @@ const REPEAT_TAP_WINDOW_MS = 900;
 const CONFIRMATION_DELAY_MS = 450;
 
 type AnswerState = AnswerOptions['state'];
+type Change = (services: Services) => Promise<unknown>;
 
 export interface DoseAnswers {
   /** `doses` share one date and time. */
   answer(doses: Dose[], state: AnswerState): Promise<void>;
-  /** True while answers are ignored. */
+  /** For any other tap that moves the layout: runs `change`, if given, and locks the buttons briefly. */
+  runLocked(change?: Change): Promise<void>;
+  /** While true, every button that changes a dose must be disabled. */
   isLocked: boolean;
   lastAnsweredIds: string[];
 }
@@ -45,7 +49,7 @@ export function useDoseAnswers(): DoseAnswers {
     });
   }
 
-  const action = useAction(async (services, doses: Dose[], state: AnswerState) => {
+  const answer = useAction(async (services, doses: Dose[], state: AnswerState) => {
     const doseIds = doses.map(({ id }) => id);
     let result = await answerDoses(services, doseIds, { state });
     if (result.status === 'needsEarlyConfirmation' && (await confirmEarlyAnswer(doses, state))) {
@@ -57,5 +61,15 @@ export function useDoseAnswers(): DoseAnswers {
     await sleep(REPEAT_TAP_WINDOW_MS);
   });
 
-  return { answer: action.run, isLocked: action.isRunning, lastAnsweredIds };
+  const lockedChange = useAction(async (services, change?: Change) => {
+    await change?.(services);
+    await sleep(REPEAT_TAP_WINDOW_MS);
+  });
+
+  return {
+    answer: answer.run,
+    runLocked: lockedChange.run,
+    isLocked: answer.isRunning || lockedChange.isRunning,
+    lastAnsweredIds,
+  };
 }

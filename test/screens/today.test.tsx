@@ -1,7 +1,9 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { toDoseIdentifier } from '@/domain/reminders/notification';
 import { ServicesContext } from '@/hooks/useServices';
 import { loadDay } from '@/services/doses/loadDay';
+import { handleResponse } from '@/services/reminders/handleResponse';
 import { createPhone } from '@/test/support/reminders/createPhone';
 
 // The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
@@ -52,4 +54,24 @@ test('a missed dose is corrected from History’s calendar', async () => {
 
   const name = 'Monday, June 7, 1 of 2 doses taken';
   expect(await screen.findByRole('button', { name }, FIND_OPTIONS)).toBeSelected();
+});
+
+test('a push for a removed dose is explained on the open screen', async () => {
+  const { services } = await renderApp('/history', '2027-06-07T08:01');
+  await screen.findByText('Last 7 days', {}, FIND_OPTIONS);
+  const identifier = toDoseIdentifier(services.createId(), '2027-06-07T08:00');
+
+  await act(() => handleResponse(services, { identifier, action: 'taken', deliveryTimestamp: 0 }));
+
+  expect(await screen.findByText(/Nothing was recorded/, {}, FIND_OPTIONS)).toBeOnTheScreen();
+});
+
+test('a failed save is reported and leaves the dose unanswered', async () => {
+  const { services } = await renderApp('/', '2027-06-07T08:01');
+  jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('disk full'));
+
+  await pressControl('button', 'Taken');
+
+  await screen.findByText(/Nothing was changed/, {}, FIND_OPTIONS);
+  expect(screen.getByText('Due now')).toBeOnTheScreen();
 });
