@@ -53,7 +53,7 @@ function ProfileChat({ profileId, draft, onChangeDraft }: ProfileChatProps) {
   return (
     <TabScreen
       title="Aura"
-      subtitle={isCompact ? undefined : 'App help and label quotes'}
+      subtitle={isEmpty && !isCompact ? 'App help and label quotes' : undefined}
       hasOwnScrolling
       headerContent={
         <ChatToolbar
@@ -67,7 +67,7 @@ function ProfileChat({ profileId, draft, onChangeDraft }: ProfileChatProps) {
         <Composer
           draft={draft}
           onChangeDraft={onChangeDraft}
-          suggestions={isEmpty || !isOnline || chat.error ? [] : suggestions}
+          suggestions={isEmpty || !isOnline ? [] : suggestions}
           onAsk={askQuestion}
         />
       }

@@ -1,4 +1,3 @@
-import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TextLink } from '@/components/ui/TextLink';
@@ -6,6 +5,7 @@ import { pageContent, spacing } from '@/constants/layout';
 import type { ChatMessage } from '@/domain/aura/chatMessage';
 import type { Exchange } from '@/domain/aura/exchanges';
 import type { ChatControl } from '@/hooks/aura/useChat';
+import { useReplyScroll } from '@/hooks/aura/useReplyScroll';
 import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
 
 import { QuestionBubble, WaitingBubble } from './Bubbles';
@@ -26,37 +26,22 @@ interface ChatListProps {
 }
 
 export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListProps) {
-  const listRef = useRef<FlatList<Exchange>>(null);
-  const [listHeight, setListHeight] = useState(0);
-  const [latestHeight, setLatestHeight] = useState(0);
-  const [latestExchange, ...olderExchanges] = exchanges;
-
-  // An inverted list rests on its last line, but a long answer must be read from its first.
-  useEffect(() => {
-    const offset = Math.max(0, latestHeight + 2 * spacing.md - listHeight);
-    listRef.current?.scrollToOffset({ offset, animated: false });
-  }, [latestHeight, listHeight, latestExchange.question.id]);
+  const [latest, ...olderExchanges] = exchanges;
+  const { listRef, measurePart } = useReplyScroll<Exchange>(latest.question.id);
 
   const retryQuestion = ({ id, text, label }: ChatMessage) =>
     chat.ask({ text, label, replacedId: id });
 
-  const renderMessages = ({ question, reply }: Exchange) => (
-    <>
-      <QuestionBubble question={question} />
-      {reply && <Reply reply={reply} onPickLabel={() => onPickLabel(question)} />}
-    </>
-  );
+  const renderReply = ({ question, reply }: Exchange) =>
+    reply && <Reply reply={reply} onPickLabel={() => onPickLabel(question)} />;
 
-  function renderLatestStatus({ question, reply }: Exchange) {
-    if (reply) return !isOnline && <UnavailableCard description={OFFLINE_DESCRIPTION} />;
-    if (chat.isWaiting && isOnline) return <WaitingBubble />;
+  function renderLastBlock() {
+    const onRetry = latest.reply ? undefined : () => retryQuestion(latest.question);
+    if (!isOnline) return <UnavailableCard description={OFFLINE_DESCRIPTION} onRetry={onRetry} />;
+    if (latest.reply) return renderReply(latest);
+    if (chat.isWaiting) return <WaitingBubble />;
     const description = chat.error ? describeError(chat.error) : UNANSWERED_DESCRIPTION;
-    return (
-      <UnavailableCard
-        description={isOnline ? description : OFFLINE_DESCRIPTION}
-        onRetry={() => retryQuestion(question)}
-      />
-    );
+    return <UnavailableCard description={description} onRetry={onRetry} />;
   }
 
   return (
@@ -68,20 +53,21 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
       initialNumToRender={4}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onLayout={measurePart('list')}
       onEndReached={chat.loadOlder}
       ListHeaderComponent={
-        <View
-          style={styles.exchange}
-          onLayout={({ nativeEvent }) => setLatestHeight(nativeEvent.layout.height)}
-        >
-          {renderMessages(latestExchange)}
-          {renderLatestStatus(latestExchange)}
+        <View style={styles.exchange}>
+          <View style={styles.exchange} onLayout={measurePart('question')}>
+            <QuestionBubble question={latest.question} />
+            {!isOnline && renderReply(latest)}
+          </View>
+          <View onLayout={measurePart('reply')}>{renderLastBlock()}</View>
         </View>
       }
       renderItem={({ item }) => (
         <View style={[styles.exchange, styles.olderExchange]}>
-          {renderMessages(item)}
+          <QuestionBubble question={item.question} />
+          {renderReply(item)}
           {!item.reply && (
             <View style={styles.retry}>
               <TextLink

@@ -15,21 +15,10 @@ import { type MetricWeek, openHealthApp } from '@/services/health/loadHealthWeek
 
 import { DayAxis, DayList } from './DayValues';
 import { WeekChart } from './WeekChart';
-
-const APPEARANCES = {
-  steps: { title: 'Steps', icon: 'footsteps', tone: 'success', chartType: 'bar', unit: 'a day' },
-  sleep: { title: 'Sleep', icon: 'moon', tone: 'accent', chartType: 'bar', unit: 'a night' },
-  heartRate: {
-    title: 'Heart rate',
-    icon: 'heart',
-    tone: 'danger',
-    chartType: 'line',
-    unit: 'average',
-  },
-} as const;
+import { METRIC_APPEARANCES } from './metricAppearances';
 
 export function MetricCard({ week }: { week: MetricWeek }) {
-  const { title, icon, tone, unit } = APPEARANCES[week.metric];
+  const { title, icon, tone, unit } = METRIC_APPEARANCES[week.metric];
   const isCompact = useIsCompact();
   return (
     <Card>
@@ -55,7 +44,7 @@ export function MetricCard({ week }: { week: MetricWeek }) {
 }
 
 function MetricDays({ week }: { week: MetricWeek }) {
-  const { title, tone, chartType } = APPEARANCES[week.metric];
+  const { title, tone, chartType } = METRIC_APPEARANCES[week.metric];
   const { formatDate } = useFormatter();
   const [isListOpen, setIsListOpen] = useState(false);
   const dayDescriptions = week.days.map(

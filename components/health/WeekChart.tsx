@@ -19,6 +19,7 @@ const BARE_CHART = {
   xAxisThickness: 0,
   xAxisLabelsHeight: 0,
   yAxisExtraHeight: 0,
+  initialSpacing: 0,
   endSpacing: 0,
   disableScroll: true,
 };
@@ -42,20 +43,21 @@ export function WeekChart({ type, tone, days }: WeekChartProps) {
   return (
     <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && type === 'bar' && (
-        <BarChart
-          {...BARE_CHART}
-          data={days.map(({ value }, index) => ({
-            value: value ?? 0,
-            frontColor: index === days.length - 1 ? strongColor : softColor,
-          }))}
-          width={width}
-          maxValue={Math.max(...values, 1)}
-          barWidth={barWidth}
-          spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
-          barBorderRadius={6}
-          disablePress
-        />
+        <View style={{ marginLeft: (columnWidth - barWidth) / 2 }}>
+          <BarChart
+            {...BARE_CHART}
+            data={days.map(({ value }, index) => ({
+              value: value ?? 0,
+              frontColor: index === days.length - 1 ? strongColor : softColor,
+            }))}
+            width={width - (columnWidth - barWidth)}
+            maxValue={Math.max(...values, 1)}
+            barWidth={barWidth}
+            spacing={columnWidth - barWidth}
+            barBorderRadius={6}
+            disablePress
+          />
+        </View>
       )}
       {width > 0 && type === 'line' && (
         <LineChart

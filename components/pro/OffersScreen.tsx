@@ -8,17 +8,17 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { usePaywall } from '@/hooks/pro/usePaywall';
-import { useProStatus } from '@/hooks/pro/useProStatus';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { describeError } from '@/services/describeError';
-
 import {
   describePrice,
   describeRenewal,
   OUTCOME_DESCRIPTIONS,
   PERIOD_NAMES,
 } from '@/hooks/pro/paywallWording';
+import { usePaywall } from '@/hooks/pro/usePaywall';
+import { useProStatus } from '@/hooks/pro/useProStatus';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { describeError } from '@/services/describeError';
+
 import { ProHero } from './ProHero';
 
 export function OffersScreen() {
@@ -45,7 +45,7 @@ export function OffersScreen() {
         <Notice
           tone="warning"
           icon="time-outline"
-          title="Your subscription has ended"
+          title="Your subscription expired"
           message={`${proStatus.summary}. Your medicines and history are still here.`}
         />
       )}

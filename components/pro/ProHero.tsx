@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { METRIC_APPEARANCES } from '@/components/health/metricAppearances';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
@@ -9,7 +11,7 @@ const BAR_HEIGHTS = [26, 40, 32, 50, 36, 44, 56];
 
 export function ProHero() {
   const styles = useStyles();
-  const { text, border } = useColors().tones.accent;
+  const { tones } = useColors();
   const isCompact = useIsCompact();
   return (
     <View style={styles.hero}>
@@ -24,7 +26,7 @@ export function ProHero() {
                 width={20}
                 height={height}
                 rx={6}
-                fill={index === BAR_HEIGHTS.length - 1 ? text : border}
+                fill={index === BAR_HEIGHTS.length - 1 ? tones.accent.text : tones.accent.border}
               />
             ))}
           </Svg>
@@ -34,9 +36,16 @@ export function ProHero() {
         See your Health Week
       </Text>
       <Text variant="small" isCentered>
-        Seven days of steps, sleep and heart rate from your phone’s health app. It all stays on this
-        phone.
+        Seven days of charts from your health app. The data stays on this phone.
       </Text>
+      <View style={styles.metrics}>
+        {Object.values(METRIC_APPEARANCES).map(({ title, icon, tone }) => (
+          <View key={title} style={styles.metric}>
+            <Icon name={icon} size={18} color={tones[tone].text} />
+            <Text variant="captionStrong">{title}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -50,4 +59,20 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tones.accent.tint,
   },
   picture: { marginVertical: spacing.xs },
+  metrics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  metric: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,7 +1,8 @@
-import { getScenario, setScenario } from '@/dev/scenario';
 import { type Billing, type Entitlement, NO_ENTITLEMENT, type Offer } from '@/device/billing';
 import type { Clock } from '@/device/clock';
 import { DAY_MS } from '@/domain/wallClock';
+
+import { getScenario, setScenario } from '@/dev/scenario';
 
 const OFFERS: Offer[] = [
   { productId: 'pro.monthly', period: 'monthly', displayPrice: '$2.99' },

@@ -1,5 +1,6 @@
-import { getScenario, setScenario } from '@/dev/scenario';
 import type { Dictation, DictationFailure } from '@/device/dictation';
+
+import { getScenario, setScenario } from '@/dev/scenario';
 
 const TRANSCRIPT = 'How do I set a reminder?';
 

@@ -1,8 +1,9 @@
-import { getScenario, setScenario } from '@/dev/scenario';
 import type { DayRange, HealthSource } from '@/device/health/healthSource';
 import { HEALTH_METRICS } from '@/domain/health/metrics';
 import { addDays, HOUR_MS, MINUTE_MS, DAY_MS, toWallClock } from '@/domain/wallClock';
 import { showToast } from '@/stores/overlayStore';
+
+import { getScenario, setScenario } from '@/dev/scenario';
 
 /** One value a day, oldest first. Null is a day without data. */
 const STEP_COUNTS = [6240, 8410, 10_180, null, 7390, 8920, 1310];
@@ -11,14 +12,17 @@ const HEART_RATES = [68, 71, 66, null, 73, 69, 67];
 
 /**
  * A week of made-up values. The scenario `health` can be `unavailable`, `updateRequired`, `denied`,
- * `stepsOnly`, `empty` or `failing`. `healthPermission` is `answered` once the prompt was shown.
+ * `stepsOnly`, `sparse`, `empty` or `failing`. `healthPermission` is `answered` once the prompt was shown.
  */
 export function createHealthStandIn(): HealthSource {
   async function readSamples(values: (number | null)[]) {
     const scenario = await getScenario('health');
     if (scenario === 'failing') throw new Error('Health platform read failed');
     if (scenario === 'empty') return [];
-    return values.flatMap((value, dayIndex) => (value === null ? [] : { dayIndex, value }));
+    const samples = values.flatMap((value, dayIndex) =>
+      value === null ? [] : { dayIndex, value },
+    );
+    return scenario === 'sparse' ? samples.slice(2, 3) : samples;
   }
 
   async function readDailyValues(values: (number | null)[], { start, timeZone }: DayRange) {

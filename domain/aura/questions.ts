@@ -23,8 +23,13 @@ export function getQuestionError(text: string): string | undefined {
   return `That’s too long for Aura. Keep it to ${MAX_QUESTION_LENGTH} characters.`;
 }
 
-/** Omits the questions that `exchanges` has answered for the same label. */
+/**
+ * Omits the questions that `exchanges` has answered for the same label. Nothing is suggested beside
+ * an unanswered question or an emergency answer.
+ */
 export function listSuggestedQuestions(label: ChatLabel | null, exchanges: Exchange[]): string[] {
+  const latest = exchanges.at(0);
+  if (latest && (!latest.reply || latest.reply.answer?.kind === 'emergency')) return [];
   const answeredTexts = exchanges
     .filter(({ question, reply }) => reply && question.label?.id === label?.id)
     .map(({ question }) => question.text);

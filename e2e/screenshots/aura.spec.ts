@@ -1,4 +1,4 @@
-import { getButton, getField, getText } from '../support/appSteps';
+import { completeOnboarding, getButton, getField, getText, LONG_NAME } from '../support/appSteps';
 import {
   ANSWERS_ROUTE,
   askAura,
@@ -7,6 +7,7 @@ import {
   pickCabinetLabel,
 } from '../support/auraSteps';
 import { test } from '../support/fixtures';
+import { openSampleLabel } from '../support/labelSteps';
 import { changeScenario } from '../support/proSteps';
 
 test('Aura’s answers', async ({ page, saveScreenshot }) => {
@@ -19,8 +20,9 @@ test('Aura’s answers', async ({ page, saveScreenshot }) => {
   await getButton(page, 'Pick from Cabinet').waitFor();
   await saveScreenshot('aura-needs-label');
   await getButton(page, 'Pick from Cabinet').click();
+  await getButton(page, 'Ask about Vitamin D3').waitFor();
   await saveScreenshot('aura-picker');
-  await getButton(page, 'Ask about Sample Antacid').click();
+  await getButton(page, 'Ask about Vitamin D3').click();
   await getButton(page, 'Open the full label').waitFor();
   await askAura(page, 'Is this safe for me?');
   await getText(page, 'That is a question for your pharmacist.').waitFor();
@@ -36,9 +38,23 @@ test('Aura’s answers', async ({ page, saveScreenshot }) => {
   await saveScreenshot('aura-clear-question');
 });
 
+test('Aura with a long product name', async ({ page, saveScreenshot }) => {
+  await page.route('**/v1/labels/**', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), productName: LONG_NAME } });
+  });
+  await completeOnboarding(page);
+  await openSampleLabel(page, 'Metformin');
+  await getButton(page, 'Ask Aura').click();
+  await getButton(page, 'What are the directions?').click();
+  await getButton(page, 'Open the full label').waitFor();
+  await saveScreenshot('aura-long-name');
+});
+
 test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) => {
   await openEmptyChat(page);
   await getButton(page, 'Pick a medicine').click();
+  await getButton(page, 'Scan a product').waitFor();
   await saveScreenshot('aura-picker-empty');
   await getButton(page, 'Close').click();
   await getButton(page, 'Ask by voice').click();
@@ -60,9 +76,10 @@ test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) =>
   await context.setOffline(false);
   await page.route(ANSWERS_ROUTE, () => undefined);
   await askAura(page, 'How do I export my history?');
+  await page.getByRole('progressbar', { name: 'Aura is looking it up' }).waitFor();
   await saveScreenshot('aura-waiting');
   await page.route(ANSWERS_ROUTE, (route) => route.abort());
   await askAura(page, 'How do I set a reminder?');
-  await getButton(page, 'Try again').waitFor();
+  await getText(page, 'Needs a connection').waitFor();
   await saveScreenshot('aura-failed');
 });

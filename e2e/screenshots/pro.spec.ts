@@ -53,6 +53,7 @@ test.describe(() => {
     await returnWithScenario(page, { health: 'available' });
     await getChart(page, 'Steps').waitFor();
     await saveScreenshot('health-week', { height: 1400 });
+    await returnWithScenario(page, { health: 'sparse' });
     await getButton(page, 'Show each day: Sleep').click();
     await saveScreenshot('health-each-day', { height: 1400 });
     for (const health of ['stepsOnly', 'empty', 'updateRequired', 'unavailable', 'failing']) {

@@ -4,20 +4,26 @@ import {
   completeOnboarding,
   getButton,
   getField,
+  getText,
   openTab,
   startWithSampleFamily,
 } from './appSteps';
 
 export const ANSWERS_ROUTE = '**/v1/assistant/answers';
 
+async function openAuraTab(page: Page) {
+  await openTab(page, 'Aura');
+  await expect(getText(page, 'How can I help?')).toBeVisible();
+}
+
 export async function openEmptyChat(page: Page) {
   await completeOnboarding(page);
-  await openTab(page, 'Aura');
+  await openAuraTab(page);
 }
 
 export async function openSampleFamilyChat(page: Page) {
   await startWithSampleFamily(page);
-  await openTab(page, 'Aura');
+  await openAuraTab(page);
 }
 
 export async function askAura(page: Page, question: string) {

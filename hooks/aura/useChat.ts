@@ -22,7 +22,7 @@ const PAGE_SIZE = 40;
 
 export interface ChatControl {
   query: UseQueryResult<Chat>;
-  /** The latest request is running, or its reply is stored and about to load. */
+  /** An unanswered latest question is still expecting its reply. */
   isWaiting: boolean;
   /** Why the latest request failed. */
   error: Error | null;
@@ -67,9 +67,14 @@ export function useChat(profileId: string): ChatControl {
     if (isConfirmed) await clearChat(services, profileId);
   });
 
+  // The list loads a moment after a question or a reply is stored.
+  const isListStale = isLatestRequested
+    ? request.isSuccess && !latestExchange.reply
+    : !request.isIdle && query.isFetching;
+
   return {
     query,
-    isWaiting: isLatestRequested && !latestExchange.reply && !request.isError,
+    isWaiting: ask.isRunning || request.isPending || isListStale,
     error: isLatestRequested ? request.error : null,
     ask: ask.run,
     loadOlder() {

@@ -1,0 +1,28 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FlatList, LayoutChangeEvent } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+/** The list's two paddings, and the gap between a question and its reply. */
+const TOTAL_SPACING = 3 * spacing.md;
+/** Keeps a long question from pushing its reply, such as emergency numbers, off the screen. */
+const MAX_QUESTION_FRACTION = 0.25;
+
+/** An inverted list rests on its last line, but a long reply must be read from its first. */
+export function useReplyScroll<Item>(questionId: string) {
+  const listRef = useRef<FlatList<Item>>(null);
+  const [heights, setHeights] = useState({ list: 0, question: 0, reply: 0 });
+  const questionHeight = Math.min(heights.question, heights.list * MAX_QUESTION_FRACTION);
+  const offset = Math.max(0, questionHeight + heights.reply + TOTAL_SPACING - heights.list);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [offset, questionId]);
+
+  const measurePart = (part: keyof typeof heights) => (event: LayoutChangeEvent) => {
+    const { height } = event.nativeEvent.layout;
+    setHeights((previous) => ({ ...previous, [part]: height }));
+  };
+
+  return { listRef, measurePart };
+}
