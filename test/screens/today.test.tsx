@@ -31,6 +31,11 @@ async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }, FIND_OPTIONS));
 }
 
+/** On a phone a sheet is its own window, but here it is a child of the screen that it hides. */
+function pressInSheet(text: string) {
+  fireEvent.press(screen.getByText(text, { includeHiddenElements: true }));
+}
+
 test('Taken on Today records the next dose', async () => {
   const { services, profile } = await renderApp('/', '2027-06-07T08:01');
 
@@ -49,8 +54,8 @@ test('a missed dose is corrected from History’s calendar', async () => {
 
   await pressControl('radio', 'Calendar');
   await pressControl('button', /^Metformin, 8:00\sAM, Missed$/);
-  await pressControl('radio', /^Taken/);
-  await pressControl('button', 'Save');
+  pressInSheet('Taken');
+  pressInSheet('Save');
 
   const name = 'Monday, June 7, 1 of 2 doses taken';
   expect(await screen.findByRole('button', { name }, FIND_OPTIONS)).toBeSelected();
