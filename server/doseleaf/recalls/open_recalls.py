@@ -6,7 +6,8 @@ from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
 from doseleaf.providers.shared_cache import SharedCache
 from doseleaf.recalls.recall_pages import RecallSet, fetch_recall_set
 
-ENFORCEMENT_ENDPOINTS: tuple[OpenFdaEndpoint, ...] = ("drug/enforcement", "food/enforcement")
+# Estimates with room to grow. A larger set takes one more round trip.
+_EXPECTED_PAGE_COUNTS: dict[OpenFdaEndpoint, int] = {"drug/enforcement": 4, "food/enforcement": 2}
 # FDA updates its data weekly.
 CACHE_TTL_SECONDS = 6 * 60 * 60
 # The negation includes any status that FDA adds later.
@@ -24,12 +25,12 @@ class OpenRecalls:
     def __init__(self, openfda: OpenFdaClient) -> None:
         self._openfda = openfda
         self._cache = SharedCache[RecallSet](
-            max_size=len(ENFORCEMENT_ENDPOINTS), ttl_seconds=CACHE_TTL_SECONDS, get_size=lambda _: 1
+            max_size=len(_EXPECTED_PAGE_COUNTS), ttl_seconds=CACHE_TTL_SECONDS, get_size=lambda _: 1
         )
 
     async def get_sets(self, deadline: float) -> list[RecallSet]:
         return await asyncio.gather(
-            *(self._get_set(endpoint, deadline) for endpoint in ENFORCEMENT_ENDPOINTS)
+            *(self._get_set(endpoint, deadline) for endpoint in _EXPECTED_PAGE_COUNTS)
         )
 
     async def _get_set(self, endpoint: OpenFdaEndpoint, deadline: float) -> RecallSet:
@@ -40,7 +41,11 @@ class OpenRecalls:
 
     async def _fetch_set(self, endpoint: OpenFdaEndpoint, deadline: float) -> RecallSet:
         recall_set = await fetch_recall_set(
-            self._openfda, endpoint, _OPEN_RECALLS_SEARCH, deadline=deadline
+            self._openfda,
+            endpoint,
+            _OPEN_RECALLS_SEARCH,
+            deadline=deadline,
+            expected_page_count=_EXPECTED_PAGE_COUNTS[endpoint],
         )
         if recall_set.failure:
             raise _IncompleteSetError(recall_set)

@@ -135,6 +135,8 @@ def _count_corpus_statuses(directory: Path) -> str:
 def _check_labels(records_directory: Path, references: list[Record]) -> list[Record]:
     results = []
     with open_client(records_directory) as client:
+        # The stand-in indexes its records at the first check, which can then time out.
+        client.post("/v1/recall-checks", json={"labels": references[:1]})
         for start in range(0, len(references), MAX_LABELS_PER_CHECK):
             body = {"labels": references[start : start + MAX_LABELS_PER_CHECK]}
             response = client.post("/v1/recall-checks", json=body)
