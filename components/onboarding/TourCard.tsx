@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import { createThemedStyles, useIsCompact } from '@/hooks/useTheme';
 
-import type { TourCardContent } from './tourCards';
 import { TourPicture } from './TourPicture';
+import type { TourCardContent } from './tourCards';
 
 const MAX_PICTURE_SIZE = 220;
 

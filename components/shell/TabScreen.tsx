@@ -46,12 +46,7 @@ export function TabScreen({ title, subtitle, headerContent, ...pageProps }: TabS
           />
         </View>
         {subtitle !== undefined && (
-          <Text
-            variant="small"
-            color={colors.onHeaderMuted}
-            maxFontSizeMultiplier={1.2}
-            style={styles.subtitle}
-          >
+          <Text variant="small" color={colors.onHeaderMuted} maxFontSizeMultiplier={1.2}>
             {subtitle}
           </Text>
         )}
@@ -72,5 +67,4 @@ const useStyles = createThemedStyles((colors) => ({
   column: { ...pageColumn, paddingHorizontal: spacing.page },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -10 },
   title: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
-  subtitle: { marginTop: -spacing.xs },
 }));

@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useTheme';
 
 const TAB_BAR_HEIGHT = 64;
@@ -17,15 +19,12 @@ const TABS = [
 export function TabsLayout() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const getTabColor = (isFocused: boolean) => (isFocused ? colors.primary : colors.textSecondary);
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 3,
@@ -40,11 +39,22 @@ export function TabsLayout() {
           name={name}
           options={{
             title,
+            tabBarAccessibilityLabel: title,
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="captionStrong"
+                color={getTabColor(focused)}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {title}
+              </Text>
+            ),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}
                 size={25}
-                color={focused ? colors.primary : colors.textSecondary}
+                color={getTabColor(focused)}
               />
             ),
           }}
@@ -53,3 +63,6 @@ export function TabsLayout() {
     </Tabs>
   );
 }
+
+// Five labels fit 320 points only at a fixed size.
+const styles = StyleSheet.create({ label: { fontSize: 14, lineHeight: 19 } });

@@ -13,7 +13,10 @@ interface Fixtures {
   hasLargestText: boolean;
   /** Settings of the dev stand-ins (dev/scenario.ts), such as `{ serverPort: '8201' }`. */
   scenario: Record<string, string>;
-  /** Saves screenshots/<variant>/<name>.png. `height` shows more of a scrolling screen. */
+  /**
+   * Saves screenshots/<variant>/<name>.png. It waits for skeletons to go, unless `name` has
+   * "loading" or "progress". `height` shows more of a scrolling screen.
+   */
   saveScreenshot(name: string, options?: { height?: number }): Promise<void>;
 }
 
@@ -57,6 +60,9 @@ export const test = base.extend<Fixtures>({
     const variant = testInfo.project.name.replace('screenshots-', '');
     await use(async (name, { height } = {}) => {
       if (height) await page.setViewportSize({ width: viewport!.width, height });
+      if (!/loading|progress/.test(name)) {
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      }
       await page.evaluate(() => document.fonts.ready);
       // Lets sheets and page transitions finish.
       await page.waitForTimeout(400);
