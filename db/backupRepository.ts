@@ -47,7 +47,7 @@ export async function deleteUserTables(connection: Connection): Promise<void> {
   for (const name of [...TABLE_NAMES].reverse()) await connection.delete(USER_TABLES[name]);
 }
 
-/** Binds each batch as one JSON parameter, which is several times faster than one per value. */
+/** Binds each batch as one JSON parameter, which avoids the limit on their number. */
 async function insertRows(
   connection: Connection,
   table: SQLiteTable,

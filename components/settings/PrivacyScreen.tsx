@@ -15,9 +15,7 @@ export function PrivacyScreen() {
       <Text role="heading" variant="headline">
         What leaves this phone
       </Text>
-      <Text isSecondary>
-        Doseleaf has no account, ads or tracking, and never sells your data. Here is the whole list.
-      </Text>
+      <Text isSecondary>Doseleaf has no account, ads or tracking, and never sells your data.</Text>
       {PRIVACY_SECTIONS.map(({ caption, statements }) => (
         <Fragment key={caption}>
           <GroupCaption title={caption} />

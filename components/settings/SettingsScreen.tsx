@@ -28,7 +28,7 @@ export function SettingsScreen() {
         <ListRow
           isStrong
           title={activeProfile.name}
-          subtitle="Name, allergies and notes"
+          subtitle="Health Profile"
           leading={<Avatar name={activeProfile.name} size={isCompact ? 44 : 56} />}
           onPress={() => router.push(`/profiles/${activeProfile.id}`)}
         />

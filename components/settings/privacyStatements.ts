@@ -14,7 +14,7 @@ export const PRIVACY_SECTIONS: { caption: string; statements: PrivacyStatement[]
       {
         icon: 'barcode-outline',
         title: 'Barcodes and searches',
-        text: 'The product’s number, or the words you type and the filters you pick. We look them up with the FDA and NIH, who don’t see who asked.',
+        text: 'The product’s number, or the words you type and the filters you pick. We look them up with the FDA and NIH, without saying who asked.',
       },
       {
         icon: 'camera-outline',

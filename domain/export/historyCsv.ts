@@ -6,6 +6,7 @@ import {
   type DoseState,
   isAnswered,
 } from '@/domain/doses/doseEvent';
+import { groupBy } from '@/domain/groupBy';
 import { addDays, DAY_MS, type LocalDate, toInstant, toWallClock } from '@/domain/wallClock';
 
 /** Without it, Excel reads the file in the computer's legacy encoding. */
@@ -24,15 +25,17 @@ const STATUS_WORDING: Record<DoseState, string> = {
   notYet: 'Due',
 };
 
-/** Avoids a slow Intl call for each row when `instant` is on `date` and that day has 24 hours. */
-function formatInstant(instant: Date, date: LocalDate, timeZone: string): string {
+/** Returns a formatter that avoids a slow Intl call for instants on `date`, if it has 24 hours. */
+function createInstantFormatter(date: LocalDate, timeZone: string): (instant: Date) => string {
   const dayStart = +toInstant({ date, time: '00:00' }, timeZone);
   const dayEnd = +toInstant({ date: addDays(date, 1), time: '00:00' }, timeZone);
-  if (dayEnd - dayStart === DAY_MS && dayStart <= +instant && +instant < dayEnd) {
-    return `${date} ${new Date(+instant - dayStart).toISOString().slice(11, 16)}`;
-  }
-  const wallClock = toWallClock(instant, timeZone);
-  return `${wallClock.date} ${wallClock.time}`;
+  return (instant) => {
+    if (dayEnd - dayStart === DAY_MS && dayStart <= +instant && +instant < dayEnd) {
+      return `${date} ${new Date(+instant - dayStart).toISOString().slice(11, 16)}`;
+    }
+    const wallClock = toWallClock(instant, timeZone);
+    return `${wallClock.date} ${wallClock.time}`;
+  };
 }
 
 /** One row for each dose, oldest first. "Recorded at" is in `timeZone`. */
@@ -41,16 +44,18 @@ export function createHistoryCsv(
   doses: DoseEvent[],
   timeZone: string,
 ): string {
-  const rows = [...doses]
-    .sort(compareByTime)
-    .map((dose) => [
+  const dosesByDate = groupBy([...doses].sort(compareByTime), ({ date }) => date);
+  const rows = [...dosesByDate].flatMap(([date, dayDoses]) => {
+    const formatInstant = createInstantFormatter(date, timeZone);
+    return dayDoses.map((dose) => [
       profileName,
-      dose.date,
+      date,
       dose.isAsNeeded ? 'As needed' : dose.time,
       dose.itemName,
       dose.doseText,
       STATUS_WORDING[dose.state],
-      isAnswered(dose) && dose.actedAt ? formatInstant(dose.actedAt, dose.date, timeZone) : '',
+      isAnswered(dose) && dose.actedAt ? formatInstant(dose.actedAt) : '',
     ]);
+  });
   return BYTE_ORDER_MARK + unparse([HEADINGS, ...rows], { escapeFormulae: MISREAD_CELL_PATTERN });
 }

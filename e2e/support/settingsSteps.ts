@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-
 import { getButton } from './appSteps';
 
 export function readSampleBackup() {

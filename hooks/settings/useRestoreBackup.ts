@@ -13,17 +13,17 @@ import { askChoice, askConfirmation, showToast } from '@/stores/overlayStore';
 
 import { useClearCachedData } from './useClearCachedData';
 
-const REPLACEMENT_WARNING = 'It replaces everything now on this phone.';
-const LATER_DOSES_WARNING =
-  'Doses marked after it was made will look missed or still due. Check before taking one again.';
+const REPLACEMENT_WARNING = 'It replaces your current data.';
+const LATER_DOSES_WARNING = 'Doses taken since then will look untaken.';
 
 function describeContents(summary: BackupSummary, formatter: Formatter): string {
   const { exportedAt, profileNames, itemCount, allergyCount, recordedDoseCount } = summary;
   const date = formatter.formatInstantDate(exportedAt, 'withYear');
   return [
-    `Made ${date} at ${formatter.formatInstantTime(exportedAt)}`,
+    `${date}, ${formatter.formatInstantTime(exportedAt)}`,
     `• ${profileNames.join(', ')}`,
-    `• ${formatCount(itemCount, 'medicine')}, ${formatCount(allergyCount, 'allergy', 'allergies')}`,
+    `• ${formatCount(itemCount, 'medicine')}`,
+    `• ${formatCount(allergyCount, 'allergy', 'allergies')}`,
     `• ${formatCount(recordedDoseCount, 'past dose')}`,
   ].join('\n');
 }

@@ -3,7 +3,7 @@ import { selectActiveItems } from '@/db/itemRepository';
 import { selectLabelSummaries } from '@/db/labelRepository';
 import { selectAllergies } from '@/db/profileRepository';
 import { toDose } from '@/domain/doses/dose';
-import { isOpen } from '@/domain/doses/doseEvent';
+import { getCurrentState, getMsUntilDue, isOpen } from '@/domain/doses/doseEvent';
 import { createFileName } from '@/domain/export/fileName';
 import { createHistoryCsv } from '@/domain/export/historyCsv';
 import { listRecentDates, type MedicineList } from '@/domain/export/medicineList';
@@ -55,8 +55,8 @@ export async function shareHistory(services: Services, profile: Profile): Promis
     const range = { from: '0000-01-01', to: '9999-12-31' };
     const events = await selectEventsBetween(connection, { profileId: profile.id, ...range });
     const doses = events
-      .map((event) => toDose(event, now))
-      .filter((dose) => dose.isDue || !isOpen(dose));
+      .map((event) => ({ ...event, state: getCurrentState(event, now) }))
+      .filter((dose) => !isOpen(dose) || getMsUntilDue(dose, now) <= 0);
     return {
       name: createFileName(`history ${profile.name}`, now.date, 'csv'),
       text: createHistoryCsv(profile.name, doses, now.timeZone),

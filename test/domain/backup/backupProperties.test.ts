@@ -4,6 +4,7 @@ import { selectUserTables } from '@/db/backupRepository';
 import { updateProfile } from '@/db/profileRepository';
 import { BackupError } from '@/domain/backup/backupError';
 import { parseBackup } from '@/domain/backup/parseBackup';
+import { MINUTE_MS } from '@/domain/wallClock';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { createBackupFile } from '@/services/backup/shareBackup';
 import { loadHistoryPage } from '@/services/doses/loadHistory';
@@ -13,10 +14,13 @@ import { scheduleReminders } from '@/services/reminders/scheduleReminders';
 import { createFakeFiles } from '@/test/support/backup/createFakeFiles';
 import { createSampleBackup } from '@/test/support/backup/createSampleBackup';
 import { createTestServices } from '@/test/support/createTestServices';
+import { createPhone } from '@/test/support/reminders/createPhone';
+import { runStep, saveChoice } from '@/test/support/reminders/runStep';
+import { scenarios } from '@/test/support/reminders/simulationSteps';
 
 const SEED = 20270607;
 
-jest.setTimeout(60_000);
+jest.setTimeout(120_000);
 
 /** Values that are valid for some field, so that many edits get past the parser. */
 const PLAUSIBLE_VALUES = [
@@ -117,4 +121,22 @@ test('any notes survive a round trip', async () => {
   });
 
   await fc.assert(property, { seed: SEED, numRuns: 30 });
+});
+
+test('whatever random use stores, the parser accepts unchanged', async () => {
+  const property = fc.asyncProperty(scenarios, async ({ start, schedules, steps }) => {
+    const phone = await createPhone({ now: start });
+    const { services } = phone;
+    for (const choice of schedules) await saveChoice(phone, choice);
+    for (const step of steps.slice(0, 30)) {
+      if (step.type !== 'wait') await runStep(phone, step);
+      else phone.advanceTo(new Date(+services.clock.getNow() + step.minutes * MINUTE_MS));
+    }
+
+    const { tables } = parseBackup((await createBackupFile(services)).text);
+
+    expect(tables).toEqual(await services.database.read(selectUserTables));
+  });
+
+  await fc.assert(property, { seed: SEED, numRuns: 5, endOnFailure: true });
 });
