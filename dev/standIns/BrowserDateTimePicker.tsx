@@ -1,4 +1,3 @@
-
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { radius, spacing } from '@/constants/layout';

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-
 import { completeOnboarding, getButton, getText } from '../support/appSteps';
 import { getNotification } from '../support/doseSteps';
 import { expect, test } from '../support/fixtures';

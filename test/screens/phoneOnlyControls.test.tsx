@@ -7,6 +7,12 @@ import { saveItem } from '@/services/items/saveItem';
 import { createProfile } from '@/services/profiles/profiles';
 import { createTestServices } from '@/test/support/createTestServices';
 
+// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
 const WAIT_OPTIONS = { timeout: 20_000 };
 
 afterEach(() => jest.useRealTimers());
@@ -56,4 +62,17 @@ test('a screen reader deletes an item through an action', async () => {
   const card = await findControl('button', /^Iron/);
   fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   expect(await screen.findByText('Sam’s Cabinet is empty', {}, WAIT_OPTIONS)).toBeTruthy();
+});
+
+test('the editor saves a time from the platform’s picker', async () => {
+  const services = await renderScreen('/items/new');
+  fireEvent.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), 'Zinc');
+  fireEvent.press(await findControl('button', /^Change 8:00/));
+  fireEvent(screen.UNSAFE_getByType(services.DateTimePicker), 'change', '21:15');
+  // The test renderer keeps a sheet inside the root view, which is hidden while the sheet is open.
+  if (Platform.OS === 'ios')
+    fireEvent.press(screen.getByText('Done', { includeHiddenElements: true }));
+  fireEvent.press(await findControl('button', /^Save/));
+  fireEvent.press(await findControl('button', /^Only on this phone/));
+  expect(await findControl('button', /^Every day at 9:15\sPM/)).toBeTruthy();
 });
