@@ -29,17 +29,19 @@ function describeUntakenDoses({ missedCount, skippedCount }: TakenShare): string
 export function AdherenceCard({ title, ...range }: AdherenceCardProps) {
   return (
     <QueryView query={useAdherence(range)}>
-      {({ overall }) => (
+      {(takenShare) => (
         <Card accessible style={styles.card}>
-          <ShareRing share={overall.share} />
+          <ShareRing share={takenShare.share} />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="small" isSecondary>
-              {overall.doseCount > 0 ? describeTakenCount(overall) : 'No scheduled doses to count'}
+              {takenShare.doseCount > 0
+                ? describeTakenCount(takenShare)
+                : 'No scheduled doses to count'}
             </Text>
-            {overall.takenCount < overall.doseCount && (
+            {takenShare.takenCount < takenShare.doseCount && (
               <Text variant="small" isSecondary>
-                {describeUntakenDoses(overall)}
+                {describeUntakenDoses(takenShare)}
               </Text>
             )}
           </View>

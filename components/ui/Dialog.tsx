@@ -38,17 +38,17 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
             {dialog.title}
           </Text>
           {!!dialog.message && <Text isSecondary>{dialog.message}</Text>}
-          <View style={styles.choices}>
-            {dialog.choices.map((choice, index) => (
-              <Button
-                key={choice.label}
-                label={choice.label}
-                variant={choice.variant}
-                onPress={() => dialog.close(index)}
-              />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.choices}>
+          {dialog.choices.map((choice, index) => (
+            <Button
+              key={choice.label}
+              label={choice.label}
+              variant={choice.variant}
+              onPress={() => dialog.close(index)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -69,6 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  choices: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  choices: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -61,11 +61,6 @@ export interface TakenShare {
   share: number | null;
 }
 
-export interface Adherence {
-  overall: TakenShare;
-  byItem: (TakenShare & { itemId: string; itemName: string })[];
-}
-
 function getTakenShare(doses: Dose[]): TakenShare {
   const [takenCount, skippedCount, missedCount] = ['taken', 'skipped', 'missed'].map(
     (state) => doses.filter((dose) => dose.state === state).length,
@@ -84,18 +79,11 @@ function getTakenShare(doses: Dose[]): TakenShare {
 export function loadAdherence(
   services: DoseServices,
   query: DoseFilter & Partial<DateRange>,
-): Promise<Adherence> {
+): Promise<TakenShare> {
   return readDoses(services, async (context) => {
     const { to = context.now.date, from = addDays(to, -29) } = query;
     const allDoses = await selectDoses(context, { ...query, from, to });
-    const doses = allDoses.filter((dose) => !dose.isAsNeeded && !isOpen(dose));
-    const byItem = [...groupBy(doses, ({ itemId }) => itemId)].map(([itemId, itemDoses]) => ({
-      ...getTakenShare(itemDoses),
-      itemId,
-      itemName: itemDoses[itemDoses.length - 1].itemName,
-    }));
-    byItem.sort((first, second) => first.itemName.localeCompare(second.itemName));
-    return { overall: getTakenShare(doses), byItem };
+    return getTakenShare(allDoses.filter((dose) => !dose.isAsNeeded && !isOpen(dose)));
   });
 }
 

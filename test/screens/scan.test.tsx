@@ -12,12 +12,6 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ status: 'granted' }, jest.fn(), jest.fn()],
 }));
 
-// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const WAIT_OPTIONS = { timeout: 20_000 };
 
 afterEach(() => jest.useRealTimers());

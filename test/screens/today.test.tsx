@@ -6,12 +6,6 @@ import { loadDay } from '@/services/doses/loadDay';
 import { handleResponse } from '@/services/reminders/handleResponse';
 import { createPhone } from '@/test/support/reminders/createPhone';
 
-// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
 const FIND_OPTIONS = { timeout: 20_000 };
 
 afterEach(() => jest.useRealTimers());
