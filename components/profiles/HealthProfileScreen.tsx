@@ -19,6 +19,7 @@ import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import { addAllergies, removeAllergy } from '@/services/profiles/allergies';
 import { deleteProfile, saveProfileDetails } from '@/services/profiles/profiles';
 import { askConfirmation, showToast } from '@/stores/overlayStore';
+import { clearRecentSearches } from '@/stores/recentSearchesStore';
 
 import { AllergyEditor } from './AllergyEditor';
 
@@ -81,6 +82,7 @@ function HealthProfileForm({
     allowLeaving();
     goBack();
     await deleteProfile(services, profile.id);
+    clearRecentSearches(profile.id);
     showToast(`Deleted ${profile.name}`);
   });
 

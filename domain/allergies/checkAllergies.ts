@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/groupBy';
 import type { LabelSummary } from '@/domain/label';
 
 import { getSearchTerms } from './allergyTerms';
@@ -88,11 +89,9 @@ function selectClearestMatches(matches: AllergyMatch[]): AllergyMatch[] {
     ({ quote, basis }) => quote === null && basis === 'listed',
   );
   if (ingredientMatches.length > 0) {
-    return [
-      ...new Map(
-        ingredientMatches.map((match) => [match.ingredient.toLowerCase(), match]),
-      ).values(),
-    ];
+    // "Soy Lecithin (soya)" repeats "Soy Lecithin" by its synonym.
+    const getBaseName = ({ ingredient }: AllergyMatch) => ingredient.split(' (')[0].toLowerCase();
+    return [...groupBy(ingredientMatches, getBaseName).values()].map(([firstMatch]) => firstMatch);
   }
   const strongestMatch = BASES_BY_STRENGTH.map((basis) =>
     matches.find((match) => match.basis === basis),

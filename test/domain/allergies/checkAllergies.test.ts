@@ -59,6 +59,15 @@ describe('ingredient names', () => {
     expect(findMatches(allergyName, { ingredients: [ingredient] })).toEqual([]);
   });
 
+  test('an ingredient that matches by name and by synonym is reported once', () => {
+    const ingredientSynonyms = [
+      { ingredient: 'Lecithin, soybean', synonyms: ['soybean lecithin'] },
+    ];
+    expect(
+      findMatches('soy', { ingredients: ['Lecithin, soybean'], ingredientSynonyms }),
+    ).toMatchObject([{ ingredient: 'Lecithin, soybean' }]);
+  });
+
   test('a synonym listed on the label matches and names its ingredient', () => {
     const ingredientSynonyms = [{ ingredient: 'Vitamin B3', synonyms: ['Niacin'] }];
     expect(findMatches('niacin', { ingredientSynonyms })[0].ingredient).toBe('Vitamin B3 (Niacin)');
