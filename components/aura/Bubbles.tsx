@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -37,19 +37,6 @@ export function ReplyBubble({ isWide, children }: ReplyBubbleProps) {
   return <Card style={[styles.reply, !isWide && styles.narrowReply]}>{children}</Card>;
 }
 
-export function WaitingBubble() {
-  const styles = useStyles();
-  const colors = useColors();
-  return (
-    <ReplyBubble>
-      <View accessible role="progressbar" aria-label="Aura is looking it up" style={styles.waiting}>
-        <ActivityIndicator aria-hidden color={colors.primary} />
-        <Text isSecondary>Looking it up…</Text>
-      </View>
-    </ReplyBubble>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   question: { alignSelf: 'flex-end', alignItems: 'flex-end', gap: spacing.xs, maxWidth: '88%' },
   subject: { textAlign: 'right' },
@@ -63,5 +50,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   reply: { borderBottomLeftRadius: spacing.xs },
   narrowReply: { alignSelf: 'flex-start', maxWidth: '94%', paddingVertical: spacing.md },
-  waiting: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

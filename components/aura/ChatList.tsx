@@ -8,9 +8,10 @@ import type { ChatControl } from '@/hooks/aura/useChat';
 import { useReplyScroll } from '@/hooks/aura/useReplyScroll';
 import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
 
-import { QuestionBubble, WaitingBubble } from './Bubbles';
+import { QuestionBubble } from './Bubbles';
 import { Reply } from './Reply';
 import { UnavailableCard } from './UnavailableCard';
+import { WaitingBubble } from './WaitingBubble';
 
 const UNANSWERED_DESCRIPTION = {
   title: 'Not answered yet',

@@ -72,7 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.header,
     backgroundColor: colors.headerControl,
   },
-  activePill: { backgroundColor: colors.tones.info.tint },
+  activePill: {
+    backgroundColor: colors.tones.info.tint,
+    boxShadow: `0 0 0 1px ${colors.tones.info.border}`,
+  },
   picker: {
     flexDirection: 'row',
     alignItems: 'center',

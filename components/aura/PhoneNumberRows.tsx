@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
+import { Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/layout';
 import type { PhoneNumber } from '@/domain/aura/chatMessage';
+import { EMERGENCY_NUMBERS } from '@/domain/aura/emergencyNumbers';
 import { useAction } from '@/hooks/useAction';
 import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 import { callNumber } from '@/services/aura/callNumber';
@@ -33,6 +35,17 @@ export function PhoneNumberRows({ phoneNumbers }: { phoneNumbers: PhoneNumber[] 
         </Touchable>
       ))}
     </View>
+  );
+}
+
+/** Ends a card that stands in for an answer. */
+export function EmergencyFooter() {
+  return (
+    <>
+      <Divider />
+      <Text variant="smallStrong">In an emergency, call now</Text>
+      <PhoneNumberRows phoneNumbers={EMERGENCY_NUMBERS} />
+    </>
   );
 }
 

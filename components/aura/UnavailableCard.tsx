@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
-import { EMERGENCY_NUMBERS } from '@/domain/aura/emergencyNumbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useTheme';
 import { type ErrorDescription, OFFLINE_DESCRIPTION } from '@/services/describeError';
 
-import { PhoneNumberRows } from './PhoneNumberRows';
+import { EmergencyFooter } from './PhoneNumberRows';
 
 interface UnavailableCardProps {
   description: ErrorDescription;
@@ -37,9 +36,7 @@ export function UnavailableCard({ description, onRetry }: UnavailableCardProps) 
         </Text>
       </View>
       {onRetry && <Button label="Try again" icon="refresh" size="small" onPress={onRetry} />}
-      <Divider />
-      <Text variant="smallStrong">In an emergency, call now</Text>
-      <PhoneNumberRows phoneNumbers={EMERGENCY_NUMBERS} />
+      <EmergencyFooter />
     </Card>
   );
 }

@@ -136,6 +136,16 @@ test('a server failure shows its cause and the numbers', async ({ page }) => {
   for (const name of CALL_BUTTON_NAMES) await expect(getButton(page, name)).toBeVisible();
 });
 
+test('a slow reply shows the numbers before the request times out', async ({ page }) => {
+  await openEmptyChat(page);
+  await page.route(ANSWERS_ROUTE, () => undefined);
+
+  await askAura(page, 'She is not breathing');
+
+  await expect(getText(page, 'Still looking…')).toBeVisible();
+  for (const name of CALL_BUTTON_NAMES) await expect(getButton(page, name)).toBeVisible();
+});
+
 test('each profile keeps its own history across a restart', async ({ page }) => {
   await openEmptyChat(page);
   await askAura(page, 'Can I take two?');

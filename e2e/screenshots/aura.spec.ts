@@ -78,6 +78,8 @@ test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) =>
   await askAura(page, 'How do I export my history?');
   await page.getByRole('progressbar', { name: 'Aura is looking it up' }).waitFor();
   await saveScreenshot('aura-waiting');
+  await getText(page, 'Still looking…').waitFor();
+  await saveScreenshot('aura-waiting-long');
   await page.route(ANSWERS_ROUTE, (route) => route.abort());
   await askAura(page, 'How do I set a reminder?');
   await getText(page, 'Needs a connection').waitFor();
