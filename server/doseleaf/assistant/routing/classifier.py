@@ -1,13 +1,13 @@
 """Multinomial logistic regression over the words and concepts of a normalized question."""
 
 from collections.abc import Sequence
-from itertools import combinations, pairwise
+from itertools import combinations
 from typing import get_args
 
 import numpy as np
 from numpy.typing import NDArray
 
-from doseleaf.assistant.patterns import find_concepts
+from doseleaf.assistant.patterns import compile_pattern, find_concepts
 from doseleaf.assistant.schemas import AnswerKind
 from doseleaf.assistant.words import stem_words
 
@@ -18,6 +18,20 @@ _MOMENTUM = 0.9
 _WEIGHT_DECAY = 3e-5
 _WORD_PAIR_VALUE = 0.7
 _CONCEPT_PAIR_VALUE = 0.4
+_TEMPLATE_VALUE = 0.5
+_CHARACTER_NGRAM_VALUE = 0.35
+_CHARACTER_NGRAM_SIZE = 4
+_TEMPLATE_CONCEPTS = (
+    "high_risk_drug",
+    "drug_name",
+    "medicine",
+    "relative",
+    "child",
+    "app_object",
+    "app_action",
+    "symptom",
+    "condition",
+)
 
 
 class QuestionClassifier:
@@ -46,12 +60,41 @@ def _extract_features(text: str) -> dict[str, float]:
     """Concepts let an unseen drug or symptom count like the ones in the examples."""
     stems = stem_words(["0" if word.isdigit() else word for word in text.split()])
     concepts = [f"<{name}>" for name in find_concepts(text)]
-    word_pairs = [" ".join(pair) for pair in pairwise(["^", *stems, "$"])]
-    features = dict.fromkeys(word_pairs, _WORD_PAIR_VALUE)
-    features.update(dict.fromkeys(["^", *stems, *concepts], 1.0))
-    features.update(("".join(pair), _CONCEPT_PAIR_VALUE) for pair in combinations(concepts, 2))
+    features = {
+        **dict.fromkeys(_list_word_ngrams(stems, 2), _WORD_PAIR_VALUE),
+        **dict.fromkeys(["^", *stems, *concepts], 1.0),
+        **dict.fromkeys(map("".join, combinations(concepts, 2)), _CONCEPT_PAIR_VALUE),
+    }
     scale = len(features) ** -0.25
+    template = _replace_concepts(text).split()
+    features = {
+        **dict.fromkeys(_list_word_ngrams(template, 2), _TEMPLATE_VALUE),
+        **dict.fromkeys(_list_word_ngrams(template, 3), _TEMPLATE_VALUE),
+        **dict.fromkeys(_list_character_ngrams(text), _CHARACTER_NGRAM_VALUE),
+        **features,
+    }
     return {feature: value * scale for feature, value in features.items()}
+
+
+def _replace_concepts(text: str) -> str:
+    """Returns a template such as "can RELATIVE take DRUG_NAME"."""
+    for name in _TEMPLATE_CONCEPTS:
+        text = compile_pattern(f"<{name}>").sub(name.upper(), text)
+    return text
+
+
+def _list_word_ngrams(words: list[str], size: int) -> list[str]:
+    padded = ["^", *words, "$"]
+    return [" ".join(padded[index : index + size]) for index in range(len(padded) - size + 1)]
+
+
+def _list_character_ngrams(text: str) -> list[str]:
+    """These match a word whose typo was not corrected."""
+    return [
+        f"#{padded[index : index + _CHARACTER_NGRAM_SIZE]}"
+        for padded in (f" {word} " for word in text.split())
+        for index in range(len(padded) - _CHARACTER_NGRAM_SIZE + 1)
+    ]
 
 
 def _fit_weights(
