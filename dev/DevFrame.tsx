@@ -10,13 +10,15 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { loadSampleFamily } from './sampleFamily';
 import { NotificationOverlay } from './standIns/reminders/NotificationOverlay';
 
+const IS_BROWSER = Platform.OS === 'web';
+
 const CAPTIONS_BY_RECORD_SOURCE: Record<string, string> = {
   samples: 'Sample labels, not real products',
   directory: 'Saved labels, may be out of date',
   live: 'Live labels',
 };
 
-/** Says above every screen where the labels come from, and offers the sample family. */
+/** Says on every screen where the labels come from, and offers the sample family. */
 export function DevFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,8 +44,8 @@ export function DevFrame({ children }: { children: ReactNode }) {
   });
 
   return (
-    <View style={styles.fill}>
-      <View style={[styles.strip, { paddingTop: insets.top }]}>
+    <View style={[styles.fill, !IS_BROWSER && styles.stripAtBottom]}>
+      <View style={[styles.strip, { paddingBottom: insets.bottom }]}>
         <Text numberOfLines={1} allowFontScaling={false} style={styles.caption}>
           {caption}
         </Text>
@@ -54,13 +56,15 @@ export function DevFrame({ children }: { children: ReactNode }) {
         </Pressable>
       </View>
       <SafeAreaProvider>{children}</SafeAreaProvider>
-      {Platform.OS === 'web' && <NotificationOverlay />}
+      {IS_BROWSER && <NotificationOverlay />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
+  // KeyboardAvoidingView needs the screens to start at the top of the window.
+  stripAtBottom: { flexDirection: 'column-reverse' },
   strip: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -7,6 +7,7 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   version: expo.version,
   platforms: ['ios', 'android', 'web'],
+  android: { package: expo.android.package },
   web: { output: 'single' },
   extra: { serverPort: process.env.PORT },
 };

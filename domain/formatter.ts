@@ -40,7 +40,9 @@ export function createFormatter({
 }: DisplayPreferences): Formatter {
   const timeFormat = new Intl.DateTimeFormat(locale, {
     timeZone: 'UTC',
-    timeStyle: 'short',
+    // With timeStyle, Hermes on iOS ignores hourCycle.
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
@@ -60,6 +62,16 @@ export function createFormatter({
     formatInstantTime: (instant) => formatTime(toWallClock(instant, timeZone).time),
     formatInstantDate: (instant, style) => formatDate(toWallClock(instant, timeZone).date, style),
   };
+}
+
+const formattersByPreferences = new Map<string, Formatter>();
+
+/** Shares formatters, because each Intl constructor is a slow native call on Android. */
+export function getFormatter(preferences: DisplayPreferences): Formatter {
+  const key = JSON.stringify(preferences);
+  const formatter = formattersByPreferences.get(key) ?? createFormatter(preferences);
+  formattersByPreferences.set(key, formatter);
+  return formatter;
 }
 
 /** Returns "1 dose" or "2 doses". */

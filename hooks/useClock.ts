@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
-import { createFormatter, type Formatter } from '@/domain/formatter';
+import { type Formatter, getFormatter } from '@/domain/formatter';
 import { toWallClock, type WallClock } from '@/domain/wallClock';
 
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
@@ -28,5 +27,5 @@ export function useWallClock(): WallClock {
 export function useFormatter(): Formatter {
   const { clock } = useServices();
   const preferences = useRefreshedValue('displayPreferences', () => clock.getDisplayPreferences());
-  return useMemo(() => createFormatter(preferences), [preferences]);
+  return getFormatter(preferences);
 }

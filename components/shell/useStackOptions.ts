@@ -8,6 +8,8 @@ export function useStackOptions() {
   const isMotionReduced = useReducedMotion();
   return {
     headerShown: false,
+    // A swipe anywhere on the screen would compete with the tour's cards and wide tables.
+    fullScreenGestureEnabled: false,
     animation: isMotionReduced ? 'fade' : 'default',
     contentStyle: { backgroundColor: colors.background },
   } as const;

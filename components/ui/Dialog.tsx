@@ -27,6 +27,7 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
   return (
     <View style={[styles.backdrop, { paddingVertical: insets.top + spacing.page }]}>
       <View
+        collapsable={false}
         role="alertdialog"
         aria-modal
         aria-label={dialog.title}

@@ -12,7 +12,8 @@ export function OverlayHost({ isActive, children }: { isActive: boolean; childre
   const dialog = useOverlayStore((state) => (isActive ? state.dialog : null));
   return (
     <View style={styles.fill}>
-      <View aria-hidden={!isActive || dialog !== null} style={styles.fill}>
+      {/* If the view could collapse, toggling aria-hidden would reparent the native navigator. */}
+      <View collapsable={false} aria-hidden={!isActive || dialog !== null} style={styles.fill}>
         {children}
       </View>
       {toast && <ToastBar toast={toast} />}

@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             onPress={onClose}
             style={StyleSheet.absoluteFill}
           />
-          <View style={styles.sheet}>
+          <View collapsable={false} onAccessibilityEscape={onClose} style={styles.sheet}>
             <View style={styles.header}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}

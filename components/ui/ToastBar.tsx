@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn, radius, spacing } from '@/constants/layout';
@@ -24,6 +24,8 @@ export function ToastBar({ toast }: { toast: Toast }) {
   useAnnouncement(message);
 
   useEffect(() => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     const minimumMs = toast.action ? ACTION_DURATION_MS : MIN_DURATION_MS;
     const timer = setTimeout(
       hideToast,
