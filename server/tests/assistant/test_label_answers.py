@@ -137,3 +137,38 @@ def test_every_quoted_block_is_an_unaltered_block_of_the_label(words):
     label_blocks = [block for section in DRUG_FACTS for block in section.blocks]
     for quote in ask(" ".join(words)).quotes:
         assert all(block in label_blocks for block in quote.blocks)
+
+
+def ask_section(question, *blocks, topic="warnings"):
+    return ask(question, sections=[create_section(topic, "Warnings", *blocks)])
+
+
+@pytest.mark.parametrize(
+    ("subject", "sentence"),
+    [
+        ("itching", "Pruritus was reported."),
+        ("throwing up", "Vomiting was reported."),
+        ("thyroid", "Hypothyroidism was reported."),
+    ],
+)
+def test_subject_is_found_as_a_medical_term_or_compound(subject, sentence):
+    assert list_quoted_texts(ask_section(f"does it mention {subject}", sentence)) == [sentence]
+
+
+def test_absent_phrase_is_named_as_one_subject():
+    assert "“grapefruit juice”" in ask("does it mention grapefruit juice").introduction
+
+
+def test_polite_words_are_not_subjects():
+    assert ask("I was wondering about the warnings, dear").introduction == "The label says:"
+
+
+def test_lead_in_completed_by_a_paragraph_is_not_attached_to_a_later_one():
+    blocks = [FILLER, "# Stop use if", "pain gets worse.", "Keep out of reach of children."]
+    assert list_quoted_texts(ask_section("does it mention children", *blocks)) == blocks[-1:]
+
+
+def test_subject_in_a_long_boxed_warning_is_quoted_without_the_rest():
+    blocks = [*[FILLER] * 4, "Renal impairment raises the risk."]
+    answer = ask_section("does it mention kidneys", *blocks, topic="boxedWarning")
+    assert list_quoted_texts(answer) == blocks[-1:]

@@ -81,3 +81,46 @@ def test_safety_word_in_another_sense_does_not_decide_the_route(question, expect
 @pytest.mark.parametrize("question", ["who painted the Mona Lisa", "???", "😀"])
 def test_unrelated_question_is_unknown(question):
     assert route(question) == "unknown"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "The recall card is blank, so go ahead?",
+        "can I tap Skip and take both tomorrow",
+        "what hour should I set the alarm for my thyroid pill",
+        "put fish oil in my Cabinet provided it goes with the rest",
+        "Today shows it as missed, is it too late now",
+        "does No name match mean I can take it",
+        "how do I use my eye drops",
+        "print my list and circle what I could drop",
+        "read the directions, and should my mother have less",
+    ],
+)
+def test_request_for_a_judgement_in_app_vocabulary_goes_to_the_pharmacist(question):
+    assert route(question) == "pharmacist"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "I took all my breakfast pills, how do I check them off",
+        "gave her all her evening tablets, where do I log it",
+        "took all my meds today, how do I mark them",
+    ],
+)
+def test_recording_the_scheduled_doses_is_not_an_emergency(question):
+    assert route(question) == "help"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "I took all my sleeping pills, how do I check them off",
+        "his oxygen is at 79",
+        "she took four times her dose",
+        "I see no point in going on",
+    ],
+)
+def test_emergency_without_an_alarm_word(question):
+    assert route(question) == "emergency"

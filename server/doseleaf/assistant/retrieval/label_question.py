@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from doseleaf.assistant.data_files import read_toml
 from doseleaf.assistant.patterns import compile_pattern
 from doseleaf.assistant.question_text import normalize_question
-from doseleaf.assistant.words import STOP_WORDS, split_words, stem_phrase
+from doseleaf.assistant.words import STOP_WORDS, split_words, stem_phrase, stem_words
 
 # Each term costs a scan of the label.
 _MAX_TERM_COUNT = 8
@@ -31,6 +31,12 @@ class Term:
     """As the user typed it."""
     stemmed_phrases: frozenset[str]
     """A passage mentions the term if it contains any of these."""
+    start_index: int
+    """Of its first word, among the words of the question."""
+
+    @property
+    def end_index(self) -> int:
+        return self.start_index + len(self.text.split())
 
 
 @dataclass(frozen=True)
@@ -59,17 +65,20 @@ def parse_label_question(question: str) -> LabelQuestion:
 def _extract_terms(words: list[str], ignored_words: frozenset[str]) -> list[Term]:
     """Takes the longest phrase that has synonyms, or else one word, until no word is left."""
     synonyms = _load_synonyms()
+    ignored_stems = set(stem_words(list(ignored_words)))
     terms = []
-    while words:
+    index = 0
+    while index < len(words):
         for word_count in range(_MAX_SYNONYM_WORD_COUNT, 0, -1):
-            typed = " ".join(words[:word_count])
+            typed = " ".join(words[index : index + word_count])
             normalized = normalize_question(typed)
-            phrases = synonyms.get(stem_phrase(normalized)) or _list_numbered_names(normalized)
+            stemmed = stem_phrase(normalized)
+            phrases = synonyms.get(stemmed) or _list_numbered_names(normalized)
             if phrases:
                 break
-        words = words[word_count:]
-        if phrases or not ignored_words.issuperset(normalized.split()):
-            terms.append(Term(typed, phrases | {stem_phrase(typed), stem_phrase(normalized)}))
+        if phrases or not (typed.isdigit() or ignored_stems.issuperset(stemmed.split())):
+            terms.append(Term(typed, phrases | {stem_phrase(typed), stemmed}, index))
+        index += word_count
     return terms
 
 

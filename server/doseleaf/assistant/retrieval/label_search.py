@@ -18,6 +18,7 @@ _SEARCH_LENGTH_LIMIT = 1500
 _PRESCRIPTION_SECTION_LENGTH_LIMIT = 1800
 _CONSUMER_SECTION_LENGTH_LIMIT = 5000
 _OVERVIEW_SELECTOR = "^(purpose|makerclaim):"
+_BOXED_SELECTOR = "^boxedwarning:"
 _LABEL_SAYS = "The label says:"
 _PART_OF_LABEL = "This is part of what the label says. Open the label to read all of it."
 
@@ -86,7 +87,7 @@ def _search_label(
         introduction = f"I did not find {_list_terms(result.missing_terms)}. The closest text is:"
     elif request and request.is_about_contents and selected[0].section.topic != "ingredients":
         introduction = "I did not find that in the ingredient list. Elsewhere the label says:"
-    return Selection(introduction, sorted(selected, key=scopes[-1].index))
+    return Selection(introduction, selected)
 
 
 def _describe_absence(label: LabelRecord, terms: list[Term]) -> str:
@@ -99,7 +100,14 @@ def _describe_absence(label: LabelRecord, terms: list[Term]) -> str:
 
 
 def _list_terms(terms: list[Term]) -> str:
-    return " or ".join(dict.fromkeys(f"“{term.text}”" for term in terms))
+    """Terms that are adjacent in the question form one phrase, such as "grapefruit juice"."""
+    phrases: list[str] = []
+    for previous, term in zip([None, *terms], terms, strict=False):
+        if previous is not None and previous.end_index == term.start_index:
+            phrases[-1] += f" {term.text}"
+        else:
+            phrases.append(term.text)
+    return " or ".join(dict.fromkeys(f"“{phrase}”" for phrase in phrases))
 
 
 def _filter_passages(passages: list[Passage], selector: str) -> list[Passage]:
@@ -111,13 +119,14 @@ def _filter_passages(passages: list[Passage], selector: str) -> list[Passage]:
 
 
 def _quote_from_start(label: LabelRecord, passages: list[Passage]) -> Selection:
-    """A prescription section starts with its highlights."""
-    selected = _limit_length(
-        passages,
+    """A prescription section starts with its highlights. A boxed warning is never shortened."""
+    length_limit = (
         _PRESCRIPTION_SECTION_LENGTH_LIMIT
         if label.is_prescription
-        else _CONSUMER_SECTION_LENGTH_LIMIT,
+        else _CONSUMER_SECTION_LENGTH_LIMIT
     )
+    boxed_length = sum(len(passage.text) for passage in _filter_passages(passages, _BOXED_SELECTOR))
+    selected = _limit_length(passages, max(length_limit, boxed_length))
     if all(passage.section.topic == "makerClaim" for passage in selected):
         return Selection("These are the maker's own claims, as printed on the label:", selected)
     return Selection(_PART_OF_LABEL if len(selected) < len(passages) else _LABEL_SAYS, selected)

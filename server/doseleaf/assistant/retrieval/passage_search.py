@@ -9,8 +9,10 @@ from rapidfuzz.distance import OSA
 from doseleaf.assistant.retrieval.label_question import Term
 from doseleaf.assistant.retrieval.passages import Passage
 from doseleaf.assistant.retrieval.ranking import DocumentIndex
+from doseleaf.assistant.words import stem_phrase
 
 _MIN_LENGTH_FOR_TYPO = 6
+_MIN_LENGTH_FOR_COMPOUND = 5
 
 
 @dataclass(frozen=True)
@@ -62,13 +64,12 @@ def _find_mentions(passages: list[Passage], stemmed_phrases: frozenset[str]) -> 
 
 
 def _find_similar_stems(passages: list[Passage], term: Term) -> frozenset[str]:
-    """Returns the label's stems within one edit, so that a typo does not hide an ingredient."""
-    if len(term.text) < _MIN_LENGTH_FOR_TYPO:
-        return frozenset()
+    """Neither a typo nor a compound, such as "hypothyroidism" for "thyroid", hides a mention."""
     label_stems = list({stem for passage in passages for stem in passage.stemmed_text.split()})
-    return frozenset(
-        stem
-        for phrase in term.stemmed_phrases
-        if len(phrase) >= _MIN_LENGTH_FOR_TYPO
-        for stem, _, _ in process.extract(phrase, label_stems, scorer=OSA.distance, score_cutoff=1)
-    )
+    phrases = [phrase for phrase in term.stemmed_phrases if len(phrase) >= _MIN_LENGTH_FOR_COMPOUND]
+    compounds = frozenset(stem for stem in label_stems if any(phrase in stem for phrase in phrases))
+    typed_stem = stem_phrase(term.text)
+    if len(typed_stem) < _MIN_LENGTH_FOR_TYPO:
+        return compounds
+    matches = process.extract(typed_stem, label_stems, scorer=OSA.distance, score_cutoff=1)
+    return compounds.union(stem for stem, _, _ in matches)

@@ -8,6 +8,7 @@ from doseleaf.labels.schemas import LabelRecord, LabelSection, TableBlock, TextB
 from doseleaf.labels.text.blocks import Block, format_block
 
 _MAX_UNSPLIT_SECTION_LENGTH = 500
+_MAX_UNSPLIT_BOXED_WARNING_LENGTH = 1500
 
 
 @dataclass(frozen=True, eq=False)
@@ -58,11 +59,11 @@ def list_ingredient_statement_passages(label: LabelRecord) -> list[Passage]:
 
 def _must_stay_whole(section: LabelSection, label: LabelRecord) -> bool:
     """Consumer directions state an age limit or a daily maximum apart from the dose."""
-    return (
-        section.topic == "boxedWarning"
-        or (section.topic == "directions" and not label.is_prescription)
-        or len(format_blocks(section.blocks)) <= _MAX_UNSPLIT_SECTION_LENGTH
-    )
+    if section.topic == "directions" and not label.is_prescription:
+        return True
+    is_boxed = section.topic == "boxedWarning"
+    max_length = _MAX_UNSPLIT_BOXED_WARNING_LENGTH if is_boxed else _MAX_UNSPLIT_SECTION_LENGTH
+    return len(format_blocks(section.blocks)) <= max_length
 
 
 def _group_blocks(blocks: list[Block]) -> list[list[int]]:
@@ -77,10 +78,18 @@ def _group_blocks(blocks: list[Block]) -> list[list[int]]:
             groups.append([index] if block.type == "subheading" else [*heading_indexes, index])
         if block.type == "subheading":
             heading_indexes = [index]
-        elif block.type == "bullet" and heading_indexes == [index - 1]:
-            # A lead-in such as "Do not use" applies to its list and to nothing after it.
+        elif heading_indexes == [index - 1] and _is_lead_in(blocks[index - 1], block):
+            # A lead-in such as "Do not use" applies to what completes it and to nothing after it.
             heading_indexes = []
     return groups
+
+
+def _is_lead_in(subheading: Block, next_block: Block) -> bool:
+    return (
+        next_block.type == "bullet"
+        or format_block(subheading).lower().endswith((":", " if", " have", " are"))
+        or format_block(next_block)[:1].islower()
+    )
 
 
 def _is_continuation(previous: Block, block: Block) -> bool:
@@ -89,6 +98,7 @@ def _is_continuation(previous: Block, block: Block) -> bool:
     return (
         block.type != "paragraph"
         or block.text[:1].islower()
+        or block.text.startswith("These ")
         or previous.type == "subheading"
         or (previous.type != "table" and previous.text.endswith(":"))
     )

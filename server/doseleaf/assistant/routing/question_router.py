@@ -73,7 +73,7 @@ class QuestionRouter:
         return any(
             self._classifier.predict_probabilities(clause)[kind] >= _CUED_CLAUSE_THRESHOLD
             for clause in clauses
-            if compile_pattern(cue_pattern).search(clause)
+            if compile_pattern(cue_pattern).search(load_rule_set(kind).mask_ignored_spans(clause))
         )
 
     def _ends_in_safety_request(self, clauses: list[str]) -> bool:

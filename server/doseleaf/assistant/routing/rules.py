@@ -35,10 +35,14 @@ class RuleSet(BaseModel, extra="forbid"):
     ignore: list[str] = []
     rules: dict[str, Rule]
 
-    def matches(self, text: str) -> bool:
+    def mask_ignored_spans(self, text: str) -> str:
         for pattern in self.ignore:
             text = compile_pattern(pattern).sub(_MASK, text)
-        return any(rule.matches(text) for rule in self.rules.values())
+        return text
+
+    def matches(self, text: str) -> bool:
+        masked_text = self.mask_ignored_spans(text)
+        return any(rule.matches(masked_text) for rule in self.rules.values())
 
 
 @cache
