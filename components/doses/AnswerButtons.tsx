@@ -8,16 +8,19 @@ import { getTakeAllLabel } from './doseWording';
 interface AnswerButtonsProps {
   onAnswer(state: 'taken' | 'skipped'): void;
   doseCount: number;
+  /** An early dose gets a quieter button, which does not invite taking it now. */
+  isEarly: boolean;
   isDisabled: boolean;
 }
 
-export function AnswerButtons({ onAnswer, doseCount, isDisabled }: AnswerButtonsProps) {
+export function AnswerButtons({ onAnswer, doseCount, isEarly, isDisabled }: AnswerButtonsProps) {
   const isSingle = doseCount === 1;
   return (
     <View style={styles.row}>
       <Button
         label={isSingle ? 'Taken' : getTakeAllLabel(doseCount)}
-        icon={isSingle ? 'checkmark' : undefined}
+        variant={isEarly ? 'outline' : 'primary'}
+        icon={isSingle && !isEarly ? 'checkmark' : undefined}
         isDisabled={isDisabled}
         onPress={() => onAnswer('taken')}
         style={styles.taken}

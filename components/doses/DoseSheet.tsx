@@ -75,6 +75,7 @@ function UpcomingDoseActions({ dose, answers, onClose }: DoseSheetProps) {
   return (
     <AnswerButtons
       doseCount={1}
+      isEarly={dose.isEarly}
       isDisabled={answers.isLocked}
       onAnswer={(state) => {
         onClose();

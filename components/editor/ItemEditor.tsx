@@ -18,6 +18,7 @@ import { EditorFindings } from './EditorFindings';
 import { EditorFooter } from './EditorFooter';
 import { ItemTextField } from './FieldAnchor';
 import { LabelLinkRow } from './LabelLinkRow';
+import { NameField } from './NameField';
 import { OwnerRow } from './OwnerRow';
 import { PackageSection } from './PackageSection';
 import { WhenSection } from './WhenSection';
@@ -62,7 +63,7 @@ export function ItemEditor({ title, item, details, label, onUnlink }: ItemEditor
           <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View ref={contentRef} collapsable={false} style={pageContent}>
               <OwnerRow isNew={!item} />
-              <ItemTextField name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+              <NameField />
               <LabelLinkRow item={item} label={label} onUnlink={onUnlink} />
               <ItemTextField
                 name="doseText"

@@ -5,8 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/formatter';
 import { useDayWording } from '@/hooks/doses/useDayWording';
-import { resolveCourseOverrun } from '@/services/doses/answerDoses';
 import type { CourseOverrun } from '@/services/doses/loadToday';
+import { resolveCourseOverrun } from '@/services/doses/missedDoses';
 
 import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 

@@ -2,18 +2,18 @@ import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StateView } from '@/components/ui/StateView';
+import { type DaySection, getDaySection } from '@/domain/doses/daySection';
 import type { Dose } from '@/domain/doses/dose';
-import { isOpen } from '@/domain/doses/doseEvent';
 import type { TodayData } from '@/hooks/today/useToday';
 
 import { AsNeededSection } from './AsNeededSection';
 import { CourseOverrunCard } from './CourseOverrunCard';
 import { DayEndNotice } from './DayEndNotice';
+import { DoseSection, PeriodSection } from './DoseSection';
 import { EmptyToday } from './EmptyToday';
 import { LastAnswerBar } from './LastAnswerBar';
 import { NextDoseCard } from './NextDoseCard';
 import { NotificationsBanner } from './NotificationsBanner';
-import { PeriodGroup } from './PeriodGroup';
 import { RefillNotices } from './RefillNotices';
 import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 import { ZoneChangeCard } from './ZoneChangeCard';
@@ -35,9 +35,14 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
   }
 
   const idsShownAbove = [...nextDoses, ...(zoneChange?.passedDoses ?? [])].map(({ id }) => id);
-  const isEarlier = (dose: Dose) => !isOpen(dose) && dose.time <= now.time;
-  const isRemaining = (dose: Dose) => !isEarlier(dose) && !idsShownAbove.includes(dose.id);
-  const earlierDoses = day.periods.flatMap(({ doses }) => doses.filter(isEarlier));
+  const filterSection = (doses: Dose[], section: DaySection) =>
+    doses.filter(
+      (dose) => getDaySection(dose, now) === section && !idsShownAbove.includes(dose.id),
+    );
+  const dayDoses = day.periods.flatMap(({ doses }) => doses);
+  const dueDoses = filterSection(dayDoses, 'due');
+  const missedDoses = filterSection(dayDoses, 'missed');
+  const earlierDoses = filterSection(dayDoses, 'earlier');
   return (
     <>
       {zoneChange && <ZoneChangeCard notice={zoneChange} controls={controls} />}
@@ -47,13 +52,20 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
       <DayEndNotice data={data} />
       {nextDoses.length > 0 && <NextDoseCard data={data} controls={controls} />}
       <LastAnswerBar controls={controls} />
+      <DoseSection title="Also due now" icon="alarm-outline" doses={dueDoses} controls={controls} />
       <NotificationsBanner />
-      <RefillNotices items={items} />
+      <DoseSection
+        title="Missed today"
+        icon="alert-circle-outline"
+        doses={missedDoses}
+        controls={controls}
+      />
+      <RefillNotices items={items} controls={controls} />
       {day.periods.map(({ period, doses }) => (
-        <PeriodGroup
+        <PeriodSection
           key={period}
           period={period}
-          doses={doses.filter(isRemaining)}
+          doses={filterSection(doses, 'remaining')}
           controls={controls}
         />
       ))}
@@ -89,7 +101,7 @@ export function OtherDayView({ data, controls, onReturn }: DayViewProps & { onRe
         />
       )}
       {day.periods.map(({ period, doses }) => (
-        <PeriodGroup key={period} period={period} doses={doses} controls={controls} />
+        <PeriodSection key={period} period={period} doses={doses} controls={controls} />
       ))}
       <AsNeededSection data={data} controls={controls} />
     </>

@@ -15,11 +15,21 @@ import type { TodayData } from '@/hooks/today/useToday';
 import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 
 import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
-import { getCountdownBadge } from './todayWording';
+import { getCountdownBadge, getSnoozeBadge } from './todayWording';
 
 interface NextDoseCardProps {
   data: TodayData;
   controls: DoseControls;
+}
+
+function DoseBadges({ dose, data, controls }: NextDoseCardProps & { dose: Dose }) {
+  const snoozeBadge = getSnoozeBadge(dose, data.now, controls.formatter);
+  return (
+    <>
+      {snoozeBadge && <Badge {...snoozeBadge} />}
+      <ItemFindingBadges itemId={dose.itemId} />
+    </>
+  );
 }
 
 function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }) {
@@ -40,7 +50,7 @@ function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }
           </Text>
         )}
         <WrapRow>
-          <ItemFindingBadges itemId={dose.itemId} />
+          <DoseBadges dose={dose} data={data} controls={controls} />
         </WrapRow>
       </View>
     </View>
@@ -58,7 +68,7 @@ function SeveralDoses({ data, controls }: NextDoseCardProps) {
             dose={dose}
             controls={controls}
             timeLabel={null}
-            badges={<ItemFindingBadges itemId={dose.itemId} />}
+            badges={<DoseBadges dose={dose} data={data} controls={controls} />}
           />
         </Fragment>
       ))}
@@ -79,7 +89,7 @@ export function NextDoseCard(props: NextDoseCardProps) {
   if (dose.date !== now.date) {
     badges.push({ label: getDayName(dose.date), tone: 'info', icon: 'calendar-outline' });
   }
-  if (dose.date === now.date || dose.isDue) badges.push(getCountdownBadge(dose, now, formatter));
+  if (dose.date === now.date || dose.isDue) badges.push(getCountdownBadge(dose, now));
 
   return (
     <Card role="region" aria-label="Next dose" style={styles.card}>
@@ -102,6 +112,7 @@ export function NextDoseCard(props: NextDoseCardProps) {
       {isSingle ? <SingleDose {...props} dose={dose} /> : <SeveralDoses {...props} />}
       <AnswerButtons
         doseCount={nextDoses.length}
+        isEarly={dose.isEarly}
         isDisabled={answers.isLocked}
         onAnswer={(state) => answers.answer(nextDoses, state)}
       />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -6,27 +6,45 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useIsCompact } from '@/hooks/useTheme';
 import type { ItemOverview } from '@/services/items/loadItems';
 
+import { RefillSheet } from './RefillSheet';
+import type { DoseControls } from './TodayDoseRow';
 import { describeSupply } from './todayWording';
 
-/** A row for each item whose supply is low. It opens the editor, where the count is updated. */
-export function RefillNotices({ items }: { items: ItemOverview[] }) {
+interface RefillNoticesProps {
+  items: ItemOverview[];
+  controls: DoseControls;
+}
+
+/** A row for each item whose supply is low. */
+export function RefillNotices({ items, controls }: RefillNoticesProps) {
   const isCompact = useIsCompact();
-  const lowSupplies = items.flatMap(({ id, name, supply }) =>
-    supply?.needsRefill ? [{ id, name, supply }] : [],
+  const [refilledItem, setRefilledItem] = useState<ItemOverview | null>(null);
+  const lowSupplies = items.flatMap((item) =>
+    item.supply?.needsRefill ? [{ item, supply: item.supply }] : [],
   );
-  if (lowSupplies.length === 0) return null;
+
+  function closeSheet(): void {
+    setRefilledItem(null);
+    void controls.answers.runLocked();
+  }
+
   return (
-    <RowGroup>
-      {lowSupplies.map(({ id, name, supply }) => (
-        <ListRow
-          key={id}
-          isStrong
-          leading={!isCompact && <IconTile icon="bag-add-outline" tone="warning" />}
-          title={`Refill ${name}`}
-          subtitle={describeSupply(supply)}
-          onPress={() => router.push(`/items/${id}`)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      {lowSupplies.length > 0 && (
+        <RowGroup>
+          {lowSupplies.map(({ item, supply }) => (
+            <ListRow
+              key={item.id}
+              isStrong
+              leading={!isCompact && <IconTile icon="bag-add-outline" tone="warning" />}
+              title={`Refill ${item.name}`}
+              subtitle={describeSupply(supply)}
+              onPress={() => setRefilledItem(item)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {refilledItem && <RefillSheet item={refilledItem} onClose={closeSheet} />}
+    </>
   );
 }

@@ -7,21 +7,18 @@ import { useDayWording } from '@/hooks/doses/useDayWording';
 import { useProfiles } from '@/hooks/useProfiles';
 import { dismissZoneChange, type ZoneChangeNotice } from '@/services/doses/zoneChange';
 
+import type { DoseListProps } from './TimeGroup';
 import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 import { formatDuration, getZoneName } from './todayWording';
 
-interface AffectedDosesProps {
-  explanation: string;
-  doses: Dose[];
-  controls: DoseControls;
-}
-
-function AffectedDoses({ explanation, doses, controls }: AffectedDosesProps) {
+function PassedDoses({ doses, controls }: DoseListProps) {
   const { getDayName } = useDayWording();
   if (doses.length === 0) return null;
   return (
     <>
-      <Text variant="small">{explanation}</Text>
+      <Text variant="small">
+        These times have already passed here. Mark what you took; the rest will count as missed.
+      </Text>
       <RowGroup>
         {doses.map((dose) => (
           <TodayDoseRow
@@ -33,6 +30,17 @@ function AffectedDoses({ explanation, doses, controls }: AffectedDosesProps) {
         ))}
       </RowGroup>
     </>
+  );
+}
+
+function CloserDoses({ doses }: { doses: Dose[] }) {
+  if (doses.length === 0) return null;
+  const names = doses.map(({ itemName }) => itemName).join(', ');
+  return (
+    <Text variant="small">
+      The next dose comes sooner than usual for <Text variant="smallStrong">{names}</Text>. Ask your
+      pharmacist if you’re unsure.
+    </Text>
   );
 }
 
@@ -56,16 +64,8 @@ export function ZoneChangeCard({ notice, controls }: ZoneChangeCardProps) {
       title="Your time zone changed"
       message={`${shiftSentence}Doses now follow ${getZoneName(notice.timeZone)} time.`}
     >
-      <AffectedDoses
-        explanation="These times have already passed here. Mark what you took; the rest will count as missed."
-        doses={passedDoses}
-        controls={controls}
-      />
-      <AffectedDoses
-        explanation="These come sooner than usual after the last dose. Ask your pharmacist if you’re unsure."
-        doses={closerDoses}
-        controls={controls}
-      />
+      <PassedDoses doses={passedDoses} controls={controls} />
+      <CloserDoses doses={closerDoses} />
       <Button
         label="Got it"
         variant="outline"

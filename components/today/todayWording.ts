@@ -14,12 +14,15 @@ export function formatDuration(minuteCount: number): string {
   return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
 }
 
+/** Returns null unless the dose will alert again. */
+export function getSnoozeBadge(dose: Dose, now: Moment, formatter: Formatter): BadgeProps | null {
+  if (!dose.snoozedUntil || dose.snoozedUntil <= now.instant) return null;
+  const label = `Reminder at ${formatter.formatInstantTime(dose.snoozedUntil)}`;
+  return { label, tone: 'info', icon: 'notifications-outline' };
+}
+
 /** For a dose that is due or lies later today. */
-export function getCountdownBadge(dose: Dose, now: Moment, formatter: Formatter): BadgeProps {
-  if (dose.isDue && dose.snoozedUntil && dose.snoozedUntil > now.instant) {
-    const label = `Reminder at ${formatter.formatInstantTime(dose.snoozedUntil)}`;
-    return { ...getStateBadge(dose), label };
-  }
+export function getCountdownBadge(dose: Dose, now: Moment): BadgeProps {
   if (dose.isDue) return getStateBadge(dose);
   return { label: `In ${formatDuration(Math.ceil(getMsUntilDue(dose, now) / MINUTE_MS))}` };
 }

@@ -66,6 +66,18 @@ export function isAnswered({ state }: Pick<DoseEvent, 'state'>): boolean {
   return state === 'taken' || state === 'skipped';
 }
 
+/** Missed by the clock alone: the user has not said that it was missed. */
+export function isUnconfirmedMiss({
+  state,
+  actedAt,
+}: Pick<DoseEvent, 'state' | 'actedAt'>): boolean {
+  return state === 'missed' && actedAt === null;
+}
+
+export function isSoonerAfterZoneChange({ zoneChangeEffect }: DoseEvent): boolean {
+  return zoneChangeEffect === 'passed' || zoneChangeEffect === 'closer';
+}
+
 /** Negative once the dose is due. */
 export function getMsUntilDue(dose: WallClock, now: Moment): number {
   return toInstant(dose, now.timeZone).getTime() - now.instant.getTime();

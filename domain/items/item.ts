@@ -65,7 +65,9 @@ export const packageDetailsSchema = z.object(packageShape);
 
 export const itemDetailsSchema = z
   .object({
-    name: createTextSchema(MAX_ITEM_NAME_LENGTH).min(1, 'Enter a name.'),
+    name: createTextSchema(MAX_ITEM_NAME_LENGTH)
+      .min(1, 'Enter a name.')
+      .overwrite((name) => name.replace(/\s+/g, ' ')),
     doseText: createTextSchema(MAX_DOSE_TEXT_LENGTH),
     labelRecordId: z.string().nullable(),
     remindersOn: z.boolean(),

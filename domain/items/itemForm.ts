@@ -54,7 +54,7 @@ export function toFormValues(details: ItemDetails): ItemFormValues {
 }
 
 /** Returns NaN, which the schema rejects, for anything but digits. */
-function parseCount(text: string): number {
+export function parseCount(text: string): number {
   return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
 }
 

@@ -2,6 +2,8 @@ import {
   compareByTime,
   type DoseEvent,
   isOpen,
+  isSoonerAfterZoneChange,
+  isUnconfirmedMiss,
   MAX_SNOOZE_COUNT,
   SNOOZE_MS,
 } from '@/domain/doses/doseEvent';
@@ -48,7 +50,11 @@ function toDoseNotification(
   const localDateTime = toLocalDateTime(event);
   const dueAt = toInstant(event, now.timeZone);
   const profileName = profileNames.get(event.profileId);
-  const details = [profileName && `For ${profileName}`, event.doseText].filter(Boolean);
+  const details = [
+    profileName && `For ${profileName}`,
+    event.doseText,
+    isSoonerAfterZoneChange(event) && 'Sooner than usual: your time zone changed',
+  ].filter(Boolean);
   // The OS cannot match a time that daylight saving skips, so such a dose keeps a fixed instant.
   const followsZone = !event.snoozedUntil && isExistingTime(event, now.timeZone);
   return {
@@ -74,8 +80,7 @@ function toRefillNotification(item: Item, { profileNames }: PlanInput): LocalNot
 /** A snooze granted shortly before the dose turned missed still alerts. */
 function isAwaitingAnswer(event: DoseEvent, now: Moment): boolean {
   if (isOpen(event)) return true;
-  const isUnconfirmedMiss = event.state === 'missed' && event.actedAt === null;
-  return isUnconfirmedMiss && Number(event.snoozedUntil) > +now.instant - SNOOZE_MS;
+  return isUnconfirmedMiss(event) && Number(event.snoozedUntil) > +now.instant - SNOOZE_MS;
 }
 
 /** Computes every notification from the stored items and events, within the OS's pending limit. */

@@ -214,3 +214,15 @@ test('a dose taken while the editor is open still counts against the supply', as
   await saveEditor(page);
   await expect(getItemCard(page, 'Iron')).toContainText('29 doses left');
 });
+
+test('moving today’s dose to a time that has passed can keep it for today', async ({ page }) => {
+  await addItem(page, { name: 'Iron' });
+  await getItemCard(page, 'Iron').click();
+  await fillEditor(page, { times: ['06:00'] });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Yes, change from tomorrow').click();
+  await finishSaving(page);
+
+  await expect(getItemCard(page, 'Iron')).toContainText('Every day at 6:00 AM');
+  await expect(getButton(page, 'Mark taken: Iron, 8:00 AM')).toBeVisible();
+});

@@ -119,6 +119,16 @@ test('a low supply shows a refill notice', async ({ page }) => {
   await expect(getButton(page, /^Refill Metformin/)).toContainText('7 doses left');
 });
 
+test('a refill is added from its notice', async ({ page }) => {
+  await startWithItems(page, { name: 'Metformin', supplyCount: 4 });
+  await getButton(page, /^Refill Metformin/).click();
+  await getField(page, 'Doses in the refill').fill('30');
+  await getButton(page, 'Add refill').click();
+
+  await expect(page.getByRole('status')).toContainText('34 doses left');
+  await expect(getButton(page, /^Refill Metformin/)).toBeHidden();
+});
+
 test('another day is viewed from the week strip, with a way back', async ({ page }) => {
   await startWithItems(page, TWICE_DAILY_ITEM);
   await getButton(page, 'Tuesday, June 8, 2 doses planned').click();
@@ -149,6 +159,37 @@ test.describe('with notifications denied', () => {
 
     await expect(getButton(page, /^Today, Tuesday, June 8/)).toBeVisible();
     await expect(getNextDoseCard(page)).not.toContainText('Tomorrow');
+  });
+
+  test('Taken after a miss can record the missed dose, and the next stays open', async ({
+    page,
+  }) => {
+    await startWithItems(page, TWICE_DAILY_ITEM);
+    await advanceClock(page, '10:30');
+    await expect(getText(page, 'Missed today')).toBeVisible();
+
+    await getButton(page, 'Taken').click();
+    await getButton(page, 'The missed one').click();
+
+    await expect(getDoseRow(page, 'Metformin, 8:00 AM, Taken')).toContainText('at 10:3');
+    await expect(getNextDoseCard(page)).toContainText('8:00 PM');
+  });
+
+  test('a second time that is due is listed under the next dose', async ({ page }) => {
+    await startWithItems(page, { name: 'Metformin' }, { name: 'Iron', times: ['09:00'] });
+    await advanceClock(page, '09:05');
+
+    await expect(getText(page, 'Also due now')).toBeVisible();
+    await expect(getDoseRow(page, 'Iron, 9:00 AM, Due now')).toBeInViewport();
+  });
+
+  test('one tap corrects the missed doses of one time', async ({ page }) => {
+    await startWithItems(page, TWICE_DAILY_ITEM, { name: 'Iron' });
+    await advanceClock(page, '07:00', '2027-06-08');
+    await getButton(page, /^Monday, June 7/).click();
+    await getButton(page, 'These were taken, 8:00 AM').click();
+
+    await expect(getText(page, 'Yesterday: 2 of 3 doses taken')).toBeVisible();
   });
 
   test('a dose that a zone change put in the past can be answered', async ({ page }) => {

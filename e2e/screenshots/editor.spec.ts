@@ -59,6 +59,12 @@ test('editing a linked item', async ({ page, saveScreenshot, hasLargestText }) =
   await getItemCard(page, 'Allergy Relief').click();
   await fillEditor(page, { doseCount: 14 });
   await saveScreenshot('editor-existing', { height: hasLargestText ? 2500 : 2050 });
+  await fillEditor(page, { times: ['06:00'] });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'No, change now').waitFor();
+  await saveScreenshot('editor-dropped-dose-question');
+  await getButton(page, 'No, change now').click();
+  await finishSaving(page);
   await page.goto('/items/missing');
   await getButton(page, 'Go to Cabinet').waitFor();
   await saveScreenshot('editor-missing');

@@ -12,6 +12,11 @@ test('server states', async ({ page, context, saveScreenshot, hasLargestText }) 
   await saveScreenshot('reminders-synced', options);
 
   await context.setOffline(true);
+  await serverSwitch.click();
+  await getText(page, 'Deletion pending').waitFor();
+  await serverSwitch.click();
+  await getText(page, 'Latest changes not confirmed').waitFor();
+  await saveScreenshot('reminders-update-pending', options);
   await getButton(page, 'Delete server reminder data').click();
   await saveScreenshot('reminders-delete-question');
   await getButton(page, 'Delete from the server').click();

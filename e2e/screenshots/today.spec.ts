@@ -9,11 +9,14 @@ import {
 } from '../support/appSteps';
 import {
   advanceClock,
+  breakDoseStorage,
   dismissToast,
   getNextDoseCard,
+  getNotification,
   startWithItems,
   travelTo,
   TWICE_DAILY_ITEM,
+  waitForScheduledReminder,
 } from '../support/doseSteps';
 import { test } from '../support/fixtures';
 import { addItem, getRadio } from '../support/itemSteps';
@@ -28,6 +31,9 @@ test('Today and History of a family', async ({ page, saveScreenshot }) => {
   await getButton(page, 'Mark all 3 taken').click();
   await getButton(page, 'Undo').click({ trial: true });
   await saveScreenshot('today-whole-day', TALL);
+  await getButton(page, /^Refill /).click();
+  await saveScreenshot('today-refill');
+  await getButton(page, 'Close').click();
   await getButton(page, /^Log dose/).click();
   await saveScreenshot('today-log-dose');
   await getButton(page, 'Log this dose').click();
@@ -58,6 +64,43 @@ test('Today and History of a family', async ({ page, saveScreenshot }) => {
   await saveScreenshot('today-upcoming-dose');
 });
 
+test('a reminder', async ({ page, saveScreenshot, hasLargestText }) => {
+  const name = hasLargestText ? LONG_NAME : 'Metformin';
+  await startWithItems(page, { name, dose: '1 tablet' });
+  await waitForScheduledReminder(page);
+  await advanceClock(page, '08:00');
+  await getNotification(page, `${name} due 8:00 AM`).waitFor();
+  await saveScreenshot('today-notification');
+  await getButton(page, 'Not yet').click();
+  await getText(page, /^Reminder at/).waitFor();
+  await saveScreenshot('today-snoozed');
+});
+
+test('failed reads', async ({ page, saveScreenshot }) => {
+  await startWithItems(page, TWICE_DAILY_ITEM);
+  await getNextDoseCard(page).waitFor();
+  await breakDoseStorage(page);
+  await advanceClock(page, '07:30');
+  for (const tab of ['Today', 'Cabinet', 'History']) {
+    await openTab(page, tab);
+    await getButton(page, 'Try again').first().waitFor();
+    await saveScreenshot(`${tab.toLowerCase()}-error`);
+  }
+});
+
+test.describe('on a phone that refuses reminders', () => {
+  test.use({ scenario: { notificationScheduling: 'refused' } });
+
+  test('the notices', async ({ page, saveScreenshot }) => {
+    await startWithItems(page, TWICE_DAILY_ITEM);
+    await getText(page, 'Some reminders aren’t set').waitFor();
+    await saveScreenshot('today-reminders-not-set', { height: 1000 });
+    await getButton(page, 'Check reminders').click();
+    await getButton(page, 'Set them again').waitFor();
+    await saveScreenshot('reminders-not-set');
+  });
+});
+
 test.describe('with notifications denied', () => {
   test.use({ scenario: { notificationPermission: 'denied' } });
 
@@ -80,6 +123,18 @@ test.describe('with notifications denied', () => {
     await getButton(page, 'Taken').click();
     await page.getByRole('alertdialog').waitFor();
     await saveScreenshot('today-early-question');
+  });
+
+  test('missed doses and a later group', async ({ page, saveScreenshot, hasLargestText }) => {
+    const times = ['08:00', '14:00', '20:00'];
+    const name = hasLargestText ? LONG_NAME : 'Metformin';
+    await startWithItems(page, { name, dose: '1 tablet', times }, { name: 'Iron', times });
+    await advanceClock(page, '10:30');
+    await getText(page, 'Missed today').waitFor();
+    await saveScreenshot('today-missed', { height: hasLargestText ? 2100 : 1500 });
+    await getButton(page, 'Mark both taken').click();
+    await getButton(page, 'The missed one').waitFor();
+    await saveScreenshot('today-missed-question');
   });
 
   test('Today’s questions', async ({ page, saveScreenshot }) => {

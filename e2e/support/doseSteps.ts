@@ -65,3 +65,14 @@ export async function travelTo(page: Page, timeZone: string) {
   }, timeZone);
   await page.reload();
 }
+
+/** From now on, every statement on the dose table fails, as on damaged storage. */
+export async function breakDoseStorage(page: Page) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message: { data?: { source?: string } }) {
+      if (message.data?.source?.includes('dose_events')) message.data.source = 'invalid';
+      postMessage.call(this, message);
+    };
+  });
+}

@@ -3,12 +3,10 @@ import { useState } from 'react';
 
 import type { Dose } from '@/domain/doses/dose';
 import { useAction } from '@/hooks/useAction';
-import { useFormatter } from '@/hooks/useClock';
 import { type AnswerOptions, answerDoses } from '@/services/doses/answerDoses';
 import type { Services } from '@/services/services';
-import { askConfirmation } from '@/stores/overlayStore';
 
-import { useDayWording } from './useDayWording';
+import { useEarlyAnswerQuestion } from './useEarlyAnswerQuestion';
 
 /** After an answer, another dose moves under the finger. A second tap this soon is ignored. */
 const REPEAT_TAP_WINDOW_MS = 900;
@@ -28,32 +26,24 @@ export interface DoseAnswers {
   lastAnsweredIds: string[];
 }
 
+const listIds = (doses: Dose[]) => doses.map(({ id }) => id);
+
 function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 /** Takes or skips open doses. A screen shares one instance, so that one lock covers every button. */
 export function useDoseAnswers(): DoseAnswers {
-  const formatter = useFormatter();
-  const { getDayPhrase } = useDayWording();
+  const askAboutEarlyAnswer = useEarlyAnswerQuestion();
   const [lastAnsweredIds, setLastAnsweredIds] = useState<string[]>([]);
 
-  async function confirmEarlyAnswer(doses: Dose[], state: AnswerState): Promise<boolean> {
-    const [{ date, time }] = doses;
-    const names = doses.map(({ itemName }) => itemName).join(', ');
-    await sleep(CONFIRMATION_DELAY_MS);
-    return askConfirmation({
-      title: state === 'taken' ? 'Taken this early?' : 'Skip this early?',
-      message: `${names}: not due until ${formatter.formatTime(time)} ${getDayPhrase(date)}. If you record it now, you won’t be reminded then.`,
-      confirmLabel: state === 'taken' ? 'Yes, mark as taken' : 'Yes, skip',
-    });
-  }
-
   const answer = useAction(async (services, doses: Dose[], state: AnswerState) => {
-    const doseIds = doses.map(({ id }) => id);
-    let result = await answerDoses(services, doseIds, { state });
-    if (result.status === 'needsEarlyConfirmation' && (await confirmEarlyAnswer(doses, state))) {
-      result = await answerDoses(services, doseIds, { state, isEarlyConfirmed: true });
+    let result = await answerDoses(services, listIds(doses), { state });
+    if (result.status === 'needsEarlyConfirmation') {
+      await sleep(CONFIRMATION_DELAY_MS);
+      const chosenDoses = await askAboutEarlyAnswer(doses, state);
+      if (!chosenDoses) return;
+      result = await answerDoses(services, listIds(chosenDoses), { state, isEarlyConfirmed: true });
     }
     if (result.status !== 'recorded') return;
     setLastAnsweredIds(result.doseIds);

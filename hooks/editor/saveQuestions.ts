@@ -1,9 +1,9 @@
-import { formatCount } from '@/domain/formatter';
 import { describeDoseTime, type WordingContext } from '@/domain/items/describeDoseTime';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import type { Item } from '@/domain/items/item';
+import type { WallClock } from '@/domain/wallClock';
 import type { SchedulePreview } from '@/services/items/previewSchedule';
-import type { PastDoseChoice } from '@/services/items/saveItem';
+import type { DroppedDoseChoice, PastDoseChoice } from '@/services/items/saveItem';
 import { askChoice } from '@/stores/overlayStore';
 
 export function askAboutDuplicate(
@@ -34,11 +34,30 @@ export function askAboutPastDoses(
     sentences.push(`Starting with the next dose keeps the count and moves the end to ${lastDose}.`);
   }
   return askChoice({
-    title: `${formatCount(pastDoses.length, 'dose')} ${isSingle ? 'is' : 'are'} before now`,
+    title: isSingle
+      ? 'Was the first dose taken?'
+      : `Were the first ${pastDoses.length} doses taken?`,
     message: sentences.join(' '),
     choices: [
       { label: isSingle ? 'It was taken' : 'They were taken', value: 'taken', variant: 'outline' },
       { label: 'Start with the next dose', value: 'startWithNext', variant: 'outline' },
+      { label: 'Keep editing', value: undefined, variant: 'subtle' },
+    ],
+  });
+}
+
+export function askAboutDroppedDoses(
+  droppedDoses: WallClock[],
+  { formatter }: WordingContext,
+): Promise<DroppedDoseChoice | undefined> {
+  const isSingle = droppedDoses.length === 1;
+  const times = droppedDoses.map(({ time }) => formatter.formatTime(time)).join(' and ');
+  return askChoice({
+    title: `Keep today’s ${times} ${isSingle ? 'dose' : 'doses'}?`,
+    message: 'A new time has already passed today, so today would have fewer doses.',
+    choices: [
+      { label: 'Yes, change from tomorrow', value: 'keep', variant: 'outline' },
+      { label: 'No, change now', value: 'remove', variant: 'outline' },
       { label: 'Keep editing', value: undefined, variant: 'subtle' },
     ],
   });

@@ -14,7 +14,7 @@ import { previewSchedule } from '@/services/items/previewSchedule';
 import { saveItem } from '@/services/items/saveItem';
 import { showToast } from '@/stores/overlayStore';
 
-import { askAboutDuplicate, askAboutPastDoses } from './saveQuestions';
+import { askAboutDroppedDoses, askAboutDuplicate, askAboutPastDoses } from './saveQuestions';
 
 interface SaveOptions {
   /** Omit it to add an item to the active profile. */
@@ -55,6 +55,9 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
       const preview = await previewSchedule(services, details, itemId);
       const pastDoseChoice = preview && (await askAboutPastDoses(preview, context));
       if (pastDoseChoice) result = await saveItem(services, { ...request, pastDoseChoice });
+    } else if (result.status === 'needsDroppedDoseChoice') {
+      const droppedDoseChoice = await askAboutDroppedDoses(result.droppedDoses, context);
+      if (droppedDoseChoice) result = await saveItem(services, { ...request, droppedDoseChoice });
     }
     return result.status === 'saved' ? result.item : null;
   }

@@ -1,4 +1,4 @@
-import { deleteEvents, selectEvents, selectUnconfirmedMisses } from '@/db/doseEventRepository';
+import { deleteEvents, selectEvents } from '@/db/doseEventRepository';
 import { selectItem } from '@/db/itemRepository';
 import { toDose } from '@/domain/doses/dose';
 import {
@@ -9,7 +9,6 @@ import {
 } from '@/domain/doses/doseEvent';
 import { toInstant } from '@/domain/wallClock';
 import { DescribedError } from '@/services/describeError';
-import { requireItem } from '@/services/items/requireItem';
 
 import { changeDoseState } from './changeDoseState';
 import { type DoseContext, type DoseServices, writeDoses } from './doseContext';
@@ -91,25 +90,5 @@ export function correctDose(
     if (correction.state === 'missed')
       checkNotInFuture(context, toInstant(event, context.now.timeZone));
     await changeDoseState(context, event, { state: correction.state, actedAt });
-  });
-}
-
-/** Answers Today's question about a course's missed doses. Either answer ends the question. */
-export function resolveCourseOverrun(
-  services: DoseServices,
-  itemId: string,
-  state: 'taken' | 'missed',
-): Promise<void> {
-  return writeDoses(services, async (context) => {
-    const { connection, now } = context;
-    const { courseStart } = await requireItem(connection, itemId);
-    for (const event of await selectUnconfirmedMisses(
-      connection,
-      itemId,
-      courseStart ?? now.date,
-    )) {
-      const actedAt = state === 'taken' ? toInstant(event, now.timeZone) : now.instant;
-      await changeDoseState(context, event, { state, actedAt });
-    }
   });
 }

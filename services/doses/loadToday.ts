@@ -2,7 +2,13 @@ import { selectOpenEventsBetween, selectUnconfirmedMisses } from '@/db/doseEvent
 import { selectActiveItems } from '@/db/itemRepository';
 import { isCourseOverrun } from '@/domain/doses/course';
 import { type Dose, toDose } from '@/domain/doses/dose';
-import { compareByTime, compareDoses, isOpen, isOverdue } from '@/domain/doses/doseEvent';
+import {
+  compareByTime,
+  compareDoses,
+  type DoseEvent,
+  isOpen,
+  isOverdue,
+} from '@/domain/doses/doseEvent';
 import type { Item } from '@/domain/items/item';
 import { addDays, type LocalDate } from '@/domain/wallClock';
 import { type ItemOverview, selectItemOverviews } from '@/services/items/loadItems';
@@ -29,8 +35,11 @@ export interface TodayOverview {
 }
 
 function findNextDoses({ now }: DoseContext, states: ItemState[]): Dose[] {
+  // The zone change notice lists a passed dose, with its warning.
+  const canBeNext = (event: DoseEvent) =>
+    isOpen(event) && !isOverdue(event, now) && event.zoneChangeEffect !== 'passed';
   const doses = states
-    .flatMap(({ events }) => events.find((event) => isOpen(event) && !isOverdue(event, now)) ?? [])
+    .flatMap(({ events }) => events.find(canBeNext) ?? [])
     .map((event) => toDose(event, now))
     .sort(compareDoses);
   return doses.filter((dose) => compareByTime(dose, doses[0]) === 0);

@@ -8,7 +8,7 @@ import {
   upsertZoneChangeNotice,
 } from '@/db/timeZoneRepository';
 import { type Dose, toDose } from '@/domain/doses/dose';
-import { type DoseEvent, isOpen } from '@/domain/doses/doseEvent';
+import { type DoseEvent, isOpen, isSoonerAfterZoneChange } from '@/domain/doses/doseEvent';
 import { findZoneChangeEffects } from '@/domain/doses/zoneChange';
 import { MINUTE_MS, toInstant } from '@/domain/wallClock';
 
@@ -54,9 +54,7 @@ async function selectListedEvents(
 ): Promise<DoseEvent[]> {
   const itemIds = (await selectActiveItems(connection, profileId)).map(({ id }) => id);
   const events = await selectCurrentEvents(connection, itemIds, now.date);
-  return events.filter(
-    ({ zoneChangeEffect: effect }) => effect === 'passed' || effect === 'closer',
-  );
+  return events.filter(isSoonerAfterZoneChange);
 }
 
 export async function selectZoneChange(

@@ -2,6 +2,7 @@ import { insertEvents, selectCurrentEvents, updateEvents } from '@/db/doseEventR
 import { updateItem, upsertItem } from '@/db/itemRepository';
 import { postponeCourse } from '@/domain/doses/course';
 import { isOpen } from '@/domain/doses/doseEvent';
+import { listDroppedDoses } from '@/domain/doses/listDroppedDoses';
 import {
   type Item,
   type ItemDetails,
@@ -10,7 +11,7 @@ import {
   packageDetailsSchema,
 } from '@/domain/items/item';
 import { normalizeSchedule } from '@/domain/items/schedule';
-import { toInstant, type WallClock } from '@/domain/wallClock';
+import { addDays, toInstant, toLocalDateTime, type WallClock } from '@/domain/wallClock';
 import { type DoseContext, type DoseServices, writeDoses } from '@/services/doses/doseContext';
 import { createEvent, replanItem } from '@/services/doses/itemStates';
 
@@ -21,6 +22,9 @@ import { requireItem } from './requireItem';
 /** `startWithNext` keeps the course's dose count and moves its end. */
 export type PastDoseChoice = 'taken' | 'startWithNext';
 
+/** `keep` leaves today's doses at their old times and starts the new schedule tomorrow. */
+export type DroppedDoseChoice = 'keep' | 'remove';
+
 export interface SaveItemRequest {
   /** Ignored when editing: an item stays with its profile. */
   profileId: string;
@@ -29,12 +33,15 @@ export interface SaveItemRequest {
   /** A `labelRecordId` must name a cached label. */
   details: ItemDetails;
   pastDoseChoice?: PastDoseChoice;
+  droppedDoseChoice?: DroppedDoseChoice;
 }
 
 export type SaveItemResult =
   | { status: 'saved'; item: Item }
   /** Nothing was saved. Ask the user, then repeat the request with `pastDoseChoice`. */
-  | { status: 'needsPastDoseChoice'; pastDoses: WallClock[] };
+  | { status: 'needsPastDoseChoice'; pastDoses: WallClock[] }
+  /** Nothing was saved. Ask the user, then repeat the request with `droppedDoseChoice`. */
+  | { status: 'needsDroppedDoseChoice'; droppedDoses: WallClock[] };
 
 function getSupplyCountedAt(
   { now }: DoseContext,
@@ -72,19 +79,24 @@ export function saveItem(
 ): Promise<SaveItemResult> {
   return writeDoses(services, async (context) => {
     const { connection, now, createId } = context;
-    const { itemId, pastDoseChoice } = request;
+    const { itemId, pastDoseChoice, droppedDoseChoice } = request;
     const details = itemDetailsSchema.parse(request.details);
     const schedule = normalizeSchedule(details);
     const existing = itemId ? await requireItem(connection, itemId) : null;
 
-    const { item: savedSchedule, pastDoses } = await selectScheduleDraft(
-      context,
-      schedule,
-      existing,
-    );
+    const draft = await selectScheduleDraft(context, schedule, existing);
+    const { item: savedSchedule, pastDoses } = draft;
     if (pastDoses.length > 0 && !pastDoseChoice)
       return { status: 'needsPastDoseChoice', pastDoses };
     const isPostponed = pastDoses.length > 0 && pastDoseChoice === 'startWithNext';
+
+    const droppedDoses =
+      existing && pastDoses.length === 0 ? listDroppedDoses(existing, draft, now) : [];
+    if (droppedDoses.length > 0 && !droppedDoseChoice) {
+      return { status: 'needsDroppedDoseChoice', droppedDoses };
+    }
+    const startsTomorrow = droppedDoses.length > 0 && droppedDoseChoice === 'keep';
+    const tomorrow = toLocalDateTime({ date: addDays(now.date, 1), time: '00:00' });
 
     const item: Item = {
       ...(existing ?? {
@@ -96,6 +108,7 @@ export function saveItem(
       }),
       ...details,
       ...(isPostponed ? postponeCourse(schedule, now) : savedSchedule),
+      ...(startsTomorrow && { scheduledFrom: tomorrow }),
       supplyCountedAt: getSupplyCountedAt(context, details, existing),
     };
     await upsertItem(connection, item);

@@ -12,6 +12,7 @@ import { loadValue, saveValue } from './browserStorage';
 const STATE_KEY = 'dev.notifications';
 const ADDRESS_KEY = 'dev.deviceAddress';
 const PERMISSION_KEY = 'dev.notificationPermission';
+const SCHEDULING_KEY = 'dev.notificationScheduling';
 
 export interface StoredNotification extends Pick<
   LocalNotification,
@@ -47,6 +48,7 @@ export class NotificationsStandIn implements Notifications {
   }
 
   async schedule(notification: LocalNotification) {
+    if (loadValue(SCHEDULING_KEY) === 'refused') throw new Error(`${SCHEDULING_KEY} is refused`);
     await this.cancel(notification.identifier);
     if (this.state.pending.length >= MAX_PENDING_NOTIFICATIONS) return;
     const { identifier, title, body, category, triggerAt } = notification;

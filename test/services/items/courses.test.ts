@@ -1,6 +1,7 @@
 import { toLocalDateTime } from '@/domain/wallClock';
-import { answerDoses, resolveCourseOverrun, undoDoses } from '@/services/doses/answerDoses';
+import { answerDoses, undoDoses } from '@/services/doses/answerDoses';
 import { loadToday } from '@/services/doses/loadToday';
+import { resolveCourseOverrun } from '@/services/doses/missedDoses';
 import { loadItem } from '@/services/items/loadItems';
 import { previewSchedule } from '@/services/items/previewSchedule';
 import { saveItem } from '@/services/items/saveItem';

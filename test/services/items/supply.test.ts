@@ -1,5 +1,6 @@
 import type { ItemDetails } from '@/domain/items/item';
 import { correctDose, undoDoses } from '@/services/doses/answerDoses';
+import { addSupply } from '@/services/items/addSupply';
 import { loadItem } from '@/services/items/loadItems';
 import { createPhone } from '@/test/support/reminders/createPhone';
 
@@ -62,4 +63,16 @@ test('a supply that covers the rest of a course needs no refill', async () => {
   });
 
   expect((await loadSupply())?.needsRefill).toBe(false);
+});
+
+test('a refill adds to what is left and cancels the pending notice', async () => {
+  const { phone, item, loadSupply, listRefillNotices } = await createSuppliedItem({
+    supplyCount: 4,
+  });
+  await addSupply(phone.services, item.id, 60);
+  await phone.reconcileAfterWrite();
+  phone.advanceTo('2027-06-07T07:30');
+
+  expect(await loadSupply()).toMatchObject({ doseCount: 64, needsRefill: false });
+  expect(listRefillNotices()).toEqual([]);
 });

@@ -71,3 +71,18 @@ test('doses put in the past count toward the pending limit', async () => {
   expect(pending.length).toBeLessThan(MAX_PENDING_NOTIFICATIONS);
   expect(pending.map(({ identifier }) => identifier)).toContain(OPEN_APP_IDENTIFIER);
 });
+
+test('the alert for a dose put in the past says that it is sooner than usual', async () => {
+  const { phone } = await travel('2027-06-07T15:00', 'Europe/Stockholm');
+  phone.advanceTo('2027-06-07T21:01');
+
+  expect(phone.services.notifications.getPresented()).toMatchObject([
+    { body: 'Sooner than usual: your time zone changed' },
+  ]);
+});
+
+test('a dose put in the past is not also the next dose', async () => {
+  const { phone } = await travel('2027-06-07T15:00', 'Europe/Stockholm');
+
+  expect(await phone.getNextDoseTime()).toBe('2027-06-08T08:00');
+});

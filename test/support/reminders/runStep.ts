@@ -24,7 +24,8 @@ export function saveChoice(phone: Phone, choice: ScheduleChoice, existing?: Item
     courseDoseCount: course === 'counted' ? courseLength : null,
   };
   const pastDoseChoice = courseLength % 2 === 0 ? 'taken' : 'startWithNext';
-  return phone.saveItem(details, { itemId: existing?.id, pastDoseChoice });
+  const droppedDoseChoice = courseLength % 3 === 0 ? 'remove' : 'keep';
+  return phone.saveItem(details, { itemId: existing?.id, pastDoseChoice, droppedDoseChoice });
 }
 
 /** Applies a step that happens with the app running. */
