@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import type { ChatMessage } from '@/domain/aura/chatMessage';
 
@@ -23,8 +23,28 @@ export async function insertMessage(connection: Connection, message: ChatMessage
   await connection.insert(chatMessages).values(message);
 }
 
-export async function deleteMessage(connection: Connection, id: string): Promise<void> {
-  await connection.delete(chatMessages).where(eq(chatMessages.id, id));
+/** Returns the message `id` and the later ones of its chat, oldest first. Empty if it was deleted. */
+export function selectMessagesFrom(
+  connection: Connection,
+  { id, profileId }: ChatMessage,
+): Promise<ChatMessage[]> {
+  const firstRowId = sql`(SELECT rowid FROM ${chatMessages} WHERE id = ${id})`;
+  return connection
+    .select()
+    .from(chatMessages)
+    .where(and(eq(chatMessages.profileId, profileId), gte(sql`rowid`, firstRowId)))
+    .orderBy(sql`rowid`);
+}
+
+/** A chat is ordered by rowid, so `laterMessages` are inserted again after `message`. */
+export async function insertMessageBefore(
+  connection: Connection,
+  message: ChatMessage,
+  laterMessages: ChatMessage[],
+): Promise<void> {
+  const laterIds = laterMessages.map(({ id }) => id);
+  await connection.delete(chatMessages).where(inArray(chatMessages.id, laterIds));
+  for (const row of [message, ...laterMessages]) await insertMessage(connection, row);
 }
 
 export async function deleteMessages(connection: Connection, profileId: string): Promise<void> {

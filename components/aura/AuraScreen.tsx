@@ -18,11 +18,18 @@ import { ChatWelcome } from './ChatWelcome';
 import { Composer } from './Composer';
 import { LabelPickerSheet } from './LabelPickerSheet';
 
-/** A profile switch resets everything except the text in the box. */
+/** A profile switch resets everything except each profile's unsent text. */
 export function AuraScreen() {
   const { id } = useProfiles().activeProfile;
-  const [draft, setDraft] = useState('');
-  return <ProfileChat key={id} profileId={id} draft={draft} onChangeDraft={setDraft} />;
+  const [draftsByProfileId, setDraftsByProfileId] = useState<Record<string, string>>({});
+  return (
+    <ProfileChat
+      key={id}
+      profileId={id}
+      draft={draftsByProfileId[id] ?? ''}
+      onChangeDraft={(draft) => setDraftsByProfileId((drafts) => ({ ...drafts, [id]: draft }))}
+    />
+  );
 }
 
 interface ProfileChatProps {

@@ -30,18 +30,21 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
   const [latest, ...olderExchanges] = exchanges;
   const { listRef, measurePart } = useReplyScroll<Exchange>(latest.question.id);
 
-  const retryQuestion = ({ id, text, label }: ChatMessage) =>
-    chat.ask({ text, label, replacedId: id });
+  function isWaiting({ question, reply }: Exchange): boolean {
+    const request = chat.requestsByQuestionId.get(question.id);
+    return !reply && !!request && !request.error;
+  }
 
   const renderReply = ({ question, reply }: Exchange) =>
     reply && <Reply reply={reply} onPickLabel={() => onPickLabel(question)} />;
 
   function renderLastBlock() {
-    const onRetry = latest.reply ? undefined : () => retryQuestion(latest.question);
+    const onRetry = latest.reply ? undefined : () => chat.retry(latest.question);
     if (!isOnline) return <UnavailableCard description={OFFLINE_DESCRIPTION} onRetry={onRetry} />;
     if (latest.reply) return renderReply(latest);
-    if (chat.isWaiting) return <WaitingBubble />;
-    const description = chat.error ? describeError(chat.error) : UNANSWERED_DESCRIPTION;
+    if (isWaiting(latest)) return <WaitingBubble key={latest.question.id} />;
+    const error = chat.requestsByQuestionId.get(latest.question.id)?.error;
+    const description = error ? describeError(error) : UNANSWERED_DESCRIPTION;
     return <UnavailableCard description={description} onRetry={onRetry} />;
   }
 
@@ -69,12 +72,13 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
         <View style={[styles.exchange, styles.olderExchange]}>
           <QuestionBubble question={item.question} />
           {renderReply(item)}
-          {!item.reply && (
+          {isWaiting(item) && <WaitingBubble />}
+          {!item.reply && !isWaiting(item) && (
             <View style={styles.retry}>
               <TextLink
                 label="Not answered. Ask again"
                 icon="refresh"
-                onPress={() => retryQuestion(item.question)}
+                onPress={() => chat.retry(item.question)}
               />
             </View>
           )}

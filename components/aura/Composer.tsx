@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipScroller } from '@/components/ui/Chip';
@@ -14,6 +14,8 @@ import { useColors } from '@/hooks/useTheme';
 import { DictationStatus } from './DictationStatus';
 
 const BUTTON_SIZE = 54;
+/** Send stays this long after a question, so that a double tap cannot start the microphone. */
+const DOUBLE_TAP_MS = 700;
 
 interface ComposerProps {
   draft: string;
@@ -25,14 +27,24 @@ interface ComposerProps {
 export function Composer({ draft, onChangeDraft, suggestions, onAsk }: ComposerProps) {
   const dictation = useDictation(onChangeDraft);
   const isKeyboardOpen = useIsKeyboardOpen();
+  const [hasJustSent, setHasJustSent] = useState(false);
   const hasDraft = draft.trim() !== '';
   const error = getQuestionError(draft);
   const isIdle = !hasDraft && !isKeyboardOpen && !dictation.isListening && !dictation.failure;
 
+  useEffect(() => {
+    if (!hasJustSent) return;
+    const timer = setTimeout(() => setHasJustSent(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [hasJustSent]);
+
   function sendDraft(): void {
     if (!hasDraft || error) return;
     dictation.dismissFailure();
-    onAsk(draft, () => onChangeDraft(''));
+    onAsk(draft, () => {
+      setHasJustSent(true);
+      onChangeDraft('');
+    });
   }
 
   return (
@@ -63,8 +75,13 @@ export function Composer({ draft, onChangeDraft, suggestions, onAsk }: ComposerP
             style={styles.input}
           />
         </View>
-        {hasDraft && !dictation.isListening ? (
-          <RoundButton icon="arrow-up" aria-label="Send" disabled={!!error} onPress={sendDraft} />
+        {(hasDraft || hasJustSent) && !dictation.isListening ? (
+          <RoundButton
+            icon="arrow-up"
+            aria-label="Send"
+            disabled={!hasDraft || !!error}
+            onPress={sendDraft}
+          />
         ) : (
           <MicrophoneButton dictation={dictation} />
         )}

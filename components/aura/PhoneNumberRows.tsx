@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -15,52 +16,94 @@ export function PhoneNumberRows({ phoneNumbers }: { phoneNumbers: PhoneNumber[] 
   const styles = useStyles();
   const color = useColors().tones.danger.text;
   const isCompact = useIsCompact();
-  const call = useAction(callNumber);
   return (
     <View style={styles.list}>
-      {phoneNumbers.map(({ label, number }) => (
-        <Touchable
-          key={number}
-          aria-label={`Call ${label}, ${number}`}
-          onPress={() => call.run(number)}
-          style={styles.row}
+      {phoneNumbers.map((phoneNumber) => (
+        <CallButton
+          key={phoneNumber.number}
+          phoneNumber={phoneNumber}
+          style={!isCompact && styles.wideButton}
         >
-          <Icon name="call" size={24} color={color} />
           <View style={styles.texts}>
             <Text variant={isCompact ? 'bodyStrong' : 'headline'} color={color}>
-              {number}
+              {phoneNumber.number}
             </Text>
-            <Text variant="small">{label}</Text>
+            <Text variant={isCompact ? 'caption' : 'small'}>{phoneNumber.label}</Text>
           </View>
-        </Touchable>
+        </CallButton>
       ))}
     </View>
   );
 }
 
-/** Ends a card that stands in for an answer. */
+/** Ends a card that is shown instead of an answer. Short labels keep it on a small screen. */
 export function EmergencyFooter() {
+  const styles = useStyles();
+  const color = useColors().tones.danger.text;
+  const isCompact = useIsCompact();
+  if (!isCompact) {
+    return (
+      <>
+        <Divider />
+        <Text variant="smallStrong">In an emergency, call now</Text>
+        <PhoneNumberRows phoneNumbers={EMERGENCY_NUMBERS} />
+      </>
+    );
+  }
   return (
-    <>
-      <Divider />
+    <View style={styles.list}>
       <Text variant="smallStrong">In an emergency, call now</Text>
-      <PhoneNumberRows phoneNumbers={EMERGENCY_NUMBERS} />
-    </>
+      <View style={styles.shortButtons}>
+        {EMERGENCY_NUMBERS.map((phoneNumber) => (
+          <CallButton key={phoneNumber.number} phoneNumber={phoneNumber} style={styles.shortButton}>
+            <Text variant="smallStrong" color={color}>
+              {phoneNumber.shortLabel}
+            </Text>
+          </CallButton>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface CallButtonProps {
+  phoneNumber: PhoneNumber;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function CallButton({ phoneNumber: { label, number }, style, children }: CallButtonProps) {
+  const styles = useStyles();
+  const color = useColors().tones.danger.text;
+  const isCompact = useIsCompact();
+  const call = useAction(callNumber);
+  return (
+    <Touchable
+      aria-label={`Call ${label}, ${number}`}
+      onPress={() => call.run(number)}
+      style={[styles.button, style]}
+    >
+      <Icon name="call" size={isCompact ? 18 : 24} color={color} />
+      {children}
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: spacing.sm },
-  row: {
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.tones.danger.border,
     backgroundColor: colors.tones.danger.tint,
   },
+  wideButton: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  shortButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  shortButton: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },
   texts: { flex: 1 },
 }));

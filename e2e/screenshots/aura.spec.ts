@@ -2,11 +2,13 @@ import { completeOnboarding, getButton, getField, getText, LONG_NAME } from '../
 import {
   ANSWERS_ROUTE,
   askAura,
+  getWaitingBubble,
   openEmptyChat,
   openSampleFamilyChat,
   pickCabinetLabel,
+  refuseNextQuestion,
 } from '../support/auraSteps';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openSampleLabel } from '../support/labelSteps';
 import { changeScenario } from '../support/proSteps';
 
@@ -31,6 +33,9 @@ test('Aura’s answers', async ({ page, saveScreenshot }) => {
   await askAura(page, 'Does the label mention alcohol?');
   await getButton(page, 'Open the full label').nth(1).waitFor();
   await saveScreenshot('aura-long-quote');
+  await askAura(page, 'Does the label mention licorice?');
+  await expect(getText(page, /licorice/)).toHaveCount(2);
+  await saveScreenshot('aura-not-mentioned');
   await askAura(page, 'My grandson swallowed the whole bottle');
   await getButton(page, 'Call Emergency, 911').waitFor();
   await saveScreenshot('aura-emergency');
@@ -58,16 +63,16 @@ test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) =>
   await saveScreenshot('aura-picker-empty');
   await getButton(page, 'Close').click();
   await getButton(page, 'Ask by voice').click();
-  await page.waitForTimeout(700);
+  await expect(getField(page, 'Your question')).not.toBeEmpty();
   await saveScreenshot('aura-listening');
   await getButton(page, 'Stop listening').click();
   await getField(page, 'Your question').fill('Where are my medicines? '.repeat(25));
   await saveScreenshot('aura-too-long');
   await getField(page, 'Your question').fill('');
-  for (const dictation of ['denied', 'unsupported']) {
+  for (const dictation of ['denied', 'unsupported', 'silent']) {
     await changeScenario(page, { dictation });
     await getButton(page, 'Ask by voice').click();
-    await page.waitForTimeout(700);
+    await getButton(page, 'Dismiss').waitFor();
     await saveScreenshot(`aura-voice-${dictation}`);
     await getButton(page, 'Dismiss').click();
   }
@@ -76,7 +81,7 @@ test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) =>
   await context.setOffline(false);
   await page.route(ANSWERS_ROUTE, () => undefined);
   await askAura(page, 'How do I export my history?');
-  await page.getByRole('progressbar', { name: 'Aura is looking it up' }).waitFor();
+  await getWaitingBubble(page).waitFor();
   await saveScreenshot('aura-waiting');
   await getText(page, 'Still looking…').waitFor();
   await saveScreenshot('aura-waiting-long');
@@ -84,4 +89,11 @@ test('Aura’s failures and voice', async ({ page, context, saveScreenshot }) =>
   await askAura(page, 'How do I set a reminder?');
   await getText(page, 'Needs a connection').waitFor();
   await saveScreenshot('aura-failed');
+  await refuseNextQuestion(page, 503, 'serverBusy');
+  await getButton(page, 'Try again').click();
+  await getText(page, 'Try again in 30 seconds.').waitFor();
+  await saveScreenshot('aura-busy');
+  await page.reload();
+  await getText(page, 'Not answered yet').waitFor();
+  await saveScreenshot('aura-unanswered');
 });

@@ -1,4 +1,4 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useMutationState, type UseQueryResult } from '@tanstack/react-query';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -19,15 +19,15 @@ import {
 import { askConfirmation } from '@/stores/overlayStore';
 
 const PAGE_SIZE = 40;
+const REPLY_MUTATION_KEY = ['chatReply'];
 
 export interface ChatControl {
   query: UseQueryResult<Chat>;
-  /** An unanswered latest question is still expecting its reply. */
-  isWaiting: boolean;
-  /** Why the latest request failed. */
-  error: Error | null;
+  /** The latest request for each question asked since launch. `error` is null unless it failed. */
+  requestsByQuestionId: Map<string, { error: Error | null }>;
   /** `onStored` is not called when the question could not be stored. */
   ask(question: Omit<NewQuestion, 'profileId'>, onStored?: () => void): void;
+  retry(question: ChatMessage): void;
   loadOlder(): void;
   clear(): void;
 }
@@ -42,13 +42,19 @@ export function useChat(profileId: string): ChatControl {
     { keepsPreviousData: true },
   );
   const request = useMutation({
+    mutationKey: REPLY_MUTATION_KEY,
     mutationFn: (question: ChatMessage) => fetchReply(services, question),
   });
+  // The mutation cache keeps a request's state across a profile switch and a newer question.
+  const requests = useMutationState({
+    filters: { mutationKey: REPLY_MUTATION_KEY, predicate: ({ state }) => state.status !== 'idle' },
+    select: ({ state }) => ({ id: (state.variables as ChatMessage).id, error: state.error }),
+  });
 
-  const latestExchange = query.data?.exchanges[0];
-  const isLatestRequested =
-    !!latestExchange && latestExchange.question.id === request.variables?.id;
-  useAnnouncement(isLatestRequested ? latestExchange.reply?.text : undefined);
+  const requestedExchange = query.data?.exchanges.find(
+    ({ question }) => question.id === request.variables?.id,
+  );
+  useAnnouncement(requestedExchange?.reply?.text);
 
   const ask = useAction<Parameters<ChatControl['ask']>>(async (_services, question, onStored) => {
     request.mutate(await storeQuestion(services, { ...question, profileId }));
@@ -67,16 +73,11 @@ export function useChat(profileId: string): ChatControl {
     if (isConfirmed) await clearChat(services, profileId);
   });
 
-  // The list loads a moment after a question or a reply is stored.
-  const isListStale = isLatestRequested
-    ? request.isSuccess && !latestExchange.reply
-    : !request.isIdle && query.isFetching;
-
   return {
     query,
-    isWaiting: ask.isRunning || request.isPending || isListStale,
-    error: isLatestRequested ? request.error : null,
+    requestsByQuestionId: new Map(requests.map(({ id, error }) => [id, { error }])),
     ask: ask.run,
+    retry: (question) => request.mutate(question),
     loadOlder() {
       if (query.data?.hasOlderMessages && !query.isPlaceholderData) {
         setMessageLimit(messageLimit + PAGE_SIZE);

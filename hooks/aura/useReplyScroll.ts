@@ -8,12 +8,13 @@ const TOTAL_SPACING = 3 * spacing.md;
 /** Keeps a long question from pushing its reply, such as emergency numbers, off the screen. */
 const MAX_QUESTION_FRACTION = 0.25;
 
-/** An inverted list rests on its last line, but a long reply must be read from its first. */
+/** An inverted list rests on its last line, but a reply that is taller must be read from its first. */
 export function useReplyScroll<Item>(questionId: string) {
   const listRef = useRef<FlatList<Item>>(null);
   const [heights, setHeights] = useState({ list: 0, question: 0, reply: 0 });
   const questionHeight = Math.min(heights.question, heights.list * MAX_QUESTION_FRACTION);
-  const offset = Math.max(0, questionHeight + heights.reply + TOTAL_SPACING - heights.list);
+  const isReplyTooTall = heights.reply + spacing.md > heights.list;
+  const offset = isReplyTooTall ? questionHeight + heights.reply + TOTAL_SPACING - heights.list : 0;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset, animated: false });

@@ -1,8 +1,9 @@
 import {
-  deleteMessage,
   deleteMessages,
   insertMessage,
+  insertMessageBefore,
   selectLatestMessages,
+  selectMessagesFrom,
 } from '@/db/chatMessageRepository';
 import type { ChatMessage } from '@/domain/aura/chatMessage';
 import { type Exchange, groupExchanges } from '@/domain/aura/exchanges';
@@ -29,15 +30,12 @@ export async function loadChat(
   };
 }
 
-export interface NewQuestion extends Pick<ChatMessage, 'profileId' | 'text' | 'label'> {
-  /** An unanswered question that this one repeats. It is deleted. */
-  replacedId?: string;
-}
+export type NewQuestion = Pick<ChatMessage, 'profileId' | 'text' | 'label'>;
 
 /** A question is stored before it is sent, so that a failed request loses nothing. */
 export async function storeQuestion(
   { database, clock, createId }: Services,
-  { profileId, text, label, replacedId }: NewQuestion,
+  { profileId, text, label }: NewQuestion,
 ): Promise<ChatMessage> {
   const question: ChatMessage = {
     id: createId(),
@@ -49,40 +47,39 @@ export async function storeQuestion(
     answer: null,
     createdAt: clock.getNow(),
   };
-  await database.write(async (connection) => {
-    if (replacedId) await deleteMessage(connection, replacedId);
-    await insertMessage(connection, question);
-  });
+  await database.write((connection) => insertMessage(connection, question));
   return question;
 }
 
 /**
- * Fetches and stores the reply to a stored question. Rejects with `ApiError`. The reply is dropped
- * when the chat was cleared, or another question was asked, while the request ran.
+ * Fetches the reply to a stored question and stores it directly after that question. Rejects with
+ * `ApiError`. The reply is dropped if the question was deleted or answered while the request ran.
  */
 export async function fetchReply(
   { api, database, clock, createId }: Services,
-  { id: questionId, profileId, text: question, label }: ChatMessage,
+  question: ChatMessage,
 ): Promise<void> {
+  const { profileId, label } = question;
   const { data } = await answerQuestion({
     client: api,
-    body: { question, label: label && { source: label.source, id: label.id } },
+    body: { question: question.text, label: label && { source: label.source, id: label.id } },
     throwOnError: true,
   });
   const { text, sourceRef, kind, introduction, quotes, action, phoneNumbers, needsLabel } = data;
+  const reply: ChatMessage = {
+    id: createId(),
+    profileId,
+    role: 'assistant',
+    text,
+    sourceRef,
+    label,
+    answer: { kind, introduction, quotes, action, phoneNumbers, needsLabel },
+    createdAt: clock.getNow(),
+  };
   await database.write(async (connection) => {
-    const [latestMessage] = await selectLatestMessages(connection, profileId, 1);
-    if (latestMessage?.id !== questionId) return;
-    await insertMessage(connection, {
-      id: createId(),
-      profileId,
-      role: 'assistant',
-      text,
-      sourceRef,
-      label,
-      answer: { kind, introduction, quotes, action, phoneNumbers, needsLabel },
-      createdAt: clock.getNow(),
-    });
+    const [storedQuestion, ...laterMessages] = await selectMessagesFrom(connection, question);
+    if (!storedQuestion || laterMessages[0]?.role === 'assistant') return;
+    await insertMessageBefore(connection, reply, laterMessages);
   });
 }
 

@@ -1,15 +1,9 @@
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { setScenario } from '@/dev/scenario';
 import { ServicesContext } from '@/hooks/useServices';
 import { createProfile } from '@/services/profiles/profiles';
 import { createTestServices } from '@/test/support/createTestServices';
-
-// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
 
 const FIND_OPTIONS = { timeout: 20_000 };
 
@@ -34,6 +28,17 @@ test('a question that fails offers Poison Help as a call', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /^Call Poison Help/ }, FIND_OPTIONS));
 
   await waitFor(() => expect(links.openUrl).toHaveBeenCalledWith('tel:18002221222'));
+});
+
+test('a double tap on Send cannot reach the microphone', async () => {
+  await renderApp('/aura');
+  const field = await screen.findByLabelText('Your question', {}, FIND_OPTIONS);
+  fireEvent.changeText(field, 'How do I add a medicine?');
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+
+  expect(field).toHaveDisplayValue('');
+  expect(screen.queryByRole('button', { name: 'Ask by voice' })).toBeNull();
 });
 
 test('Health Week lists a day without data as such', async () => {
