@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -59,18 +60,20 @@ export function OffersScreen() {
       {offers.data?.length === 0 && <Notice {...OUTCOME_DESCRIPTIONS.unavailable} />}
       {selectedOffer && !isPending && (
         <>
-          <RowGroup>
-            {offers.data?.map((offer) => (
-              <RadioRow
-                key={offer.productId}
-                isStrong
-                title={PERIOD_NAMES[offer.period].title}
-                subtitle={describePrice(offer)}
-                isSelected={offer === selectedOffer}
-                onSelect={() => selectPeriod(offer.period)}
-              />
-            ))}
-          </RowGroup>
+          <View role="radiogroup" aria-label="Subscription">
+            <RowGroup>
+              {offers.data?.map((offer) => (
+                <RadioRow
+                  key={offer.productId}
+                  isStrong
+                  title={PERIOD_NAMES[offer.period].title}
+                  subtitle={describePrice(offer)}
+                  isSelected={offer === selectedOffer}
+                  onSelect={() => selectPeriod(offer.period)}
+                />
+              ))}
+            </RowGroup>
+          </View>
           <Text variant="small" isCentered>
             Scanning, checks and reminders stay free.
           </Text>

@@ -36,16 +36,19 @@ export function ProHero() {
         See your Health Week
       </Text>
       <Text variant="small" isCentered>
-        Seven days of charts from your health app. The data stays on this phone.
+        {isCompact ? 'Steps, sleep and heart rate.' : 'Seven days of charts from your health app.'}{' '}
+        The data stays on this phone.
       </Text>
-      <View style={styles.metrics}>
-        {Object.values(METRIC_APPEARANCES).map(({ title, icon, tone }) => (
-          <View key={title} style={styles.metric}>
-            <Icon name={icon} size={18} color={tones[tone].text} />
-            <Text variant="captionStrong">{title}</Text>
-          </View>
-        ))}
-      </View>
+      {!isCompact && (
+        <View style={styles.metrics}>
+          {Object.values(METRIC_APPEARANCES).map(({ title, icon, tone }) => (
+            <View key={title} style={styles.metric}>
+              <Icon name={icon} size={18} color={tones[tone].text} />
+              <Text variant="captionStrong">{title}</Text>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -7,12 +7,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { formatCount } from '@/domain/formatter';
+import { useProStatus } from '@/hooks/pro/useProStatus';
 import { useReminderStatus } from '@/hooks/reminders/useReminderStatus';
 import { useEraseEverything } from '@/hooks/settings/useEraseEverything';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useIsCompact } from '@/hooks/useTheme';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
+import { SettingsRow } from './SettingsRow';
 import { TEXT_SIZE_NAMES } from './TextSizeScreen';
 import { summarizeReminders } from './reminderSummary';
 
@@ -20,6 +22,7 @@ export function SettingsScreen() {
   const { profiles, activeProfile } = useProfiles();
   const textSize = usePreferencesStore((preferences) => preferences.textSize);
   const isCompact = useIsCompact();
+  const proStatus = useProStatus();
   const erase = useEraseEverything();
 
   return (
@@ -29,22 +32,24 @@ export function SettingsScreen() {
           isStrong
           title={activeProfile.name}
           subtitle="Health Profile"
-          leading={<Avatar name={activeProfile.name} size={isCompact ? 44 : 56} />}
+          leading={!isCompact && <Avatar name={activeProfile.name} size={56} />}
           onPress={() => router.push(`/profiles/${activeProfile.id}`)}
         />
       </RowGroup>
 
       <GroupCaption title="General" />
       <RowGroup>
-        <ListRow
+        <SettingsRow
           icon="people-outline"
+          tone="success"
           title="People"
           subtitle={formatCount(profiles.length, 'person', 'people')}
           onPress={() => router.push('/profiles')}
         />
         <RemindersRow />
-        <ListRow
+        <SettingsRow
           icon="text-outline"
+          tone="success"
           title="Text size"
           subtitle={TEXT_SIZE_NAMES[textSize]}
           onPress={() => router.push('/settings/text-size')}
@@ -53,23 +58,33 @@ export function SettingsScreen() {
 
       <GroupCaption title="Pro" />
       <RowGroup>
-        <ListRow
+        <SettingsRow
           icon="pulse-outline"
+          tone="accent"
           title="Health Week"
+          subtitle="Steps, sleep and heart rate"
           onPress={() => router.push('/health-week')}
         />
-        <ListRow icon="star-outline" title="Doseleaf Pro" onPress={() => router.push('/paywall')} />
+        <SettingsRow
+          icon="star-outline"
+          tone="accent"
+          title="Doseleaf Pro"
+          subtitle={proStatus.summary}
+          onPress={() => router.push('/paywall')}
+        />
       </RowGroup>
 
       <GroupCaption title="Your data" />
       <RowGroup>
-        <ListRow
+        <SettingsRow
           icon="share-outline"
+          tone="info"
           title="Export and restore"
           onPress={() => router.push('/settings/export')}
         />
-        <ListRow
+        <SettingsRow
           icon="lock-closed-outline"
+          tone="info"
           title="Privacy"
           onPress={() => router.push('/settings/privacy')}
         />
@@ -77,13 +92,15 @@ export function SettingsScreen() {
 
       <GroupCaption title="Help" />
       <RowGroup>
-        <ListRow
+        <SettingsRow
           icon="play-circle-outline"
+          tone="neutral"
           title="Replay the tour"
           onPress={() => router.push('/tour')}
         />
-        <ListRow
+        <SettingsRow
           icon="information-circle-outline"
+          tone="neutral"
           title="About"
           onPress={() => router.push('/settings/about')}
         />
@@ -91,9 +108,10 @@ export function SettingsScreen() {
 
       <GroupCaption title="Start over" />
       <RowGroup>
-        <ListRow
+        <SettingsRow
           isDestructive
           icon="trash-outline"
+          tone="danger"
           title="Erase everything"
           trailing={null}
           onPress={erase.run}
@@ -109,8 +127,9 @@ function RemindersRow() {
     ? summarizeReminders(status)
     : { text: isError ? 'Not checked' : 'Checking…', needsAttention: isError };
   return (
-    <ListRow
+    <SettingsRow
       icon="notifications-outline"
+      tone="success"
       title="Reminders"
       subtitle={needsAttention ? undefined : text}
       onPress={() => router.push('/settings/reminders')}
@@ -120,6 +139,6 @@ function RemindersRow() {
           <Badge tone="warning" icon="alert-circle" label={text} />
         </WrapRow>
       )}
-    </ListRow>
+    </SettingsRow>
   );
 }

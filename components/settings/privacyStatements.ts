@@ -24,12 +24,12 @@ export const PRIVACY_SECTIONS: { caption: string; statements: PrivacyStatement[]
       {
         icon: 'document-text-outline',
         title: 'Labels and recall checks',
-        text: 'Which official labels you open or check. A safety check sends those of the whole Cabinet.',
+        text: 'Which official labels you open or check, so that we can ask the FDA and NIH. A safety check sends those of one person’s whole Cabinet.',
       },
       {
         icon: 'chatbubble-outline',
         title: 'Questions to Aura',
-        text: 'The words of your question and the label it’s about. Speech becomes text on this phone.',
+        text: 'The words of your question. While a medicine is picked, each question also says which label that is. Speech becomes text on this phone.',
       },
       {
         icon: 'globe-outline',

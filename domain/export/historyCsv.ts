@@ -13,7 +13,7 @@ import { addDays, DAY_MS, type LocalDate, toInstant, toWallClock } from '@/domai
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Cells that a spreadsheet would run as a formula, or turn into a date as it does "1/2" and "1-1-1". */
-const MISREAD_CELL_PATTERN = /^[=+\-@\t\r＝＋－＠]|^\d{1,2}(?: ?[-/] ?\d{1,4}){1,2}$/;
+const MISREAD_CELL_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^\d{1,2}(?: ?[-/] ?\d{1,4}){1,2}$/;
 
 const HEADINGS = ['Person', 'Date', 'Scheduled time', 'Medicine', 'Dose', 'Status', 'Recorded at'];
 

@@ -42,7 +42,7 @@ function renderRecentDoses(list: MedicineList, formatter: Formatter): Html {
   const from = formatter.formatDate(dates[0], 'monthDay');
   const to = formatter.formatDate(list.createdAt.date, 'withYear');
   return html`<section class="unbroken">
-    <h2>Doses taken by ${list.profile.name}, ${from} to ${to}</h2>
+    <h2>Doses taken by <bdi>${list.profile.name}</bdi>, ${from} to ${to}</h2>
     ${
       rows.length > 0
         ? renderRecentDoseTable(rows, dates, formatter)
@@ -81,8 +81,8 @@ export function createMedicineListHtml(list: MedicineList, formatter: Formatter)
         }
         ${renderItemSections(list.items, formatter)} ${renderRecentDoses(list, formatter)}
         <footer class="detail">
-          Entered by ${profile.name} or a caregiver in the Doseleaf app, and not checked by a
-          clinician. This is not a prescription or a medical record.
+          Entered by <bdi>${profile.name}</bdi> or a caregiver in the Doseleaf app, and not checked
+          by a clinician. This is not a prescription or a medical record.
         </footer>
       </body>
     </html>`.markup;

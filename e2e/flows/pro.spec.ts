@@ -1,4 +1,4 @@
-import { getButton, getText } from '../support/appSteps';
+import { completeOnboarding, getButton, getText } from '../support/appSteps';
 import { expect, test } from '../support/fixtures';
 import {
   changeScenario,
@@ -7,6 +7,7 @@ import {
   openAfterOnboarding,
   PAST_END,
 } from '../support/proSteps';
+import { openSettings } from '../support/settingsSteps';
 
 const SUBSCRIBE = /^Subscribe for/;
 
@@ -79,11 +80,20 @@ test.describe('as a subscriber', () => {
 
   test('a failed check at launch keeps Pro', async ({ page }) => {
     await openAfterOnboarding(page, '/paywall');
+    await expect(getText(page, 'You have Doseleaf Pro')).toBeVisible();
     await changeScenario(page, { store: 'unreachable' });
 
     await page.reload();
 
     await expect(getText(page, 'You have Doseleaf Pro')).toBeVisible();
+  });
+
+  test('Settings says when the subscription ends', async ({ page }) => {
+    await completeOnboarding(page);
+
+    await openSettings(page);
+
+    await expect(getButton(page, /^Doseleaf Pro/)).toContainText('Active through Jul 7, 2027');
   });
 
   test('the check at launch ends an expired subscription', async ({ page }) => {

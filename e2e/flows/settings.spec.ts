@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { completeOnboarding, getButton, getField, getText } from '../support/appSteps';
+import { askAura, openSampleFamilyChat, pickCabinetLabel } from '../support/auraSteps';
 import { expect, test } from '../support/fixtures';
 import {
   chooseBackup,
+  eraseEverything,
   exportFile,
   getDialogButton,
   openSettings,
+  openSettingsWithRegistration,
   readSampleBackup,
   startFromBackup,
 } from '../support/settingsSteps';
@@ -98,8 +101,7 @@ test('erasing everything returns to the tour and forgets the preferences', async
   await page.getByRole('radio', { name: /^Extra large/ }).click();
   await getButton(page, 'Back').click();
 
-  await getButton(page, 'Erase everything').click();
-  await getDialogButton(page, 'Erase everything').click();
+  await eraseEverything(page);
 
   await expect(getButton(page, 'Skip')).toBeVisible();
   await expect(getText(page, 'Everything was erased')).toBeVisible();
@@ -107,4 +109,36 @@ test('erasing everything returns to the tour and forgets the preferences', async
     /extraLarge|Allergy Relief/,
   );
   await completeOnboarding(page, { name: 'Mum' });
+});
+
+test('an offline erase says that the server’s copy remains, and deletes it later', async ({
+  page,
+  context,
+}) => {
+  await openSettingsWithRegistration(page, 'Metformin');
+  await context.setOffline(true);
+  await eraseEverything(page);
+  await expect(getText(page, 'Reminders are still on our server')).toBeVisible();
+  const deletion = page.waitForResponse((response) => response.request().method() === 'DELETE');
+
+  await context.setOffline(false);
+
+  expect((await deletion).ok()).toBe(true);
+});
+
+test('a family’s backup brings back its chat after an erase', async ({ page }) => {
+  await openSampleFamilyChat(page);
+  await pickCabinetLabel(page, 'Metformin');
+  await askAura(page, 'What are the directions?');
+  await expect(getButton(page, 'Open the full label')).toBeVisible();
+  await openSettings(page, 'Export and restore');
+  const { text } = await exportFile(page, 'Save a backup');
+  await getButton(page, 'Back').click();
+  await eraseEverything(page);
+  await expect(getButton(page, 'Skip')).toBeVisible();
+
+  await startFromBackup(page, text);
+
+  await page.goto('/aura');
+  await expect(getText(page, /^Take with meals/)).toBeVisible();
 });

@@ -25,7 +25,12 @@ test('paywall', async ({ page, saveScreenshot }) => {
   await subscribeButton.click();
   await saveScreenshot('paywall-failed');
   await getButton(page, 'OK').click();
+  await getButton(page, 'Restore purchase').click();
+  await getButton(page, 'OK').waitFor();
+  await saveScreenshot('paywall-nothing-to-restore');
+  await getButton(page, 'OK').click();
   await returnWithScenario(page, { subscriptionEnd: PAST_END });
+  await getText(page, 'Your subscription expired').waitFor();
   await saveScreenshot('paywall-expired', { height: 1000 });
   await changeScenario(page, { purchase: 'pending' });
   await subscribeButton.click();
@@ -38,6 +43,11 @@ test('paywall', async ({ page, saveScreenshot }) => {
   await page.reload();
   await getButton(page, 'Try again').waitFor();
   await saveScreenshot('paywall-unreachable');
+  await changeScenario(page, { store: '', purchase: 'cancelled' });
+  await getButton(page, 'Try again').click();
+  await subscribeButton.click();
+  await getText(page, 'Purchase canceled').waitFor();
+  await saveScreenshot('paywall-cancelled');
 });
 
 test.describe(() => {

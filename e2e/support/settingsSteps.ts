@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getButton } from './appSteps';
+import { completeOnboarding, getButton, getText } from './appSteps';
+import { addItem } from './itemSteps';
 
 export function readSampleBackup() {
   return readFile(path.join(__dirname, '../../test/fixtures/version1Backup.json'), 'utf8');
@@ -14,7 +15,7 @@ export function getDialogButton(page: Page, name: string) {
 
 /** Opens Settings from a tab, and then one of its rows. */
 export async function openSettings(page: Page, rowName?: string) {
-  await getButton(page, 'Settings').click();
+  await getButton(page, 'Settings').last().click();
   if (rowName) await getButton(page, new RegExp(`^${rowName}`)).click();
 }
 
@@ -44,4 +45,18 @@ export async function startFromBackup(page: Page, text: string) {
   await getDialogButton(page, 'Restore').click();
   await getDialogButton(page, 'Only on this phone').click();
   await expect(getButton(page, /^Switch person/)).toBeVisible();
+}
+
+/** Starts on the Settings screen. */
+export async function eraseEverything(page: Page) {
+  await getButton(page, 'Erase everything').click();
+  await getDialogButton(page, 'Erase everything').click();
+}
+
+/** Opens a fresh install, registers `itemName` with the server, and ends on Settings. */
+export async function openSettingsWithRegistration(page: Page, itemName: string) {
+  await completeOnboarding(page);
+  await addItem(page, { name: itemName, hasServerBackup: true });
+  await openSettings(page);
+  await expect(getText(page, /^On$/)).toBeVisible();
 }

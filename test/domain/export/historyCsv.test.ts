@@ -37,7 +37,7 @@ test('commas, quotes and line breaks stay in their cell', () => {
   expect(readRow({ itemName }).Medicine).toBe(itemName);
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=A1\n+A2', '＝1+1'])(
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=A1\n+A2', '＝1+1', ' =1+1', '\n=1+1'])(
   'the formula %j stays text',
   (itemName) => {
     expect(readRow({ itemName }).Medicine).toBe(`'${itemName}`);
