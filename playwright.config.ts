@@ -66,6 +66,7 @@ export default defineConfig<{ hasLargestText: boolean }>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',

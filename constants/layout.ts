@@ -4,8 +4,17 @@ export const radius = { sm: 8, md: 12, lg: 16, header: 24, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 
-/** Centres content and caps its width on tablets. */
+/** Centers content and caps its width on tablets. */
 export const pageColumn = { width: '100%', maxWidth: 600, alignSelf: 'center' } as const;
+
+/** Two parts at opposite ends of a row. The second wraps when both do not fit. */
+export const spreadRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  gap: spacing.sm,
+} as const;
 
 /** The `contentContainerStyle` of a page's scroll view or list. */
 export const pageContent = {

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { Services } from '@/services/services';
 
@@ -18,7 +19,10 @@ export function useDatabaseQuery<Result>(
   options: { keepsPreviousData?: boolean } = {},
 ): UseQueryResult<Result> {
   const services = useServices();
+  // A covered screen keeps its data, and reloads it when it shows again.
+  const isFocused = useIsFocused();
   return useQuery({
+    enabled: isFocused,
     queryKey: [DATABASE_QUERY_KEY, ...key],
     queryFn: () => load(services),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,

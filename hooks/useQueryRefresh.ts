@@ -1,42 +1,37 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { startMinuteTimer } from '@/services/startMinuteTimer';
 
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
+import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
 
-const MINUTE_MS = 60_000;
+/** Requests that arrive during a refresh share one further refresh, so a burst of writes is cheap. */
+function createQueryRefresher(queryClient: QueryClient): () => Promise<void> {
+  let isRefreshing = false;
+  let isRefreshRequested = false;
+  return async () => {
+    isRefreshRequested = true;
+    if (isRefreshing) return;
+    isRefreshing = true;
+    while (isRefreshRequested) {
+      isRefreshRequested = false;
+      // Invalidation alone would let a first load that began before the write count as current.
+      await queryClient.cancelQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+    }
+    isRefreshing = false;
+  };
+}
 
 /** Reloads database queries after each write, at the start of each minute and on foreground. */
 export function useQueryRefresh(): void {
   const { database, clock } = useServices();
   const queryClient = useQueryClient();
+  const refreshQueries = useMemo(() => createQueryRefresher(queryClient), [queryClient]);
 
-  useEffect(() => {
-    const refreshQueries = async () => {
-      // Invalidation alone would let a first load that began before the write count as current.
-      await queryClient.cancelQueries({ queryKey: [DATABASE_QUERY_KEY] });
-      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
-    };
-
-    let timer: ReturnType<typeof setTimeout>;
-    const scheduleMinuteRefresh = () => {
-      const delayMs = MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS);
-      timer = setTimeout(() => {
-        void refreshQueries();
-        scheduleMinuteRefresh();
-      }, delayMs);
-    };
-    scheduleMinuteRefresh();
-
-    const unsubscribeDatabase = database.subscribe(refreshQueries);
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshQueries();
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribeDatabase();
-      appStateSubscription.remove();
-    };
-  }, [clock, database, queryClient]);
+  useEffect(() => database.subscribe(refreshQueries), [database, refreshQueries]);
+  useEffect(() => startMinuteTimer(clock, 0, refreshQueries), [clock, refreshQueries]);
+  useForegroundEffect(refreshQueries);
 }

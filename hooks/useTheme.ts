@@ -11,7 +11,7 @@ export function useColors(): Colors {
   return colorSchemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }
 
-/** Returns a hook that yields the style sheet for the current colour scheme. */
+/** Returns a hook that yields the style sheet for the current color scheme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {

@@ -6,6 +6,7 @@ import { ApiError } from './apiClient';
 export interface ErrorDescription {
   title: string;
   message: string;
+  isOffline?: true;
 }
 
 /** A failure whose cause the thrower has already worded for the user. */
@@ -18,6 +19,7 @@ export class DescribedError extends Error {
 export const OFFLINE_DESCRIPTION: ErrorDescription = {
   title: 'Needs a connection',
   message: 'Check your Wi-Fi or mobile data, then try again.',
+  isOffline: true,
 };
 
 const BUSY_DESCRIPTION: ErrorDescription = {
@@ -62,7 +64,8 @@ const SERVER_FAILURE: ErrorDescription = {
 
 const LOCAL_FAILURE: ErrorDescription = {
   title: 'That didn’t work',
-  message: 'Nothing was changed. Check that your phone has free space, then try again.',
+  message:
+    'Nothing that you saved before was lost. Check that your phone has free space, then try again.',
 };
 
 /** The one mapping from a failure to the words that the user sees. */

@@ -59,11 +59,10 @@ export function goBack(): void {
 
 interface ScreenProps extends PageProps {
   title: string;
-  headerAction?: ReactNode;
 }
 
 /** A pushed screen, under a plain navy bar. */
-export function Screen({ title, headerAction, ...pageProps }: ScreenProps) {
+export function Screen({ title, ...pageProps }: ScreenProps) {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -85,7 +84,6 @@ export function Screen({ title, headerAction, ...pageProps }: ScreenProps) {
       >
         {title}
       </Text>
-      <View style={styles.headerAction}>{headerAction}</View>
     </View>
   );
   return <PageFrame header={header} bottomInset={insets.bottom} {...pageProps} />;
@@ -101,8 +99,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.xs,
     backgroundColor: colors.header,
   },
-  title: { flex: 1 },
-  headerAction: { minWidth: MIN_TARGET_SIZE },
+  // The margin balances the back button, so that the title is centered.
+  title: { flex: 1, marginRight: MIN_TARGET_SIZE },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footerContent: {
     ...pageColumn,

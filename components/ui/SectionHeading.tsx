@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,14 +37,7 @@ export function GroupCaption({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
+  row: { ...spreadRow, marginTop: spacing.xs },
   title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
   caption: { marginTop: spacing.sm, letterSpacing: 0.5, textTransform: 'uppercase' },
 });

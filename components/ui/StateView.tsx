@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useTheme';
-import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
+import { describeError } from '@/services/describeError';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -21,7 +21,7 @@ interface StateViewProps {
   children?: ReactNode;
 }
 
-/** An empty, denied or failed state, centred in the space that is left. */
+/** An empty, denied or failed state, centered in the space that is left. */
 export function StateView({ icon, tone = 'success', title, message, children }: StateViewProps) {
   const isCompact = useIsCompact();
   return (
@@ -46,8 +46,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry, children }: ErrorStateProps) {
   const description = describeError(error);
-  const icon =
-    description === OFFLINE_DESCRIPTION ? 'cloud-offline-outline' : 'alert-circle-outline';
+  const icon = description.isOffline ? 'cloud-offline-outline' : 'alert-circle-outline';
   useAnnouncement(description.title);
   return (
     <StateView icon={icon} tone="warning" {...description}>

@@ -7,6 +7,7 @@ import { SERVER_PORT } from './ports';
 /** Monday, 07:00 in the browser's zone. The clock runs on from here. */
 export const START_TIME = new Date('2027-06-07T07:00:00-04:00');
 
+const TRANSITION_DURATION_MS = 400;
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 interface Fixtures {
@@ -64,8 +65,7 @@ export const test = base.extend<Fixtures>({
         await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       }
       await page.evaluate(() => document.fonts.ready);
-      // Lets sheets and page transitions finish.
-      await page.waitForTimeout(400);
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`),
       });

@@ -1,6 +1,6 @@
 import { colorSchemes } from '@/constants/colors';
 
-/** WCAG's relative luminance of a #RRGGBB colour. */
+/** WCAG's relative luminance of a #RRGGBB color. */
 function getLuminance(color: string) {
   const [red, green, blue] = [1, 3, 5].map((index) => {
     const channel = parseInt(color.slice(index, index + 2), 16) / 255;
