@@ -78,3 +78,11 @@ export function getFormatter(preferences: DisplayPreferences): Formatter {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns "25 min", "2 hr" or "2 hr 5 min". */
+export function formatDuration(minuteCount: number): string {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
+}
