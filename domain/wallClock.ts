@@ -123,3 +123,8 @@ export interface Moment extends WallClock {
 export function toMoment(instant: Date, timeZone: string): Moment {
   return { ...toWallClock(instant, timeZone), instant, timeZone };
 }
+
+/** Returns `dayCount` consecutive dates, oldest first. */
+export function listDatesEndingOn(lastDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount));
+}

@@ -55,6 +55,14 @@ export function askChoice<Value>(request: DialogRequest<Value>): Promise<Value |
   });
 }
 
+/** For a message that takes longer to read than a toast lasts. Resolves when it is closed. */
+export async function showMessage({
+  title,
+  message,
+}: Omit<DialogRequest<null>, 'choices'>): Promise<void> {
+  await askChoice({ title, message, choices: [{ label: 'OK', value: null }] });
+}
+
 interface ConfirmationRequest {
   title: string;
   message?: string;

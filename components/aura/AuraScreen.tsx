@@ -49,12 +49,13 @@ function ProfileChat({ profileId, draft, onChangeDraft }: ProfileChatProps) {
   const exchanges = chat.query.data?.exchanges ?? [];
   const isEmpty = exchanges.length === 0;
   const suggestions = listSuggestedQuestions(label, exchanges);
-  const askQuestion = (text: string, onStored?: () => void) => chat.ask({ text, label }, onStored);
+  const askQuestion = (text: string, onStored?: () => void) =>
+    chat.askQuestion({ text, label }, onStored);
 
   function pickLabel(pickedLabel: ChatLabel): void {
     setLabel(pickedLabel);
     setPicker(null);
-    if (picker?.question) chat.ask({ text: picker.question.text, label: pickedLabel });
+    if (picker?.question) chat.askQuestion({ text: picker.question.text, label: pickedLabel });
   }
 
   return (
@@ -67,7 +68,7 @@ function ProfileChat({ profileId, draft, onChangeDraft }: ProfileChatProps) {
           label={label}
           onPickLabel={() => setPicker({})}
           onRemoveLabel={() => setLabel(null)}
-          onClear={isEmpty ? undefined : chat.clear}
+          onClear={isEmpty ? undefined : chat.clearChat}
         />
       }
       footer={

@@ -8,14 +8,14 @@ import type { ChatControl } from '@/hooks/aura/useChat';
 import { useReplyScroll } from '@/hooks/aura/useReplyScroll';
 import { describeError, OFFLINE_DESCRIPTION } from '@/services/describeError';
 
-import { QuestionBubble } from './Bubbles';
+import { QuestionBubble } from './ChatBubbles';
 import { Reply } from './Reply';
 import { UnavailableCard } from './UnavailableCard';
 import { WaitingBubble } from './WaitingBubble';
 
 const UNANSWERED_DESCRIPTION = {
   title: 'Not answered yet',
-  message: 'Your question is saved, so there’s no need to type it again.',
+  message: 'Your question is saved.',
 };
 
 interface ChatListProps {
@@ -28,7 +28,10 @@ interface ChatListProps {
 
 export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListProps) {
   const [latest, ...olderExchanges] = exchanges;
-  const { listRef, measurePart } = useReplyScroll<Exchange>(latest.question.id);
+  const { listRef, measurePart } = useReplyScroll<Exchange>(
+    latest.question.id,
+    isOnline && !!latest.reply,
+  );
 
   function isWaiting({ question, reply }: Exchange): boolean {
     const request = chat.requestsByQuestionId.get(question.id);
@@ -39,7 +42,7 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
     reply && <Reply reply={reply} onPickLabel={() => onPickLabel(question)} />;
 
   function renderLastBlock() {
-    const onRetry = latest.reply ? undefined : () => chat.retry(latest.question);
+    const onRetry = latest.reply ? undefined : () => chat.retryQuestion(latest.question);
     if (!isOnline) return <UnavailableCard description={OFFLINE_DESCRIPTION} onRetry={onRetry} />;
     if (latest.reply) return renderReply(latest);
     if (isWaiting(latest)) return <WaitingBubble key={latest.question.id} />;
@@ -58,7 +61,7 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onLayout={measurePart('list')}
-      onEndReached={chat.loadOlder}
+      onEndReached={chat.loadOlderMessages}
       ListHeaderComponent={
         <View style={styles.exchange}>
           <View style={styles.exchange} onLayout={measurePart('question')}>
@@ -78,7 +81,7 @@ export function ChatList({ chat, exchanges, isOnline, onPickLabel }: ChatListPro
               <TextLink
                 label="Not answered. Ask again"
                 icon="refresh"
-                onPress={() => chat.retry(item.question)}
+                onPress={() => chat.retryQuestion(item.question)}
               />
             </View>
           )}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/layout';
 import type { ChatLabel } from '@/domain/aura/chatMessage';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors, useIsCompact } from '@/hooks/useTheme';
 
 interface ChatToolbarProps {
   label: ChatLabel | null;
@@ -20,6 +20,7 @@ interface ChatToolbarProps {
 export function ChatToolbar({ label, onPickLabel, onRemoveLabel, onClear }: ChatToolbarProps) {
   const styles = useStyles();
   const colors = useColors();
+  const isCompact = useIsCompact();
   const color = label ? colors.tones.info.text : colors.onHeader;
   const title = label ? `About ${label.productName}` : 'Pick a medicine';
   return (
@@ -32,7 +33,7 @@ export function ChatToolbar({ label, onPickLabel, onRemoveLabel, onClear }: Chat
         >
           <Icon name={label ? 'link' : 'medkit-outline'} size={20} color={color} />
           <Text variant="smallStrong" color={color} numberOfLines={2} maxFontSizeMultiplier={1.2}>
-            {title}
+            {label && isCompact ? label.productName : title}
           </Text>
         </Touchable>
         {label && (

@@ -9,6 +9,7 @@ import type { DictationControl } from '@/hooks/aura/useDictation';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { openAppSettings } from '@/services/openLink';
 
 const FAILURE_MESSAGES: Record<DictationFailure, string> = {
   denied: 'The microphone is off for Doseleaf. You can still type.',
@@ -22,7 +23,7 @@ export function DictationStatus({ dictation }: { dictation: DictationControl }) 
   const { isListening, failure } = dictation;
   const styles = useStyles();
   const colors = useColors();
-  const openSettings = useAction(({ links }) => links.openSettings());
+  const openSettings = useAction(openAppSettings);
   // Listening is not announced, because the recognizer would transcribe the screen reader.
   useAnnouncement(failure && FAILURE_MESSAGES[failure]);
 

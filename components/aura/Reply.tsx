@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
 import type { AnswerDetails, ChatLabel, ChatMessage } from '@/domain/aura/chatMessage';
-import { getScreenHref } from '@/hooks/aura/screenRoutes';
 
-import { ReplyBubble } from './Bubbles';
+import { ReplyBubble } from './ChatBubbles';
 import { PhoneNumberRows } from './PhoneNumberRows';
+import { getScreenHref } from './screenRoutes';
 
 interface ReplyProps {
   reply: ChatMessage;

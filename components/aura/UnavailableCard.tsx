@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useTheme';
-import { type ErrorDescription, OFFLINE_DESCRIPTION } from '@/services/describeError';
+import type { ErrorDescription } from '@/services/describeError';
 
-import { EmergencyFooter } from './PhoneNumberRows';
+import { EmergencyFooter } from './EmergencyFooter';
 
 interface UnavailableCardProps {
   description: ErrorDescription;
@@ -19,8 +19,7 @@ interface UnavailableCardProps {
 /** Says why Aura cannot answer, with the numbers that an emergency question would have received. */
 export function UnavailableCard({ description, onRetry }: UnavailableCardProps) {
   const color = useColors().tones.warning.text;
-  const icon =
-    description === OFFLINE_DESCRIPTION ? 'cloud-offline-outline' : 'alert-circle-outline';
+  const icon = description.isOffline ? 'cloud-offline-outline' : 'alert-circle-outline';
   useAnnouncement(description.title);
   return (
     <Card>

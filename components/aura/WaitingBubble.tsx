@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/useTheme';
 
-import { ReplyBubble } from './Bubbles';
-import { EmergencyFooter } from './PhoneNumberRows';
+import { ReplyBubble } from './ChatBubbles';
+import { EmergencyFooter } from './EmergencyFooter';
 
 /** An emergency question must not wait for the request's timeout to get the numbers. */
 const SLOW_REPLY_MS = 5000;

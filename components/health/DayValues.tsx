@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
-import { formatShortValue, formatValue } from '@/domain/health/formatValue';
+import { formatShortMetricValue, formatMetricValue } from '@/domain/health/formatMetricValue';
 import { useFormatter } from '@/hooks/useClock';
 import { useIsCompact } from '@/hooks/useTheme';
 import type { MetricWeek } from '@/services/health/loadHealthWeek';
@@ -20,7 +20,7 @@ export function DayAxis({ week: { metric, days } }: { week: MetricWeek }) {
           </Text>
           {!isCompact && (
             <Text variant="captionStrong">
-              {value === null ? '–' : formatShortValue(metric, value)}
+              {value === null ? '–' : formatShortMetricValue(metric, value)}
             </Text>
           )}
         </View>
@@ -38,7 +38,7 @@ export function DayList({ week: { metric, days } }: { week: MetricWeek }) {
         {formatDate(date, isCompact ? 'weekdayMonthDay' : 'long')}
       </Text>
       <Text variant={value === null ? 'small' : 'smallStrong'} isSecondary={value === null}>
-        {value === null ? 'No data' : formatValue(metric, value)}
+        {value === null ? 'No data' : formatMetricValue(metric, value)}
       </Text>
     </View>
   ));

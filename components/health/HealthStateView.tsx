@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { type HealthWeek, openHealthApp } from '@/services/health/loadHealthWeek';
 
 interface HealthStateViewProps {
-  status: Exclude<HealthWeek['status'], 'ready'> | 'denied';
+  status: Exclude<HealthWeek['status'], 'ready'>;
   requestPermission: Action<[]>;
 }
 

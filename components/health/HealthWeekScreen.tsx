@@ -4,7 +4,7 @@ import { ProGate } from '@/components/pro/ProGate';
 import { Badge } from '@/components/ui/Badge';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
 import type { LocalDate } from '@/domain/wallClock';
 import { useHealthWeek } from '@/hooks/health/useHealthWeek';
 import { useFormatter } from '@/hooks/useClock';
@@ -23,20 +23,16 @@ export function HealthWeekScreen() {
 }
 
 function HealthWeekContent() {
-  const { query, requestPermission, hasRequestedPermission } = useHealthWeek();
+  const { query, requestPermission } = useHealthWeek();
   return (
     <QueryView query={query}>
-      {(week) => {
-        if (week.status === 'ready')
-          return <WeekCharts dates={week.dates} metrics={week.metrics} />;
-        const isDenied = week.status === 'needsPermission' && hasRequestedPermission;
-        return (
-          <HealthStateView
-            status={isDenied ? 'denied' : week.status}
-            requestPermission={requestPermission}
-          />
-        );
-      }}
+      {(week) =>
+        week.status === 'ready' ? (
+          <WeekCharts dates={week.dates} metrics={week.metrics} />
+        ) : (
+          <HealthStateView status={week.status} requestPermission={requestPermission} />
+        )
+      }
     </QueryView>
   );
 }
@@ -47,7 +43,7 @@ function WeekCharts({ dates, metrics }: { dates: LocalDate[]; metrics: MetricWee
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
+        <View style={spreadRow}>
           <Text role="heading" variant="headline">
             {formatDate(dates[0], 'monthDay')} – {formatDate(dates[dates.length - 1], 'monthDay')}
           </Text>
@@ -70,11 +66,4 @@ function WeekCharts({ dates, metrics }: { dates: LocalDate[]; metrics: MetricWee
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
 });

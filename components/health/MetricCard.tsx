@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
-import { formatValue } from '@/domain/health/formatValue';
+import { formatMetricValue } from '@/domain/health/formatMetricValue';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useServices';
@@ -31,7 +31,7 @@ export function MetricCard({ week }: { week: MetricWeek }) {
         </View>
         {week.average !== null && (
           <View accessible style={isCompact ? styles.inlineAverage : styles.average}>
-            <Text variant="headline">{formatValue(week.metric, week.average)}</Text>
+            <Text variant="headline">{formatMetricValue(week.metric, week.average)}</Text>
             <Text variant="caption" isSecondary>
               {unit}
             </Text>
@@ -49,7 +49,7 @@ function MetricDays({ week }: { week: MetricWeek }) {
   const [isListOpen, setIsListOpen] = useState(false);
   const dayDescriptions = week.days.map(
     ({ date, value }) =>
-      `${formatDate(date, 'weekdayLong')}: ${value === null ? 'no data' : formatValue(week.metric, value)}`,
+      `${formatDate(date, 'weekdayLong')}: ${value === null ? 'no data' : formatMetricValue(week.metric, value)}`,
   );
   const toggleLabel = isListOpen ? 'Hide each day' : 'Show each day';
   return (

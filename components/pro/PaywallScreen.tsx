@@ -5,12 +5,13 @@ import { StateView } from '@/components/ui/StateView';
 import { STORE } from '@/hooks/pro/paywallWording';
 import { useProStatus } from '@/hooks/pro/useProStatus';
 import { useAction } from '@/hooks/useAction';
+import { openLink } from '@/services/openLink';
 
 import { ProGate } from './ProGate';
 
 export function PaywallScreen() {
   const { summary } = useProStatus();
-  const openSubscriptions = useAction(({ links }) => links.openUrl(STORE.subscriptionsUrl));
+  const openSubscriptions = useAction((services) => openLink(services, STORE.subscriptionsUrl));
   return (
     <ProGate title="Doseleaf Pro">
       <StateView

@@ -10,6 +10,7 @@ import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
+import { openLink } from '@/services/openLink';
 
 const SOURCES = [
   {
@@ -31,7 +32,7 @@ const SOURCES = [
 ];
 
 export function AboutScreen() {
-  const openUrl = useAction(({ links }, url: string) => links.openUrl(url));
+  const openUrl = useAction(openLink);
   return (
     <Screen title="About">
       <View style={styles.identity}>

@@ -15,8 +15,8 @@ import { useIsCompact } from '@/hooks/useTheme';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { SettingsRow } from './SettingsRow';
-import { TEXT_SIZE_NAMES } from './TextSizeScreen';
 import { summarizeReminders } from './reminderSummary';
+import { TEXT_SIZE_NAMES } from './textSizeNames';
 
 export function SettingsScreen() {
   const { profiles, activeProfile } = useProfiles();

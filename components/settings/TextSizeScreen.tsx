@@ -9,11 +9,7 @@ import { getFontStyle, Text } from '@/components/ui/Text';
 import { type TextSize, textSizeScales } from '@/constants/typography';
 import { setTextSize, usePreferencesStore } from '@/stores/preferencesStore';
 
-export const TEXT_SIZE_NAMES: Record<TextSize, string> = {
-  standard: 'Standard',
-  large: 'Large',
-  extraLarge: 'Extra large',
-};
+import { TEXT_SIZE_NAMES } from './textSizeNames';
 
 const TEXT_SIZES = Object.keys(textSizeScales) as TextSize[];
 

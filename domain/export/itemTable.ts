@@ -1,4 +1,4 @@
-import type { Formatter } from '@/domain/formatter';
+import { formatCount, type Formatter } from '@/domain/formatter';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import type { LabelSummary } from '@/domain/label';
 import type { LocalDate, LocalTime } from '@/domain/wallClock';
@@ -28,7 +28,7 @@ function describeDates(item: ListedItem, formatter: Formatter): string | null {
 }
 
 /** Keeps a line from breaking inside "8:00 PM". */
-function describeUnbrokenSchedule(item: ListedItem, formatter: Formatter): string {
+function describeNonBreakingSchedule(item: ListedItem, formatter: Formatter): string {
   const formatTime = (time: LocalTime) => formatter.formatTime(time).replace(/ /g, '\u00A0');
   return describeSchedule(item, { ...formatter, formatTime });
 }
@@ -45,14 +45,15 @@ function renderItem(item: ListedItem, formatter: Formatter): Html {
       <th scope="row">${name}${renderDetail(label && describeLabel(label))}</th>
       <td>${doseText || renderDetail('Not recorded')}</td>
       <td>
-        ${describeUnbrokenSchedule(item, formatter)} ${renderDetail(describeDates(item, formatter))}
-        ${renderDetail(course && `${course.takenCount} of ${course.doseCount} doses taken`)}
+        ${describeNonBreakingSchedule(item, formatter)}
+        ${renderDetail(describeDates(item, formatter))}
+        ${renderDetail(course && `${course.takenCount} of ${formatCount(course.doseCount, 'dose')} taken`)}
       </td>
     </tr>
     ${
       notes &&
       html`<tr>
-        <td colspan="3" class="note detail typed">Note: ${notes}</td>
+        <td colspan="3" class="note detail user-text">Note: ${notes}</td>
       </tr>`
     }
   </tbody>`;

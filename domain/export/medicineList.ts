@@ -4,7 +4,7 @@ import { groupBy } from '@/domain/groupBy';
 import type { Item } from '@/domain/items/item';
 import type { LabelSummary } from '@/domain/label';
 import type { Profile } from '@/domain/profile';
-import { addDays, type LocalDate, type WallClock } from '@/domain/wallClock';
+import { listDatesEndingOn, type LocalDate, type WallClock } from '@/domain/wallClock';
 
 export const RECENT_DOSE_DAY_COUNT = 14;
 
@@ -24,7 +24,7 @@ export interface MedicineList {
   createdAt: WallClock;
 }
 
-export interface DoseTally {
+export interface DoseCounts {
   takenCount: number;
   /** Zero when only as-needed doses were taken. */
   scheduledCount: number;
@@ -35,18 +35,16 @@ export interface RecentDoseRow {
   name: string;
   isDeleted: boolean;
   /** One for each date. */
-  days: DoseTally[];
-  total: DoseTally;
+  days: DoseCounts[];
+  total: DoseCounts;
 }
 
 /** Oldest first, ending with `today`. */
 export function listRecentDates(today: LocalDate): LocalDate[] {
-  return Array.from({ length: RECENT_DOSE_DAY_COUNT }, (_, index) =>
-    addDays(today, index + 1 - RECENT_DOSE_DAY_COUNT),
-  );
+  return listDatesEndingOn(today, RECENT_DOSE_DAY_COUNT);
 }
 
-function tallyDoses(doses: DoseEvent[]): DoseTally {
+function countDoses(doses: DoseEvent[]): DoseCounts {
   const scheduled = doses.filter(({ isAsNeeded }) => !isAsNeeded);
   return {
     takenCount: scheduled.filter(({ state }) => state === 'taken').length,
@@ -68,8 +66,8 @@ export function listRecentDoseRows({
     return {
       name: item?.name ?? doses[doses.length - 1].itemName,
       isDeleted: !item,
-      days: dates.map((date) => tallyDoses(doses.filter((dose) => dose.date === date))),
-      total: tallyDoses(doses),
+      days: dates.map((date) => countDoses(doses.filter((dose) => dose.date === date))),
+      total: countDoses(doses),
     };
   });
   return rows.sort((first, second) => first.name.localeCompare(second.name));

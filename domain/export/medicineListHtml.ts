@@ -13,7 +13,7 @@ import { renderRecentDoseTable } from './recentDoseTable';
 
 function renderAllergies(names: string[]): Html {
   return html`<section class="allergies ${names.length > 0 && 'recorded'}">
-    <p class="kicker">Allergies</p>
+    <p class="caption">Allergies</p>
     <p>${names.join('; ') || 'None recorded in the app'}</p>
   </section>`;
 }
@@ -41,7 +41,7 @@ function renderRecentDoses(list: MedicineList, formatter: Formatter): Html {
   const rows = listRecentDoseRows(list);
   const from = formatter.formatDate(dates[0], 'monthDay');
   const to = formatter.formatDate(list.createdAt.date, 'withYear');
-  return html`<section class="unbroken">
+  return html`<section class="no-page-break">
     <h2>Doses taken by <bdi>${list.profile.name}</bdi>, ${from} to ${to}</h2>
     ${
       rows.length > 0
@@ -69,7 +69,7 @@ export function createMedicineListHtml(list: MedicineList, formatter: Formatter)
       </head>
       <body>
         <header>
-          <p class="kicker">Medicine list</p>
+          <p class="caption">Medicine list</p>
           <h1>${profile.name}</h1>
           <p class="detail">As of ${date}, ${formatter.formatTime(createdAt.time)}</p>
         </header>
@@ -77,7 +77,7 @@ export function createMedicineListHtml(list: MedicineList, formatter: Formatter)
         ${
           profile.notes &&
           html`<h2>Notes</h2>
-            <p class="typed">${profile.notes}</p>`
+            <p class="user-text">${profile.notes}</p>`
         }
         ${renderItemSections(list.items, formatter)} ${renderRecentDoses(list, formatter)}
         <footer class="detail">

@@ -22,12 +22,12 @@ p { margin: 0; }
 header { padding-bottom: 10pt; border-bottom: 2pt solid ${navy}; }
 h1 { margin: 2pt 0; color: ${navy}; font-size: 24pt; line-height: 1.15; }
 h2 { margin: 18pt 0 5pt; color: ${navy}; font-size: 13pt; page-break-after: avoid; }
-.kicker, thead th {
+.caption, thead th {
   color: ${textSecondary}; font-size: 8pt; font-weight: 600; letter-spacing: 0.05em;
   text-transform: uppercase;
 }
 .detail { color: ${textSecondary}; font-size: 9pt; font-weight: 400; }
-.typed { white-space: pre-line; }
+.user-text { white-space: pre-line; }
 .allergies {
   margin-top: 12pt; padding: 8pt 12pt; border-left: 4pt solid ${tones.neutral.border};
   background: ${tones.neutral.tint}; font-size: 12pt; page-break-inside: avoid;
@@ -36,10 +36,10 @@ h2 { margin: 18pt 0 5pt; color: ${navy}; font-size: 13pt; page-break-after: avoi
   border-color: ${tones.danger.text}; background: ${tones.danger.tint};
   color: ${tones.danger.text}; font-weight: 600;
 }
-.allergies.recorded .kicker { color: inherit; }
+.allergies.recorded .caption { color: inherit; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; }
-tbody, .unbroken { page-break-inside: avoid; }
+tbody, .no-page-break { page-break-inside: avoid; }
 tbody { border-bottom: 0.75pt solid ${tones.neutral.border}; }
 th, td { padding: 6pt 10pt 6pt 0; text-align: left; vertical-align: top; }
 thead th { padding-bottom: 4pt; border-bottom: 1pt solid ${navy}; vertical-align: bottom; }

@@ -2,18 +2,18 @@ import type { Formatter } from '@/domain/formatter';
 import type { LocalDate } from '@/domain/wallClock';
 
 import { html, type Html } from './html';
-import type { DoseTally, RecentDoseRow } from './medicineList';
+import type { DoseCounts, RecentDoseRow } from './medicineList';
 
 /** Returns "1/2" for scheduled doses, "3×" for as-needed doses, or both. */
-function formatTally({ takenCount, scheduledCount, asNeededCount }: DoseTally): string {
+function formatDoseCounts({ takenCount, scheduledCount, asNeededCount }: DoseCounts): string {
   const scheduled = scheduledCount > 0 ? `${takenCount}/${scheduledCount}` : '';
   const asNeeded = asNeededCount > 0 ? `${asNeededCount}×` : '';
   return `${scheduled} ${asNeeded}`.trim();
 }
 
-function renderDay(tally: DoseTally): Html {
-  const className = tally.takenCount < tally.scheduledCount ? 'incomplete' : '';
-  return html`<td class="${className}">${formatTally(tally)}</td>`;
+function renderDay(counts: DoseCounts): Html {
+  const className = counts.takenCount < counts.scheduledCount ? 'incomplete' : '';
+  return html`<td class="${className}">${formatDoseCounts(counts)}</td>`;
 }
 
 function renderRow({ name, isDeleted, days, total }: RecentDoseRow): Html {
@@ -21,7 +21,7 @@ function renderRow({ name, isDeleted, days, total }: RecentDoseRow): Html {
     <tr>
       <th scope="row">${name}${isDeleted && html`<p class="detail">Removed from the list</p>`}</th>
       ${days.map(renderDay)}
-      <td class="total">${formatTally(total)}</td>
+      <td class="total">${formatDoseCounts(total)}</td>
     </tr>
   </tbody>`;
 }

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@/domain/wallClock';
+import { listDatesEndingOn, type LocalDate } from '@/domain/wallClock';
 
 import type { DailyValue } from './metrics';
 
@@ -18,7 +18,7 @@ export interface WeekSeries {
 
 /** Returns the seven dates that end with `today`. */
 export function listWeekDates(today: LocalDate): LocalDate[] {
-  return Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index + 1 - DAY_COUNT));
+  return listDatesEndingOn(today, DAY_COUNT);
 }
 
 export function buildWeekSeries(dates: LocalDate[], dailyValues: DailyValue[]): WeekSeries {

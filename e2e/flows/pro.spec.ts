@@ -1,12 +1,7 @@
 import { completeOnboarding, getButton, getText } from '../support/appSteps';
 import { expect, test } from '../support/fixtures';
-import {
-  changeScenario,
-  FUTURE_END,
-  getChart,
-  openAfterOnboarding,
-  PAST_END,
-} from '../support/proSteps';
+import { FUTURE_END, getChart, openAfterOnboarding, PAST_END } from '../support/proSteps';
+import { changeScenario } from '../support/scenarioSteps';
 import { openSettings } from '../support/settingsSteps';
 
 const SUBSCRIBE = /^Subscribe for/;

@@ -10,7 +10,7 @@ import {
 } from '../support/auraSteps';
 import { expect, test } from '../support/fixtures';
 import { openSampleLabel } from '../support/labelSteps';
-import { changeScenario } from '../support/proSteps';
+import { changeScenario } from '../support/scenarioSteps';
 
 test('Aura’s answers', async ({ page, saveScreenshot }) => {
   await openSampleFamilyChat(page);

@@ -2,16 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getText } from '../support/appSteps';
 import { test } from '../support/fixtures';
-import {
-  changeScenario,
-  FUTURE_END,
-  getChart,
-  openAfterOnboarding,
-  PAST_END,
-} from '../support/proSteps';
+import { FUTURE_END, getChart, openAfterOnboarding, PAST_END } from '../support/proSteps';
+import { changeScenario } from '../support/scenarioSteps';
 
 /** The app reloads the entitlement and the health data when it returns to the foreground. */
-async function returnWithScenario(page: Page, scenario: Record<string, string>) {
+async function foregroundWithScenario(page: Page, scenario: Record<string, string>) {
   await changeScenario(page, scenario);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
@@ -29,15 +24,15 @@ test('paywall', async ({ page, saveScreenshot }) => {
   await getButton(page, 'OK').waitFor();
   await saveScreenshot('paywall-nothing-to-restore');
   await getButton(page, 'OK').click();
-  await returnWithScenario(page, { subscriptionEnd: PAST_END });
+  await foregroundWithScenario(page, { subscriptionEnd: PAST_END });
   await getText(page, 'Your subscription expired').waitFor();
   await saveScreenshot('paywall-expired', { height: 1000 });
   await changeScenario(page, { purchase: 'pending' });
   await subscribeButton.click();
   await saveScreenshot('paywall-pending');
-  await returnWithScenario(page, { subscriptionEnd: FUTURE_END });
+  await foregroundWithScenario(page, { subscriptionEnd: FUTURE_END });
   await saveScreenshot('paywall-subscribed');
-  await returnWithScenario(page, { subscriptionEnd: '', store: 'unavailable' });
+  await foregroundWithScenario(page, { subscriptionEnd: '', store: 'unavailable' });
   await saveScreenshot('paywall-unavailable');
   await changeScenario(page, { store: 'unreachable' });
   await page.reload();
@@ -60,14 +55,14 @@ test.describe(() => {
     await getButton(page, 'Continue').click();
     await getText(page, 'Health access is off').waitFor();
     await saveScreenshot('health-denied');
-    await returnWithScenario(page, { health: 'available' });
+    await foregroundWithScenario(page, { health: 'available' });
     await getChart(page, 'Steps').waitFor();
     await saveScreenshot('health-week', { height: 1400 });
-    await returnWithScenario(page, { health: 'sparse' });
+    await foregroundWithScenario(page, { health: 'sparse' });
     await getButton(page, 'Show each day: Sleep').click();
     await saveScreenshot('health-each-day', { height: 1400 });
     for (const health of ['stepsOnly', 'empty', 'updateRequired', 'unavailable', 'failing']) {
-      await returnWithScenario(page, { health });
+      await foregroundWithScenario(page, { health });
       await saveScreenshot(`health-${health.replace(/[A-Z]/, '-$&').toLowerCase()}`);
     }
   });

@@ -10,13 +10,6 @@ export async function openAfterOnboarding(page: Page, path: '/paywall' | '/healt
   await page.goto(path);
 }
 
-/** Changes settings of the dev stand-ins in the running app. */
-export async function changeScenario(page: Page, scenario: Record<string, string>) {
-  await page.evaluate((entries) => {
-    for (const [name, value] of entries) localStorage.setItem(`dev.${name}`, value);
-  }, Object.entries(scenario));
-}
-
 export function getChart(page: Page, title: string) {
   return page.getByRole('img', { name: new RegExp(`^${title} chart`) });
 }

@@ -26,10 +26,10 @@ export interface ChatControl {
   /** The latest request for each question asked since launch. `error` is null unless it failed. */
   requestsByQuestionId: Map<string, { error: Error | null }>;
   /** `onStored` is not called when the question could not be stored. */
-  ask(question: Omit<NewQuestion, 'profileId'>, onStored?: () => void): void;
-  retry(question: ChatMessage): void;
-  loadOlder(): void;
-  clear(): void;
+  askQuestion(question: Omit<NewQuestion, 'profileId'>, onStored?: () => void): void;
+  retryQuestion(question: ChatMessage): void;
+  loadOlderMessages(): void;
+  clearChat(): void;
 }
 
 /** The caller must remount when `profileId` changes. */
@@ -56,12 +56,14 @@ export function useChat(profileId: string): ChatControl {
   );
   useAnnouncement(requestedExchange?.reply?.text);
 
-  const ask = useAction<Parameters<ChatControl['ask']>>(async (_services, question, onStored) => {
-    request.mutate(await storeQuestion(services, { ...question, profileId }));
-    onStored?.();
-    Keyboard.dismiss();
-    void impactAsync(ImpactFeedbackStyle.Light);
-  });
+  const ask = useAction<Parameters<ChatControl['askQuestion']>>(
+    async (_services, question, onStored) => {
+      request.mutate(await storeQuestion(services, { ...question, profileId }));
+      onStored?.();
+      Keyboard.dismiss();
+      void impactAsync(ImpactFeedbackStyle.Light);
+    },
+  );
 
   const clear = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -76,13 +78,13 @@ export function useChat(profileId: string): ChatControl {
   return {
     query,
     requestsByQuestionId: new Map(requests.map(({ id, error }) => [id, { error }])),
-    ask: ask.run,
-    retry: (question) => request.mutate(question),
-    loadOlder() {
+    askQuestion: ask.run,
+    retryQuestion: (question) => request.mutate(question),
+    loadOlderMessages() {
       if (query.data?.hasOlderMessages && !query.isPlaceholderData) {
         setMessageLimit(messageLimit + PAGE_SIZE);
       }
     },
-    clear: clear.run,
+    clearChat: clear.run,
   };
 }

@@ -8,12 +8,15 @@ const TOTAL_SPACING = 3 * spacing.md;
 /** Keeps a long question from pushing its reply, such as emergency numbers, off the screen. */
 const MAX_QUESTION_FRACTION = 0.25;
 
-/** An inverted list rests on its last line, but a reply that is taller must be read from its first. */
-export function useReplyScroll<Item>(questionId: string) {
+/**
+ * An inverted list rests on its last line, but a taller reply must be read from its first. Unless
+ * `endsWithReply`, the last lines are emergency numbers, which stay in view.
+ */
+export function useReplyScroll<Item>(questionId: string, endsWithReply: boolean) {
   const listRef = useRef<FlatList<Item>>(null);
   const [heights, setHeights] = useState({ list: 0, question: 0, reply: 0 });
   const questionHeight = Math.min(heights.question, heights.list * MAX_QUESTION_FRACTION);
-  const isReplyTooTall = heights.reply + spacing.md > heights.list;
+  const isReplyTooTall = endsWithReply && heights.reply + spacing.md > heights.list;
   const offset = isReplyTooTall ? questionHeight + heights.reply + TOTAL_SPACING - heights.list : 0;
 
   useEffect(() => {

@@ -1,31 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 
 import { useAction } from '@/hooks/useAction';
 import { useWallClock } from '@/hooks/useClock';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
-import { loadHealthWeek, requestHealthPermission } from '@/services/health/loadHealthWeek';
+import {
+  type HealthWeek,
+  loadHealthWeek,
+  requestHealthPermission,
+} from '@/services/health/loadHealthWeek';
 
 /** Reloads at midnight and on foreground, since permissions change in another app. */
 export function useHealthWeek() {
   const services = useServices();
   const { date } = useWallClock();
+  // Health Connect does not tell a denial from a request that was never made.
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
   const query = useQuery({
     queryKey: ['healthWeek', date],
     queryFn: () => loadHealthWeek(services),
+    select: (week): HealthWeek =>
+      week.status === 'needsPermission' && hasRequestedPermission ? { status: 'denied' } : week,
     gcTime: 0,
   });
   const { refetch } = query;
-  // Health Connect does not tell a denial from a request that was never made.
-  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useForegroundEffect(refetch);
 
   const requestPermission = useAction(async () => {
     await requestHealthPermission(services);
@@ -33,5 +34,5 @@ export function useHealthWeek() {
     setHasRequestedPermission(true);
   });
 
-  return { query, requestPermission, hasRequestedPermission };
+  return { query, requestPermission };
 }

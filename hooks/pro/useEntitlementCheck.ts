@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
 import { checkEntitlement } from '@/stores/entitlementStore';
 
@@ -9,9 +9,6 @@ export function useEntitlementCheck(): void {
   const { billing } = useServices();
   useEffect(() => {
     void checkEntitlement(billing);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void checkEntitlement(billing);
-    });
-    return () => subscription.remove();
   }, [billing]);
+  useForegroundEffect(() => checkEntitlement(billing));
 }

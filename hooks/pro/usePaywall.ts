@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { loadOffers, purchasePro, type PurchaseResult, restorePro } from '@/services/pro/purchases';
 import { setEntitlement } from '@/stores/entitlementStore';
-import { askChoice, showToast } from '@/stores/overlayStore';
+import { showMessage, showToast } from '@/stores/overlayStore';
 
 import { OUTCOME_DESCRIPTIONS } from './paywallWording';
 
@@ -27,7 +27,7 @@ export function usePaywall() {
     } else if (status === 'cancelled') {
       showToast('Purchase canceled. You weren’t charged.');
     } else {
-      void askChoice({ ...OUTCOME_DESCRIPTIONS[status], choices: [{ label: 'OK', value: null }] });
+      void showMessage(OUTCOME_DESCRIPTIONS[status]);
     }
   }
 

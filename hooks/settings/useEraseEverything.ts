@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type Action, useAction } from '@/hooks/useAction';
 import { eraseEverything } from '@/services/backup/eraseEverything';
 import { retryServerSync } from '@/services/reminders/reminderSettings';
-import { askChoice, showToast } from '@/stores/overlayStore';
+import { askChoice, showMessage, showToast } from '@/stores/overlayStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { useClearCachedData } from './useClearCachedData';
@@ -30,12 +30,13 @@ export function useEraseEverything(): Action<[]> {
     clearCachedData();
     usePreferencesStore.setState(usePreferencesStore.getInitialState());
     showToast('Everything was erased from this phone');
-    if ((await retryServerSync(services)) !== 'deletionPending') return;
-    await askChoice({
+    // The erase is committed, so a failure here must not be reported as its failure.
+    const serverStatus = await retryServerSync(services).catch(() => 'deletionPending');
+    if (serverStatus !== 'deletionPending') return;
+    await showMessage({
       title: 'Reminders are still on our server',
       message:
         'Doseleaf couldn’t reach it to delete them, so they may still arrive. Keep the app, and open it again when you are online.',
-      choices: [{ label: 'OK', value: true }],
     });
   });
 }

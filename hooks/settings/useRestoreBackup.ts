@@ -9,7 +9,8 @@ import { useProfileList } from '@/hooks/useProfiles';
 import { pickBackup, restoreBackup } from '@/services/backup/restoreBackup';
 import { describeError } from '@/services/describeError';
 import { loadReminderStatus } from '@/services/reminders/reminderSettings';
-import { askChoice, askConfirmation, showToast } from '@/stores/overlayStore';
+import type { Services } from '@/services/services';
+import { askConfirmation, showMessage, showToast } from '@/stores/overlayStore';
 
 import { useClearCachedData } from './useClearCachedData';
 
@@ -20,7 +21,7 @@ function describeContents(summary: BackupSummary, formatter: Formatter): string 
   const { exportedAt, profileNames, itemCount, allergyCount, recordedDoseCount } = summary;
   const date = formatter.formatInstantDate(exportedAt, 'withYear');
   return [
-    `${date}, ${formatter.formatInstantTime(exportedAt)}`,
+    `Saved ${date}, ${formatter.formatInstantTime(exportedAt)}`,
     `• ${profileNames.join(', ')}`,
     `• ${formatCount(itemCount, 'medicine')}`,
     `• ${formatCount(allergyCount, 'allergy', 'allergies')}`,
@@ -28,9 +29,9 @@ function describeContents(summary: BackupSummary, formatter: Formatter): string 
   ].join('\n');
 }
 
-/** A dialog, not a toast: the message says what to do next and takes time to read. */
-async function showFailure(error: unknown): Promise<void> {
-  await askChoice({ ...describeError(error), choices: [{ label: 'OK', value: true }] });
+/** A new phone has no notification permission, so its restored reminders would stay silent. */
+async function askAboutRestoredReminders(services: Services): Promise<void> {
+  if ((await loadReminderStatus(services)).hasReminderItems) await askAboutReminders(services);
 }
 
 /** Picks a backup, shows what it holds, and restores it once the user agrees. Needs no profile. */
@@ -56,13 +57,15 @@ export function useRestoreBackup(onRestored: () => void): Action<[]> {
       if (!backup || !(await confirmRestore(summarizeBackup(backup)))) return;
       await restoreBackup(services, backup);
     } catch (error) {
-      return showFailure(error);
+      return showMessage(describeError(error));
     }
     clearCachedData();
     onRestored();
     void notificationAsync(NotificationFeedbackType.Success);
     showToast('Backup restored');
-    // A new phone has no notification permission, so its restored reminders would stay silent.
-    if ((await loadReminderStatus(services)).hasReminderItems) await askAboutReminders(services);
+    // The restore is committed, so a failure here must not be reported as its failure.
+    await askAboutRestoredReminders(services).catch((error: unknown) =>
+      console.error('Asking about restored reminders failed', error),
+    );
   });
 }

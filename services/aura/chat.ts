@@ -32,8 +32,11 @@ export async function loadChat(
 
 export type NewQuestion = Pick<ChatMessage, 'profileId' | 'text' | 'label'>;
 
-/** A question is stored before it is sent, so that a failed request loses nothing. */
-export async function storeQuestion(
+/**
+ * A question is stored before it is sent, so that a failed request loses nothing. If it repeats an
+ * unanswered latest question, as a double tap does, that one is returned instead.
+ */
+export function storeQuestion(
   { database, clock, createId }: Services,
   { profileId, text, label }: NewQuestion,
 ): Promise<ChatMessage> {
@@ -47,8 +50,14 @@ export async function storeQuestion(
     answer: null,
     createdAt: clock.getNow(),
   };
-  await database.write((connection) => insertMessage(connection, question));
-  return question;
+  return database.write(async (connection) => {
+    const [latest] = await selectLatestMessages(connection, profileId, 1);
+    const isRepeat =
+      latest?.role === 'user' && latest.text === question.text && latest.label?.id === label?.id;
+    if (isRepeat) return latest;
+    await insertMessage(connection, question);
+    return question;
+  });
 }
 
 /**

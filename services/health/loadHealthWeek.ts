@@ -13,7 +13,7 @@ export interface MetricWeek extends WeekSeries {
 }
 
 export type HealthWeek =
-  | { status: 'unavailable' | 'updateRequired' | 'needsPermission' | 'empty' }
+  | { status: 'unavailable' | 'updateRequired' | 'needsPermission' | 'denied' | 'empty' }
   | { status: 'ready'; dates: LocalDate[]; metrics: MetricWeek[] };
 
 async function readDailyValues(
@@ -49,24 +49,29 @@ async function readHealthWeek({ health, clock }: Services): Promise<HealthWeek> 
   return { status: 'ready', dates, metrics };
 }
 
-function createHealthError({ health }: Services): DescribedError {
-  return new DescribedError({
-    title: `${health.name} isn’t answering`,
-    message: 'Wait a moment, then try again.',
-  });
+async function describeHealthFailure<Result>(
+  { health }: Services,
+  operation: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation;
+  } catch {
+    throw new DescribedError({
+      title: `${health.name} isn’t answering`,
+      message: 'Wait a moment, then try again.',
+    });
+  }
 }
 
 /** Reads the last seven days. Nothing is stored or sent. */
 export function loadHealthWeek(services: Services): Promise<HealthWeek> {
-  return readHealthWeek(services).catch(() => Promise.reject(createHealthError(services)));
+  return describeHealthFailure(services, readHealthWeek(services));
 }
 
 export function requestHealthPermission(services: Services): Promise<void> {
-  return services.health
-    .requestPermission()
-    .catch(() => Promise.reject(createHealthError(services)));
+  return describeHealthFailure(services, services.health.requestPermission());
 }
 
 export function openHealthApp(services: Services): Promise<void> {
-  return services.health.openApp().catch(() => Promise.reject(createHealthError(services)));
+  return describeHealthFailure(services, services.health.openApp());
 }

@@ -80,6 +80,15 @@ test('a late reply is stored with its own question', async () => {
   ]);
 });
 
+test('a repeat of the unanswered latest question is stored once', async () => {
+  const { addQuestion, loadExchanges } = await createChat();
+  await addQuestion('How many?');
+
+  await addQuestion('How many?');
+
+  expect(await loadExchanges()).toHaveLength(1);
+});
+
 test('a question that is requested twice gets one reply', async () => {
   const { services, addQuestion } = await createChat();
   const question = await addQuestion('How many?');

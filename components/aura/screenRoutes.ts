@@ -24,5 +24,6 @@ export function getScreenHref(screen: string, profileId: string): Href | undefin
     paywall: '/paywall',
     tour: '/tour',
   };
+  // A Map has no inherited keys, such as "constructor".
   return new Map(Object.entries(hrefsByScreen)).get(screen);
 }

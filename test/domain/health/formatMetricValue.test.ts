@@ -1,4 +1,4 @@
-import { formatShortValue, formatValue } from '@/domain/health/formatValue';
+import { formatShortMetricValue, formatMetricValue } from '@/domain/health/formatMetricValue';
 
 test.each([
   ['steps', 7419.6, ['7,420', '7.4k']],
@@ -8,5 +8,7 @@ test.each([
   ['sleep', 45, ['45 min', '0.8h']],
   ['heartRate', 67.5, ['68 bpm', '68']],
 ] as const)('%s of %d reads as %j in full and for short', (metric, value, expected) => {
-  expect([formatValue(metric, value), formatShortValue(metric, value)]).toEqual(expected);
+  expect([formatMetricValue(metric, value), formatShortMetricValue(metric, value)]).toEqual(
+    expected,
+  );
 });

@@ -10,13 +10,13 @@ function formatDuration(minutes: number): string {
 }
 
 /** Returns "7,420", "7 h 10 min" or "68 bpm". */
-export function formatValue(metric: HealthMetric, value: number): string {
+export function formatMetricValue(metric: HealthMetric, value: number): string {
   if (metric === 'sleep') return formatDuration(value);
   return metric === 'steps' ? formatNumber(value) : `${formatNumber(value)} bpm`;
 }
 
 /** Returns "7.4k", "7.2h" or "68", which fit under a bar. */
-export function formatShortValue(metric: HealthMetric, value: number): string {
+export function formatShortMetricValue(metric: HealthMetric, value: number): string {
   if (metric === 'sleep') return `${(value / 60).toFixed(1)}h`;
   return value < 1000 ? formatNumber(value) : `${(value / 1000).toFixed(1)}k`;
 }
