@@ -8,8 +8,8 @@ export interface Profile {
   createdAt: Date;
 }
 
-export const MAX_PROFILE_NAME_LENGTH = 60;
-export const MAX_PROFILE_NOTES_LENGTH = 2000;
+const MAX_PROFILE_NAME_LENGTH = 60;
+const MAX_PROFILE_NOTES_LENGTH = 2000;
 
 export const profileDetailsSchema = z.object({
   name: z

@@ -2,7 +2,11 @@ import { useState } from 'react';
 
 import { allergyNameSchema, normalizeAllergyName } from '@/domain/allergies/allergy';
 import { splitAllergyList } from '@/domain/allergies/allergyTerms';
-import { getBrandIngredients, suggestSpelling } from '@/domain/allergies/entrySuggestions';
+import {
+  getBrandIngredients,
+  getFoodGroupNames,
+  suggestSpelling,
+} from '@/domain/allergies/entrySuggestions';
 import { askConfirmation } from '@/stores/overlayStore';
 
 export interface AllergyEntry {
@@ -50,6 +54,18 @@ async function askAboutIngredients(name: string, ingredients: string[]): Promise
   return shouldAdd ? ingredients : [];
 }
 
+async function askAboutFoodGroup(name: string, foodNames: string[]): Promise<string[]> {
+  const shouldAdd =
+    foodNames.length > 0 &&
+    (await askConfirmation({
+      title: 'Also add these names?',
+      message: `A label may list ${name} only by one of them: ${foodNames.join(', ')}.`,
+      confirmLabel: 'Add them too',
+      cancelLabel: `Only ${name}`,
+    }));
+  return shouldAdd ? foodNames : [];
+}
+
 /** The allergy field's state, and the questions that turn typed text into names that can match. */
 export function useAllergyEntry(
   recordedNames: string[],
@@ -74,6 +90,7 @@ export function useAllergyEntry(
       const name = await askAboutSpelling(part);
       if (isNew(name)) newNames.push(name);
       newNames.push(...(await askAboutIngredients(name, getBrandIngredients(name).filter(isNew))));
+      newNames.push(...(await askAboutFoodGroup(name, getFoodGroupNames(name).filter(isNew))));
     }
     await addNames(newNames);
     setText('');

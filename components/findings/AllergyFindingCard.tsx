@@ -23,9 +23,8 @@ import { useColors } from '@/hooks/useTheme';
 
 import { FindingRow } from './FindingRow';
 import {
-  describeMatchEvidence,
+  describeMatches,
   getAllergyBadge,
-  getMatchTitle,
   listAllergyNames,
   PHARMACIST_NOTE,
   UNCHECKED_ALLERGY_REASONS,
@@ -121,15 +120,16 @@ function Finding({
 
 function Matches({ matches, profileName }: { matches: AllergyMatch[]; profileName: string }) {
   const color = useColors().tones.danger.text;
-  useAnnouncement(matches.map(getMatchTitle).join('. '));
+  const descriptions = describeMatches(matches);
+  useAnnouncement(descriptions.map(({ title }) => title).join('. '));
   return (
     <View style={styles.matches}>
-      {matches.map((match, index) => (
-        <View key={index}>
+      {descriptions.map(({ title, quotes }) => (
+        <View key={title}>
           <Text role="heading" variant="bodyStrong" color={color}>
-            {getMatchTitle(match)}
+            {title}
           </Text>
-          {match.quote !== null && <Text variant="small">{describeMatchEvidence(match)}</Text>}
+          {quotes.length > 0 && <Text variant="small">{quotes.join('\n')}</Text>}
         </View>
       ))}
       <Text variant="small">

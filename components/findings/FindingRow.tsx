@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
 
 interface FindingRowProps {
   title: string;
@@ -35,12 +35,6 @@ export function FindingRow({ title, icon, status, detail }: FindingRowProps) {
 
 const styles = StyleSheet.create({
   finding: { gap: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  row: spreadRow,
   title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import type { AllergyFinding } from '@/domain/allergies/checkAllergies';
 import type { ItemFindings } from '@/domain/findings/itemFindings';
 import type { RecallFinding } from '@/domain/findings/recallFinding';
 import type { Formatter } from '@/domain/formatter';
+import { getSearchHref, getStoredLabelHref } from '@/hooks/label/labelRoute';
 import { useFormatter } from '@/hooks/useClock';
 
 import { FindingRow } from './FindingRow';
@@ -20,6 +21,7 @@ import {
   describeRepeat,
   getAllergyBadge,
   getRecallBadge,
+  listRecallSummaries,
   UNCHECKED_ALLERGY_REASONS,
 } from './findingWording';
 
@@ -33,7 +35,7 @@ function describeAllergyEvidence(
   allergy: AllergyFinding,
   isLabelStale: boolean,
 ): string | undefined {
-  if (allergy.status === 'match') return allergy.matches.map(describeMatchEvidence).join('\n');
+  if (allergy.status === 'match') return describeMatchEvidence(allergy.matches);
   if (allergy.status === 'notChecked') return UNCHECKED_ALLERGY_REASONS[allergy.reason];
   return allergy.status === 'noMatch' && isLabelStale
     ? 'Compared with the saved label.'
@@ -41,12 +43,9 @@ function describeAllergyEvidence(
 }
 
 function describeRecallEvidence(finding: RecallFinding, formatter: Formatter): string {
-  const lines = finding.current.map(({ recall }) => {
-    const caveat = recall.matchedBy === 'nameAndFirm' ? ' May be this product.' : '';
-    return `${recall.classification} recall (${recall.recallingFirm}).${caveat}`;
-  });
+  const lines = listRecallSummaries(finding);
   if (finding.failure) lines.push(describeRecallStatus(finding, formatter));
-  return [...new Set(lines)].join('\n');
+  return lines.join('\n');
 }
 
 function getNextStep({ label, recall }: ItemFindings): string | undefined {
@@ -67,8 +66,11 @@ export function ItemFindingsCard({ findings, isLabelStale }: ItemFindingsCardPro
   const { item, label, allergy, recall, repeatedIngredients, isExpired } = findings;
 
   function openItem(): void {
-    if (label) router.push(`/label/${label.source}/${label.id}?itemId=${item.id}`);
-    else router.push({ pathname: '/search', params: { linkItemId: item.id, query: item.name } });
+    router.push(
+      label
+        ? getStoredLabelHref(label, item.id)
+        : getSearchHref({ linkItemId: item.id }, item.name),
+    );
   }
 
   return (

@@ -17,16 +17,18 @@ import { useColors } from '@/hooks/useTheme';
 
 import { FindingRow } from './FindingRow';
 import { RecallSheet } from './RecallSheet';
-import { describeRecallStatus, getRecallBadge } from './findingWording';
+import { describeRecallStatus, getRecallBadge, listRecallSummaries } from './findingWording';
 
 interface RecallCardProps {
   label: LabelReference;
-  lot?: string | null;
-  expiryDate?: LocalDate | null;
+  lot: string | null;
+  expiryDate: LocalDate | null;
+  /** Called when the details close with another lot in their field. */
+  onChangeLot(lot: string): void;
 }
 
 /** Checks a label for recalls while the rest of the screen is already showing. */
-export function RecallCard({ label, lot = null, expiryDate }: RecallCardProps) {
+export function RecallCard({ label, lot, expiryDate, onChangeLot }: RecallCardProps) {
   const colors = useColors();
   const formatter = useFormatter();
   const { check, isChecking, checkAgain } = useRecallCheck(label);
@@ -36,7 +38,13 @@ export function RecallCard({ label, lot = null, expiryDate }: RecallCardProps) {
   // A recall that was found before stays visible while the new check runs.
   const isWaiting = isChecking && !isFound;
   const badge = getRecallBadge(finding);
+  const detailLines = [...listRecallSummaries(finding), describeRecallStatus(finding, formatter)];
   useAnnouncement(isWaiting ? undefined : `Recall: ${badge.label}`);
+
+  function closeSheet(typedLot: string): void {
+    setIsSheetOpen(false);
+    if (typedLot !== (lot ?? '')) onChangeLot(typedLot);
+  }
 
   return (
     <>
@@ -47,7 +55,7 @@ export function RecallCard({ label, lot = null, expiryDate }: RecallCardProps) {
           status={
             isWaiting ? <ActivityIndicator color={colors.textSecondary} /> : <Badge {...badge} />
           }
-          detail={isWaiting ? 'Checking with FDA…' : describeRecallStatus(finding, formatter)}
+          detail={isWaiting ? 'Checking with FDA…' : detailLines.join('\n')}
         />
         {!isWaiting && check && check.recalls.length > 0 && (
           <TextLink
@@ -65,9 +73,7 @@ export function RecallCard({ label, lot = null, expiryDate }: RecallCardProps) {
         )}
       </Card>
       {!!expiryDate && <ExpiryNotice expiryDate={expiryDate} />}
-      {isSheetOpen && check && (
-        <RecallSheet check={check} packageLot={lot} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && check && <RecallSheet check={check} packageLot={lot} onClose={closeSheet} />}
     </>
   );
 }

@@ -23,7 +23,7 @@ const LOT_NOTICES = {
   named: { tone: 'danger', message: 'This recall names your lot. Call your pharmacist.' },
   allLots: {
     tone: 'danger',
-    message: 'This recall says “all lots”. Read below which it means, and call your pharmacist.',
+    message: 'This recall may cover every lot. Read “Lots” below, and call your pharmacist.',
   },
   notNamed: {
     tone: 'warning',

@@ -13,14 +13,14 @@ interface RecallSheetProps {
   check: RecallCheck;
   /** The scanned or saved lot, if any. */
   packageLot: string | null;
-  onClose(): void;
+  onClose(typedLot: string): void;
 }
 
 export function RecallSheet({ check, packageLot, onClose }: RecallSheetProps) {
   const [lot, setLot] = useState(packageLot ?? '');
   const { current, earlier } = getRecallFinding(check, lot);
   return (
-    <Sheet title="Recall details" onClose={onClose}>
+    <Sheet title="Recall details" onClose={() => onClose(lot.trim())}>
       <TextField
         label="Lot on your package"
         hint="Look for “Lot” near the expiry date. It stays on this phone."

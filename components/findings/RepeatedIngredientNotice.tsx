@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
+
 import { Notice } from '@/components/ui/Notice';
-import { findRepeatedIngredients } from '@/domain/findings/repeatedIngredients';
+import { findRepeatsInCabinet } from '@/domain/findings/itemFindings';
 import type { LabelSummary } from '@/domain/label';
 import { useCabinetFindings } from '@/hooks/findings/useCabinetFindings';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -14,11 +16,11 @@ interface RepeatedIngredientNoticeProps {
 
 export function RepeatedIngredientNotice({ label, itemId }: RepeatedIngredientNoticeProps) {
   const { activeProfile } = useProfiles();
-  const { data: cabinet = [] } = useCabinetFindings();
-  const otherProducts = cabinet
-    .filter(({ item }) => (itemId ? item.id !== itemId : item.labelRecordId !== label.id))
-    .map((findings) => ({ name: findings.item.name, label: findings.label }));
-  const [repeats] = findRepeatedIngredients([{ name: label.productName, label }, ...otherProducts]);
+  const { data: cabinet } = useCabinetFindings();
+  const repeats = useMemo(
+    () => findRepeatsInCabinet(label, itemId, cabinet ?? []),
+    [cabinet, itemId, label],
+  );
 
   if (repeats.length === 0) return null;
   return (

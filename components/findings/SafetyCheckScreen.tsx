@@ -93,15 +93,14 @@ export function SafetyCheckScreen() {
   );
 }
 
-function ProgressCard({ completedStepCount, stepCount }: SafetyCheckProgress) {
-  const stage =
-    2 * completedStepCount < stepCount ? 'Getting the latest labels…' : 'Looking for recalls…';
+function ProgressCard({ stage, completedStepCount, stepCount }: SafetyCheckProgress) {
+  const title = stage === 'labels' ? 'Getting the latest labels…' : 'Looking for recalls…';
   return (
     <Card>
       <Text role="heading" variant="bodyStrong">
-        {stage}
+        {title}
       </Text>
-      <ProgressBar value={completedStepCount} total={stepCount} accessibilityLabel={stage} />
+      <ProgressBar value={completedStepCount} total={stepCount} accessibilityLabel={title} />
     </Card>
   );
 }

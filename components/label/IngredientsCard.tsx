@@ -1,21 +1,16 @@
 import { useMemo } from 'react';
 
 import { Badge, WrapRow } from '@/components/ui/Badge';
-import { checkAllergies } from '@/domain/allergies/checkAllergies';
 import type { LabelRecord } from '@/domain/label';
-import { createAllergyHighlighter } from '@/domain/labels/allergyHighlights';
+import {
+  createAllergyHighlighter,
+  listMatchingIngredients,
+} from '@/domain/labels/allergyHighlights';
 import { getIngredientSections } from '@/domain/labels/labelOutline';
 import { useAllergyNames } from '@/hooks/useAllergyNames';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import { TopicCard } from './TopicCard';
-
-function listMatchingIngredients(allergyNames: string[], label: LabelRecord): string[] {
-  const finding = checkAllergies(allergyNames, { label });
-  const matches = finding.status === 'match' ? finding.matches : [];
-  const listedMatches = matches.filter(({ basis }) => basis === 'listed');
-  return [...new Set(listedMatches.map(({ ingredient }) => ingredient))];
-}
 
 /** Never collapsed, so that a highlighted ingredient is not hidden. */
 export function IngredientsCard({ label }: { label: LabelRecord }) {

@@ -8,10 +8,11 @@ import type { LabelRecord } from '@/domain/label';
 import { SOURCE_NAMES } from '@/domain/labels/describeProduct';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useClock';
+import { openLink } from '@/services/openLink';
 
 export function LabelFooter({ label }: { label: LabelRecord }) {
   const formatter = useFormatter();
-  const openOfficialPage = useAction(({ links }) => links.openUrl(label.officialUrl));
+  const openOfficialPage = useAction((services) => openLink(services, label.officialUrl));
   const effectiveDate =
     label.effectiveDate && formatter.formatDate(label.effectiveDate, 'withYear');
   const details = [

@@ -1,11 +1,13 @@
-import { useMemo, useState } from 'react';
+import { use, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { spacing } from '@/constants/layout';
 import type { LabelRecord, LabelSection } from '@/domain/label';
 import type { Highlighter } from '@/domain/labels/allergyHighlights';
 import { getExcerpt } from '@/domain/labels/blocks';
+import { ScrollToViewContext } from '@/hooks/label/useScrollToView';
 
 import { LabelBlocks } from './LabelBlocks';
 import { SourceLine } from './SourceLine';
@@ -30,23 +32,44 @@ export function QuotedSection({
   highlighter,
 }: QuotedSectionProps) {
   const [expansionCount, setExpansionCount] = useState(0);
+  const viewRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
   const previewLength = PREVIEW_LENGTHS[label.isPrescription ? 'prescription' : 'other'];
   const length = isAlwaysComplete ? Infinity : previewLength + expansionCount * EXPANSION_LENGTH;
   const excerpt = useMemo(() => getExcerpt(section.blocks, length), [length, section.blocks]);
 
+  function collapse(): void {
+    setExpansionCount(0);
+    if (viewRef.current) scrollToView?.(viewRef.current);
+  }
+
   return (
-    <View style={styles.section}>
+    <View ref={viewRef} collapsable={false} style={styles.section}>
       <LabelBlocks blocks={excerpt.blocks} highlighter={highlighter} />
       <SourceLine source={label.source} heading={section.heading} />
-      {!excerpt.isComplete && (
-        <Button
-          label="Read more"
-          accessibilityLabel={`Read more of ${section.heading}`}
-          icon="chevron-down"
-          variant="subtle"
-          size="small"
-          onPress={() => setExpansionCount(expansionCount + 1)}
-        />
+      {(!excerpt.isComplete || expansionCount > 0) && (
+        <ButtonRow>
+          {!excerpt.isComplete && (
+            <Button
+              label="Read more"
+              accessibilityLabel={`Read more of ${section.heading}`}
+              icon="chevron-down"
+              variant="subtle"
+              size="small"
+              onPress={() => setExpansionCount(expansionCount + 1)}
+            />
+          )}
+          {expansionCount > 0 && (
+            <Button
+              label="Show less"
+              accessibilityLabel={`Show less of ${section.heading}`}
+              icon="chevron-up"
+              variant="subtle"
+              size="small"
+              onPress={collapse}
+            />
+          )}
+        </ButtonRow>
       )}
     </View>
   );

@@ -15,16 +15,19 @@ export function TourCard({ card, height }: { card: TourCardContent; height: numb
   const pictureSize = Math.min(MAX_PICTURE_SIZE, height * (useIsCompact() ? 0.28 : 0.42));
   return (
     <View style={[styles.card, { height }]}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Animated.View key={card.picture} entering={ZoomIn.duration(250)} style={styles.picture}>
-          <TourPicture picture={card.picture} size={pictureSize} />
-        </Animated.View>
-        <Text role="heading" variant="headline" isCentered>
-          {card.title}
-        </Text>
-        <Text isSecondary isCentered>
-          {card.message}
-        </Text>
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        {/* While the deck is the responder, a phone disables this scroll view. The deck still takes swipes. */}
+        <View onStartShouldSetResponder={() => true} style={styles.content}>
+          <Animated.View key={card.picture} entering={ZoomIn.duration(250)} style={styles.picture}>
+            <TourPicture picture={card.picture} size={pictureSize} />
+          </Animated.View>
+          <Text role="heading" variant="headline" isCentered>
+            {card.title}
+          </Text>
+          <Text isSecondary isCentered>
+            {card.message}
+          </Text>
+        </View>
       </ScrollView>
     </View>
   );
@@ -32,6 +35,7 @@ export function TourCard({ card, height }: { card: TourCardContent; height: numb
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radius.header, backgroundColor: colors.surface },
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { colorSchemes } from '@/constants/colors';
 
 import type { TourCardContent } from './tourCards';
 
-// The pictures sit on their own light disc, so they keep their colours in dark mode.
+// The pictures sit on their own light disc, so they keep their colors in dark mode.
 const { navy, surface, primary, headerWarning, headerSuccess, tones } = colorSchemes.light;
 
 const strokeProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;

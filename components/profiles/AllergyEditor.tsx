@@ -61,7 +61,7 @@ export function AllergyEditor({ names, entry, onRemove }: AllergyEditorProps) {
       {classNames.length > 0 && (
         <Notice
           tone="warning"
-          message={`Doseleaf looks only for the exact name (${classNames.join(', ')}), not for other medicines in that family. Ask your pharmacist which ones to avoid, and add each by name.`}
+          message={`Doseleaf compares only the name (${classNames.join(', ')}), not the other medicines in that family. Ask your pharmacist which ones to avoid, and add each by name.`}
         />
       )}
     </>

@@ -10,7 +10,10 @@ import type { ScanMode } from '@/stores/scanStore';
 export type HintName = ScanMode | BarcodeProblem | 'offline' | 'unknownBarcode';
 
 const HINTS: Record<HintName, { title: string; message: string; isWarning?: boolean }> = {
-  barcode: { title: 'Aim at the barcode', message: 'It scans by itself' },
+  barcode: {
+    title: 'Aim at the barcode',
+    message: 'Hold it about 8 inches away.\nIt scans by itself.',
+  },
   label: { title: 'Aim at the label', message: 'Show the name and strength' },
   unknownBarcode: {
     title: 'Aim at the same package',

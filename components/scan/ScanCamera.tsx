@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { pageColumn, spacing } from '@/constants/layout';
 import { BARCODE_TYPES } from '@/domain/barcodes/parseBarcode';
@@ -15,6 +15,8 @@ import { CameraTopBar } from './CameraTopBar';
 import { Viewfinder } from './Viewfinder';
 
 const SCANNER_SETTINGS = { barcodeTypes: [...BARCODE_TYPES] };
+/** An iPhone's main lens cannot focus closer than about 20 cm, so a slight zoom fills the frame. */
+const ZOOM = Platform.OS === 'ios' ? 0.12 : 0;
 
 interface ScanCameraProps {
   isOnline: boolean;
@@ -42,6 +44,7 @@ export function ScanCamera({ isOnline, onMountError }: ScanCameraProps) {
       <CameraView
         ref={cameraRef}
         style={StyleSheet.absoluteFill}
+        zoom={ZOOM}
         enableTorch={isTorchOn}
         barcodeScannerSettings={SCANNER_SETTINGS}
         onBarcodeScanned={mode === 'barcode' ? handleBarcode : undefined}

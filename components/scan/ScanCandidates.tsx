@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { CandidateList } from '@/components/search/CandidateList';
 import { UnavailableSourcesNotice } from '@/components/search/UnavailableSourcesNotice';
+import { UnmatchedWordsNotice } from '@/components/search/UnmatchedWordsNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Identification } from '@/services/api';
 import type { Capture } from '@/stores/scanStore';
 
-function getExplanation(kind: Capture['kind'], query: string | null): string {
+function describeCandidates(kind: Capture['kind'], query: string | null): string {
   if (kind === 'barcode') return 'This barcode doesn’t settle which product you have.';
   return query ? `We read “${query}” in the photo.` : 'These labels fit the photo.';
 }
@@ -24,9 +25,10 @@ interface ScanCandidatesProps {
 }
 
 export function ScanCandidates({ kind, identification, context, onRetry }: ScanCandidatesProps) {
-  const { candidates, query, total, reason, unavailableSources } = identification;
-  const explanation = getExplanation(kind, query);
-  const hasMoreCandidates = !!query && (total ?? 0) > candidates.length;
+  const { candidates, query, total, reason, unavailableSources, unmatchedWords, isTruncated } =
+    identification;
+  const explanation = describeCandidates(kind, query);
+  const hasMoreCandidates = !!query && (isTruncated || (total ?? 0) > candidates.length);
   useAnnouncement(explanation);
 
   const header = (
@@ -35,13 +37,14 @@ export function ScanCandidates({ kind, identification, context, onRetry }: ScanC
       {reason === 'severalProducts' && (
         <Notice tone="warning" message="The photo seems to show more than one product." />
       )}
+      <UnmatchedWordsNotice words={unmatchedWords} />
       <Text variant="small" isSecondary>
         <Text variant="smallStrong">{explanation}</Text> Ingredients can differ, so pick the name,
         strength and maker on your package.
       </Text>
       {hasMoreCandidates && (
         <Button
-          label={`Filter all ${total} labels`}
+          label={isTruncated ? 'Narrow this list' : `Filter all ${total} labels`}
           icon="options-outline"
           variant="outline"
           size="small"

@@ -1,6 +1,6 @@
 import { PermissionStatus } from 'expo-camera';
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -13,12 +13,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useColors } from '@/hooks/useTheme';
 import { OFFLINE_DESCRIPTION } from '@/services/describeError';
 import { loadLinkedBarcodeCount } from '@/services/identification/linkedBarcodes';
+import { openAppSettings } from '@/services/openLink';
 import { clearUnknownBarcode } from '@/stores/scanStore';
 
 import { NoCameraView } from './NoCameraView';
 import { ScanCamera } from './ScanCamera';
-
-const clearUnknownBarcodeOnBlur = () => clearUnknownBarcode;
 
 export function ScanScreen() {
   const colors = useColors();
@@ -27,8 +26,8 @@ export function ScanScreen() {
   const { status, requestAccess } = useCameraAccess();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { data: linkedCount } = useDatabaseQuery(['linkedBarcodeCount'], loadLinkedBarcodeCount);
-  const openSettings = useAction(({ links }) => links.openSettings());
-  useFocusEffect(clearUnknownBarcodeOnBlur);
+  const openSettings = useAction(openAppSettings);
+  useFocusEffect(useCallback(() => () => clearUnknownBarcode(), []));
 
   const canScanOffline = status === PermissionStatus.GRANTED && !!linkedCount;
   if (!isOnline && !canScanOffline) return <OfflineView />;

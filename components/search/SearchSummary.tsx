@@ -5,6 +5,8 @@ import { isSameQuery } from '@/domain/labels/searchQuery';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Identification } from '@/services/api';
 
+import { UnmatchedWordsNotice } from './UnmatchedWordsNotice';
+
 interface SearchSummaryProps {
   query: string;
   firstPage: Identification;
@@ -25,6 +27,7 @@ export function SearchSummary({ query, firstPage }: SearchSummaryProps) {
           message={`You typed “${query}”. Medicines can have similar names, so check your package.`}
         />
       )}
+      <UnmatchedWordsNotice words={firstPage.unmatchedWords} />
       <Text variant="small" isSecondary>
         <Text variant="smallStrong">{countText}</Text>{' '}
         {total > 1

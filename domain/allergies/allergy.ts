@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { collapseWhitespace } from '@/domain/collapseWhitespace';
+
 export interface Allergy {
   id: string;
   profileId: string;
@@ -7,11 +9,11 @@ export interface Allergy {
   normalized: string;
 }
 
-export const MAX_ALLERGY_NAME_LENGTH = 80;
+const MAX_ALLERGY_NAME_LENGTH = 80;
 
 export const allergyNameSchema = z
   .string()
-  .transform((name) => name.replace(/\s+/g, ' ').trim())
+  .transform(collapseWhitespace)
   .pipe(
     z
       .string()

@@ -1,12 +1,23 @@
-import { getSynonyms } from './synonyms';
-import { getWordKeys, maskColourNotation } from './words';
+import { collapseWhitespace } from '@/domain/collapseWhitespace';
+
+import { DYE_COLORS } from './dyes';
+import { maskColorNotation } from './words';
 
 const LIST_SEPARATOR_PATTERN = /[,;/&+]|\b(?:and|or)\b/i;
 /** A remark follows a bracket, a colon or a spaced dash: "penicillin (rash)", "latex - hives". */
 const REMARK_SEPARATOR_PATTERN = /[()[\]:]|\s[-–—]\s/;
-/** Words that people write around a substance, and that a label does not. */
-const FILLER_PATTERN =
-  /\b(?:i(?:['’]m| am)|allerg(?:y|ies|ic)|intoleran(?:t|ce)|sensitiv(?:e|ity)|reactions?|severe(?:ly)?|mild|very|to|all|any(?:thing)?|with|drugs?|medicines?|medications?|meds|antibiotics?|products?|food|dyes?|colou?ring|based|family)\b/gi;
+/** Words that people write around a substance: their reaction, its cause and plain grammar. */
+const FILLER_WORDS = `i(?:['’]m|\\sam)? allerg(?:y|ies|ic) intoleran(?:t|ce) sensitiv(?:e|ity)
+  reactions? severe(?:ly)? mild bad very possibl[ey] maybe anaphyla(?:xis|ctic) rash(?:es)? hives
+  itch(?:y|ing)? swelling swollen nausea vomiting diarrh?ea cough(?:ing)? headaches? dizz(?:y|iness)
+  sick upset stomach throat skin pain breathing trouble causes? caused gives? gave makes? made gets?
+  me my to all any(?:thing)? with in the of from containing raw drugs? medicines? medications? meds
+  antibiotics? pills? tablets? shots? products? food proteins? based family`.split(/\s+/);
+const FILLER_PATTERN = new RegExp(`\\b(?:${FILLER_WORDS.join('|')})\\b`, 'gi');
+const STRENGTH_PATTERN = /\b\d[\d.,]*\s?(?:mg|mcg|iu)\b/gi;
+const DYE_WORD_PATTERN = /\b(?:artificial |synthetic )?(?:dye|colou?r(?:ing|ant)?)s?\b/gi;
+/** "Dye" names a substance alone or after a bare color, and adds nothing anywhere else. */
+const DYE_NAME_PATTERN = new RegExp(`^(?:(?:${DYE_COLORS.join('|')}) )?dye$`, 'i');
 
 function hasLetters(text: string): boolean {
   return /[a-z]{2}/i.test(text);
@@ -14,26 +25,29 @@ function hasLetters(text: string): boolean {
 
 /** Splits "sulfa, penicillin" in two, and leaves "FD&C Red No. 40" and "1,4-dioxane" whole. */
 export function splitAllergyList(text: string): string[] {
-  const parts = maskColourNotation(text).split(LIST_SEPARATOR_PATTERN);
-  const isList = parts.filter(hasLetters).length > 1 && !REMARK_SEPARATOR_PATTERN.test(text);
-  return isList ? parts.filter(hasLetters).map((part) => part.replace(/\s+/g, ' ').trim()) : [text];
+  const parts = maskColorNotation(text).split(LIST_SEPARATOR_PATTERN).filter(hasLetters);
+  const isList = parts.length > 1 && !REMARK_SEPARATOR_PATTERN.test(text);
+  return isList ? parts.map(collapseWhitespace) : [text];
+}
+
+function removeFillers(text: string): string {
+  const name = collapseWhitespace(
+    text
+      .replace(FILLER_PATTERN, ' ')
+      .replace(STRENGTH_PATTERN, ' ')
+      .replace(DYE_WORD_PATTERN, 'dye'),
+  );
+  return DYE_NAME_PATTERN.test(name)
+    ? name
+    : collapseWhitespace(name.replace(DYE_WORD_PATTERN, ' '));
 }
 
 /** Returns the substances that a recorded allergy names: "Peanut allergy (severe)" gives "Peanut". */
 export function getSubstanceNames(allergyName: string): string[] {
-  return allergyName
+  const names = allergyName
     .split(REMARK_SEPARATOR_PATTERN)
     .flatMap(splitAllergyList)
-    .map((part) => part.replace(FILLER_PATTERN, ' ').replace(/\s+/g, ' ').trim())
-    .filter((part) => /[a-z]/i.test(part));
-}
-
-/** Returns, for each substance in `allergyName`, the word keys of each of its names. */
-export function getSearchTerms(allergyName: string): string[][][] {
-  const substanceNames = getSubstanceNames(allergyName);
-  return (substanceNames.length > 0 ? substanceNames : [allergyName]).map((name) =>
-    getSynonyms(name)
-      .map(getWordKeys)
-      .filter((keys) => keys.length > 0),
-  );
+    .map(removeFillers)
+    .filter((name) => hasLetters(name) || /[a-z]\W?\d/i.test(name));
+  return names.length > 0 ? names : [allergyName];
 }

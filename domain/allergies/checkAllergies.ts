@@ -1,14 +1,13 @@
 import { groupBy } from '@/domain/groupBy';
 import type { LabelSummary } from '@/domain/label';
 
-import { getSearchTerms } from './allergyTerms';
-import { classifyMention, type Presence } from './classifyMention';
-import { createMentionFinder, type TextSpan } from './findMentions';
+import { createSubstanceFinder, getSubstances, type Mention } from './substances';
+import type { TextSpan } from './words';
 
 export interface AllergyMatch {
   allergyName: string;
   /** `name` means that only the product's or the item's name has the word. */
-  basis: Exclude<Presence, 'absent'> | 'name';
+  basis: Mention['basis'] | 'name';
   /** The label's own words for the substance. */
   ingredient: string;
   /** The label text around the match, when that is more than an ingredient's name. */
@@ -38,6 +37,7 @@ const QUOTE_MARGIN = 90;
 const BASES_BY_STRENGTH: AllergyMatch['basis'][] = [
   'listed',
   'name',
+  'similar',
   'mayContain',
   'sharedFacility',
 ];
@@ -55,7 +55,7 @@ function getPassages({ label, itemName }: Subject): Passage[] {
 }
 
 /** Cuts a long statement to whole words around `span`. */
-function getExcerpt(text: string, span: TextSpan): string {
+function quoteContext(text: string, span: TextSpan): string {
   const before = text.slice(0, span.start);
   const after = text.slice(span.end);
   return [
@@ -65,38 +65,31 @@ function getExcerpt(text: string, span: TextSpan): string {
   ].join('');
 }
 
-function createMatch(allergyName: string, passage: Passage, span: TextSpan): AllergyMatch[] {
+function createMatch(allergyName: string, passage: Passage, mention: Mention): AllergyMatch {
   const { kind, text, ingredient } = passage;
-  const presence = classifyMention(text, span);
-  if (presence === 'absent') return [];
+  const { basis, start, end } = mention;
   if (kind === 'ingredient') {
     const name = ingredient ? `${ingredient} (${text})` : text;
-    return [{ allergyName, basis: presence, ingredient: name, quote: null }];
+    return { allergyName, basis, ingredient: name, quote: null };
   }
-  return [
-    {
-      allergyName,
-      basis: kind === 'name' ? 'name' : presence,
-      ingredient: text.slice(span.start, span.end),
-      quote: getExcerpt(text, span),
-    },
-  ];
+  return {
+    allergyName,
+    basis: kind === 'name' && basis === 'listed' ? 'name' : basis,
+    ingredient: text.slice(start, end),
+    quote: quoteContext(text, mention),
+  };
 }
 
-/** Keeps every matching ingredient, or else the one strongest mention in other text. */
-function selectClearestMatches(matches: AllergyMatch[]): AllergyMatch[] {
-  const ingredientMatches = matches.filter(
-    ({ quote, basis }) => quote === null && basis === 'listed',
-  );
-  if (ingredientMatches.length > 0) {
-    // "Soy Lecithin (soya)" repeats "Soy Lecithin" by its synonym.
-    const getBaseName = ({ ingredient }: AllergyMatch) => ingredient.split(' (')[0].toLowerCase();
-    return [...groupBy(ingredientMatches, getBaseName).values()].map(([firstMatch]) => firstMatch);
-  }
-  const strongestMatch = BASES_BY_STRENGTH.map((basis) =>
-    matches.find((match) => match.basis === basis),
-  ).find(Boolean);
-  return strongestMatch ? [strongestMatch] : [];
+/** Of the strongest basis, keeps every ingredient, or else the first mention in other text. */
+function selectStrongestMatches(matches: AllergyMatch[]): AllergyMatch[] {
+  const matchesByBasis = groupBy(matches, ({ basis }) => basis);
+  const strongestMatches =
+    BASES_BY_STRENGTH.map((basis) => matchesByBasis.get(basis)).find(Boolean) ?? [];
+  const ingredientMatches = strongestMatches.filter(({ quote }) => quote === null);
+  if (ingredientMatches.length === 0) return strongestMatches.slice(0, 1);
+  // "Soy Lecithin (soya)" repeats "Soy Lecithin" by its synonym.
+  const getBaseName = ({ ingredient }: AllergyMatch) => ingredient.split(' (')[0].toLowerCase();
+  return [...groupBy(ingredientMatches, getBaseName).values()].map(([firstMatch]) => firstMatch);
 }
 
 /** Compares names only. It infers no drug class, so penicillin does not match amoxicillin. */
@@ -105,15 +98,15 @@ export function checkAllergies(allergyNames: string[], subject: Subject): Allerg
 
   const searches = getPassages(subject).map((passage) => ({
     passage,
-    findMentions: createMentionFinder(passage.text),
+    findSubstance: createSubstanceFinder(passage.text),
   }));
-  const findMatches = (allergyName: string, terms: string[][]) =>
-    searches.flatMap(({ passage, findMentions }) =>
-      terms.flatMap(findMentions).flatMap((span) => createMatch(allergyName, passage, span)),
-    );
   const matches = allergyNames.flatMap((allergyName) =>
-    getSearchTerms(allergyName).flatMap((terms) =>
-      selectClearestMatches(findMatches(allergyName, terms)),
+    getSubstances(allergyName).flatMap((substance) =>
+      selectStrongestMatches(
+        searches.flatMap(({ passage, findSubstance }) =>
+          findSubstance(substance).map((mention) => createMatch(allergyName, passage, mention)),
+        ),
+      ),
     ),
   );
 

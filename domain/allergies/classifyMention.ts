@@ -1,30 +1,35 @@
-import type { TextSpan } from './findMentions';
+import { isMentionDenied } from './denialScope';
+import type { TextSpan } from './words';
 
 /** What a label says of a substance that it names. When in doubt, the substance is `listed`. */
 export type Presence = 'listed' | 'mayContain' | 'sharedFacility' | 'absent';
 
 /** Bounds the work per mention. No claim's wording reaches further. */
 const CONTEXT_LENGTH = 400;
-const MAX_LIST_ITEM_WORD_COUNT = 4;
 
-const SENTENCE_END_PATTERN = /(?<!\b(?:no|inc|st|vit))[.!?](?=\s|$|[A-Z])|[\n•]/i;
+/** A line break ends a sentence, unless the line ends in the middle of a list. */
+const SENTENCE_END_PATTERN =
+  /(?<!\b(?:no|inc|st|vit))[.!?](?=\s|$|[A-Z])|(?<!(?:[:,]|\bor)[ \r]{0,3})\n|•/i;
 
 /** The last cue before a mention decides. At one position, the earlier group wins. */
 const CUE_GROUPS = [
-  ['listed', /with or without|(?:contains? )?no (?:less|more) than/],
+  [
+    'listed',
+    /with or without|(?:contains? )?no (?:less|more) than|not (?:contain|include) (?:less|more) than/,
+  ],
   [
     'sharedFacility',
     /(?:facilit(?:y|ies)|equipment|(?:in a|same) (?:plant|line))(?:[^;:]{0,60}?(?:that|which) (?:may )?(?:also )?contains?)?/,
   ],
   ['mayContain', /may (?:also )?(?:contain|include)|traces? (?:amounts )?of/],
   [
-    'absent',
-    /(?:contains?|has|have|with) (?:no|none)|(?:not|never|do(?:es)?n['’]t) (?:contain|include|(?:made|manufactured|formulated|derived) (?:with|from))|(?<!-)free (?:of|from)|(?:made|formulated|manufactured) without|excludes?/,
+    'denial',
+    /(?:contains?|has|have|with) (?:no|none|neither)(?![.-]|\s?\d)|(?:not|never|nor does it|do(?:es)?n['’]t) (?:contain|include|process|handle|(?:made|manufactured|formulated|derived) (?:with|from))|(?<!-)free (?:of|from)|(?<!-)free(?=:)|devoid of|(?:made|formulated|manufactured) without|excludes?/,
   ],
-  ['absentInList', /no(?!\.|\s?\d)|without|zero/],
+  ['bareDenial', /no(?!\.|\s?\d)|neither|without|zero/],
   [
     'listed',
-    /contains|contain|but|however|except|other than|(?:inactive|active|other) ingredients?|ingredients?(?=\s*(?::|are|include))/,
+    /contains|contain|but|however|except(?:ion)?|other than|(?:apart|aside) from|besides|save for|(?:inactive|active|other) ingredients?|(?<!(?:following|these) )ingredients?(?=\s*(?::|are|include))/,
   ],
 ] as const;
 
@@ -33,50 +38,45 @@ const CUE_PATTERN = new RegExp(
   'gi',
 );
 
+/** Takes back or weakens the absence claim after it: "not gluten-free", "99% lactose-free". */
+const HEDGE_PATTERN =
+  /(?:\b(?:not|isn['’]t)(?: (?:be|certified|considered|completely|entirely|an?))*|\b(?:virtually|practically|almost|nearly|essentially)|(?<!10)\d\s?%)\s+$|(?:not|n['’]t|unable to|no) (?:be )?guarantee/i;
+
 /** "Free" that describes a substance instead of denying one: "free base", "free fatty acids". */
-const FREE = /free\b(?![\s-]+(?:base|acid|fatty|form|range|amino|of|from))/.source;
-const FREE_SUFFIX_PATTERN = new RegExp(`^(?:-free\\b|[\\s-]+${FREE})`, 'i');
-const FREE_LIST_PATTERN = new RegExp(
-  `^-?(?:\\s?,\\s?[a-z ]{2,20}-?){0,12},?\\s?(?:and|or|&|/)\\s?[a-z]+(?: [a-z]+)?[\\s-]+${FREE}`,
+const FREE_CLAIM_SOURCE =
+  /free\b(?![\s-]+(?:base|acid|fatty|flow|form\b|radical|range|amino|of\b|from\b))/.source;
+const DENIAL_SUFFIX_PATTERN = new RegExp(
+  `^(?:\\)?-free\\b|\\)?[\\s-]+${FREE_CLAIM_SOURCE}|\\s?:\\s?(?:no|none|absent)\\s*(?:$|[.,;])|\\s(?:is|are) not (?:present|used|included|an ingredient)\\b)`,
   'i',
 );
+/** "Soy, egg and dairy free" ends its clause, unlike "milk and gluten-free oats". */
+const FREE_LIST_PATTERN =
+  /^-?(?:\s?[,/]\s?[a-z ]{2,20}-?){0,12},?\s?(?:and|or|&|\/)\s?[a-z]+(?: [a-z]+)?[\s-]+free(?: formula| product)?\s*(?:$|[;)*])/i;
 
-function isShortList(text: string): boolean {
-  return text
-    .split(/[,/&]|\b(?:and|or|nor)\b/i)
-    .every((item) => item.trim().split(/\s+/).length <= MAX_LIST_ITEM_WORD_COUNT);
-}
-
-function closesBracket(text: string): boolean {
-  return text.split(')').length > text.split('(').length;
-}
-
-function classifyByCues(before: string): Presence | null {
-  const cues = Array.from(before.matchAll(CUE_PATTERN), (match) => ({
-    kind: CUE_GROUPS[match.slice(1).findIndex(Boolean)][0],
-    scope: before.slice(match.index + match[0].length),
-    isInsideList: /,\s*$/.test(before.slice(0, match.index)),
-  }));
-
+function classifyByCues(before: string, afterMention: string): Presence | null {
   // A denial whose scope has ended gives way to the cue before it.
-  for (const { kind, scope, isInsideList } of cues.reverse()) {
-    if (kind !== 'absent' && kind !== 'absentInList') return kind;
-    if (closesBracket(scope)) continue;
-    if (kind === 'absent') return 'absent';
-    const hasEnded =
-      !isShortList(scope) || scope.includes(';') || (isInsideList && scope.includes(','));
-    if (!hasEnded) return 'absent';
+  for (const cue of Array.from(before.matchAll(CUE_PATTERN)).reverse()) {
+    const [kind] = CUE_GROUPS[cue.slice(1).findIndex(Boolean)];
+    if (kind !== 'denial' && kind !== 'bareDenial') return kind;
+    const beforeDenial = before.slice(0, cue.index);
+    const scope = before.slice(cue.index + cue[0].length);
+    if (isMentionDenied({ isBareWord: kind === 'bareDenial', beforeDenial, scope, afterMention })) {
+      return HEDGE_PATTERN.test(beforeDenial) ? 'mayContain' : 'absent';
+    }
   }
   return null;
 }
 
-export function classifyMention(text: string, { start, end }: TextSpan): Presence {
-  const sentencesBefore = text
-    .slice(Math.max(0, start - CONTEXT_LENGTH), start)
-    .split(SENTENCE_END_PATTERN);
-  const before = sentencesBefore[sentencesBefore.length - 1];
-  const [after] = text.slice(end, end + CONTEXT_LENGTH).split(SENTENCE_END_PATTERN);
+function splitSentences(text: string): string[] {
+  return text.replace(/[\u2010\u2011]/g, '-').split(SENTENCE_END_PATTERN);
+}
 
-  if (FREE_SUFFIX_PATTERN.test(after) || /\bnon[\s-]$/i.test(before)) return 'absent';
-  return classifyByCues(before) ?? (FREE_LIST_PATTERN.test(after) ? 'absent' : 'listed');
+export function classifyMention(text: string, { start, end }: TextSpan): Presence {
+  const before = splitSentences(text.slice(Math.max(0, start - CONTEXT_LENGTH), start)).pop() ?? '';
+  const [after] = splitSentences(text.slice(end, end + CONTEXT_LENGTH));
+  const claimedAbsence = HEDGE_PATTERN.test(before) ? 'mayContain' : 'absent';
+
+  if (DENIAL_SUFFIX_PATTERN.test(after) || /\bnon[\s-]$/i.test(before)) return claimedAbsence;
+  const isInFreeList = FREE_LIST_PATTERN.test(after);
+  return classifyByCues(before, after) ?? (isInFreeList ? claimedAbsence : 'listed');
 }

@@ -1,3 +1,6 @@
+import { SYNONYM_GROUPS } from './synonyms';
+import { getNameKey } from './words';
+
 /** Brands whose name a generic label lacks, with the active ingredients that define each. */
 export const INGREDIENTS_BY_BRAND: Record<string, string[]> = {
   Advil: ['ibuprofen'],
@@ -55,12 +58,49 @@ export const INGREDIENTS_BY_BRAND: Record<string, string[]> = {
   Zyrtec: ['cetirizine'],
 };
 
-/** Other often recorded substances, used only to suggest a spelling. */
-export const OTHER_COMMON_NAMES = `allopurinol almond amlodipine ampicillin aspartame benzocaine
-  cashew cefazolin cefdinir chlorhexidine clindamycin codeine doxycycline erythromycin fentanyl
-  gluten hazelnut heparin insulin iodine lisinopril losartan minocycline morphine mustard paraben
-  pecan prednisone prednisolone shrimp sorbitol sulfa sulfate sulfite sulfur tetracycline
-  vancomycin walnut lactase lactate shellac`.split(/\s+/);
+const TREE_NUTS = [
+  'almond',
+  'Brazil nut',
+  'cashew',
+  'hazelnut',
+  'macadamia',
+  'pecan',
+  'pine nut',
+  'pistachio',
+  'walnut',
+];
+const SHELLFISH = ['clam', 'crab', 'krill', 'lobster', 'mussel', 'oyster', 'scallop', 'shrimp'];
+const FISH = ['anchovy', 'cod', 'mackerel', 'pollock', 'salmon', 'sardine', 'tilapia', 'tuna'];
+const MILK_PARTS = ['casein', 'lactose', 'whey'];
+
+/** Foods that a label may list only by these other names. They are offered on entry, never inferred. */
+export const NAMES_BY_FOOD_GROUP: Record<string, string[]> = {
+  "cow's milk": MILK_PARTS,
+  dairy: MILK_PARTS,
+  fish: FISH,
+  gluten: ['barley', 'rye', 'wheat'],
+  milk: MILK_PARTS,
+  nuts: ['peanut', ...TREE_NUTS],
+  seafood: ['fish', 'shellfish', ...FISH, ...SHELLFISH],
+  shellfish: SHELLFISH,
+  'tree nuts': TREE_NUTS,
+};
+
+/** Other often recorded substances, and the ingredients whose spelling is close to theirs. */
+const OTHER_COMMON_NAMES =
+  `allopurinol amlodipine ampicillin aspartame benzocaine cefazolin cefdinir
+  chlorhexidine clindamycin codeine doxycycline erythromycin fentanyl heparin insulin inulin iodine
+  lactase lactate lactone lisinopril losartan minocycline morphine mustard paraben prednisone
+  prednisolone shellac sorbitan sorbitol sulfa sulfate sulfide sulfite sulfur tetracycline
+  vancomycin`.split(/\s+/);
+
+export const KNOWN_NAMES_BY_KEY = new Map(
+  [
+    ...Object.entries({ ...INGREDIENTS_BY_BRAND, ...NAMES_BY_FOOD_GROUP }).flat(2),
+    ...SYNONYM_GROUPS.flat(),
+    ...OTHER_COMMON_NAMES,
+  ].map((name) => [getNameKey(name), name]),
+);
 
 /** Groups of medicines. Labels do not list a group as an ingredient, so it rarely matches. */
 export const DRUG_CLASS_PATTERN =

@@ -1,3 +1,4 @@
+import { DYE_COLORS } from './dyes';
 import { getNameKey } from './words';
 
 /** Each row names one substance. Related substances and drug classes do not belong here. */
@@ -5,11 +6,16 @@ export const SYNONYM_GROUPS = [
   ['acetaminophen', 'paracetamol', 'APAP'],
   ['albuterol', 'salbutamol'],
   ['aspirin', 'acetylsalicylic acid'],
+  ['beef', 'bovine'],
+  ['beeswax', 'bees wax', 'cera alba'],
   ['carmine', 'cochineal'],
   ['cephalexin', 'cefalexin'],
   ['coconut', 'Cocos nucifera'],
   ['corn', 'maize', 'cornstarch', 'Zea mays'],
   ['epinephrine', 'adrenaline'],
+  ['ethanol', 'ethyl alcohol'],
+  ['folic acid', 'folate', 'vitamin B9'],
+  ['fragrance', 'perfume', 'parfum'],
   ['gelatin', 'gelatine'],
   ['hydrochlorothiazide', 'HCTZ'],
   ['lactose', 'milk sugar'],
@@ -18,15 +24,24 @@ export const SYNONYM_GROUPS = [
   ['lidocaine', 'lignocaine'],
   ['milk', 'dairy', 'cow milk', "cow's milk"],
   ['monosodium glutamate', 'MSG'],
+  ['niacin', 'nicotinic acid', 'vitamin B3'],
   ['peanut', 'groundnut', 'arachis'],
   ['penicillin', 'PCN'],
   ['polyethylene glycol', 'macrogol', 'PEG'],
   ['polysorbate 80', 'Tween 80'],
+  ['pork', 'porcine'],
   ['povidone', 'polyvinylpyrrolidone', 'PVP'],
   ['sesame', 'Sesamum indicum'],
   ['shellfish', 'crustacean'],
   ['soy', 'soya', 'soybean', 'soyabean', 'Glycine max', 'Glycine soja'],
   ['talc', 'talcum'],
+  ['vitamin B1', 'thiamine', 'thiamin'],
+  ['vitamin B2', 'riboflavin'],
+  ['vitamin B6', 'pyridoxine'],
+  ['vitamin B12', 'B12', 'cobalamin', 'cyanocobalamin', 'methylcobalamin'],
+  ['vitamin C', 'ascorbic acid'],
+  ['vitamin D3', 'cholecalciferol'],
+  ['vitamin E', 'tocopherol', 'tocopheryl'],
   ['wheat', 'Triticum'],
   ['Blue 1', 'Brilliant Blue'],
   ['Blue 2', 'Indigo Carmine', 'indigotine'],
@@ -37,11 +52,22 @@ export const SYNONYM_GROUPS = [
   ['Yellow 10', 'Quinoline Yellow'],
 ];
 
-const groupsByNameKey = new Map(
-  SYNONYM_GROUPS.flatMap((group) => group.map((name) => [getNameKey(name), group] as const)),
-);
+function listDyeNames(color: string): string[] {
+  const dyeGroups = SYNONYM_GROUPS.filter(([name]) => name.toLowerCase().startsWith(`${color} `));
+  const pigments = ['iron oxide', 'ferric oxide'].flatMap((oxide) => [
+    `${color} ${oxide}`,
+    `${oxide} ${color}`,
+  ]);
+  return [`${color} dye`, ...dyeGroups.flat(), ...pigments];
+}
+
+const synonymsByNameKey = new Map([
+  ...SYNONYM_GROUPS.flatMap((group) => group.map((name) => [getNameKey(name), group] as const)),
+  ...DYE_COLORS.map((color) => [`${color}dye`, listDyeNames(color)] as const),
+  ['dye', ['artificial color', ...DYE_COLORS.flatMap(listDyeNames)]],
+]);
 
 /** Returns `name` and the other names of the same substance. */
 export function getSynonyms(name: string): string[] {
-  return [name, ...(groupsByNameKey.get(getNameKey(name)) ?? [])];
+  return [name, ...(synonymsByNameKey.get(getNameKey(name)) ?? [])];
 }

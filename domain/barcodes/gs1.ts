@@ -2,7 +2,7 @@ import type { PackageDetails } from '@/domain/items/item';
 import type { LocalDate } from '@/domain/wallClock';
 
 const GROUP_SEPARATOR = '\x1d';
-const MAX_LOT_LENGTH = 20;
+const MAX_GS1_LOT_LENGTH = 20;
 
 const GTIN_IDENTIFIER = '01';
 const LOT_IDENTIFIER = '10';
@@ -62,7 +62,7 @@ export function parseGs1Fields(text: string): Gs1Fields | null {
   return {
     gtin,
     // A longer value has lost its separator and runs into the next element.
-    lot: lot !== '' && lot.length <= MAX_LOT_LENGTH ? lot : null,
+    lot: lot !== '' && lot.length <= MAX_GS1_LOT_LENGTH ? lot : null,
     expiryDate: parseExpiryDate(getValue(EXPIRY_IDENTIFIER)),
   };
 }

@@ -9,7 +9,7 @@ import {
   type RecallCheck,
   type RecallFinding,
 } from './recallFinding';
-import { findRepeatedIngredients, type RepeatedIngredient } from './repeatedIngredients';
+import { findRepeatedIngredients, type RepeatedIngredients } from './repeatedIngredients';
 
 export interface CabinetRecords {
   items: Item[];
@@ -23,7 +23,7 @@ export interface ItemFindings {
   label: LabelSummary | null;
   allergy: AllergyFinding;
   recall: RecallFinding;
-  repeatedIngredients: RepeatedIngredient[];
+  repeatedIngredients: RepeatedIngredients[];
   isExpired: boolean;
 }
 
@@ -54,11 +54,23 @@ export function getCabinetFindings(records: CabinetRecords, today: LocalDate): I
   });
 }
 
-export function countConcerns({ allergy, recall, isExpired }: ItemFindings): number {
+/** Compares `label` with the Cabinet, apart from its own item or, without one, items with that label. */
+export function findRepeatsInCabinet(
+  label: LabelSummary,
+  itemId: string | undefined,
+  cabinet: ItemFindings[],
+): RepeatedIngredients[] {
+  const otherItems = cabinet
+    .filter(({ item }) => (itemId ? item.id !== itemId : item.labelRecordId !== label.id))
+    .map((findings) => ({ name: findings.item.name, label: findings.label }));
+  return findRepeatedIngredients([{ name: label.productName, label }, ...otherItems])[0];
+}
+
+function countConcerns({ allergy, recall, isExpired }: ItemFindings): number {
   return [allergy.status === 'match', recall.status === 'found', isExpired].filter(Boolean).length;
 }
 
-export function countUncheckedFindings({ allergy, recall }: ItemFindings): number {
+function countUncheckedFindings({ allergy, recall }: ItemFindings): number {
   return [allergy.status === 'notChecked', recall.failure !== null].filter(Boolean).length;
 }
 
@@ -67,13 +79,13 @@ export interface FindingsSummary {
   uncheckedCount: number;
 }
 
-/** Items that share an ingredient count as one concern, not one each. */
+/** Items that share ingredients count as one concern, not one each. */
 export function summarizeFindings(findings: ItemFindings[]): FindingsSummary {
   const sumOver = (count: (itemFindings: ItemFindings) => number) =>
     findings.reduce((sum, itemFindings) => sum + count(itemFindings), 0);
   const repeatedNames = new Set(
     findings.flatMap(({ repeatedIngredients }) =>
-      repeatedIngredients.map(({ ingredient }) => ingredient),
+      repeatedIngredients.map(({ ingredients }) => ingredients.join()),
     ),
   );
   return {
@@ -82,14 +94,13 @@ export function summarizeFindings(findings: ItemFindings[]): FindingsSummary {
   };
 }
 
+function getUrgencyRank(findings: ItemFindings): number {
+  if (countConcerns(findings) > 0) return 0;
+  if (findings.repeatedIngredients.length > 0) return 1;
+  return countUncheckedFindings(findings) > 0 ? 2 : 3;
+}
+
 /** Items with a concern come first, then those with a check that could not be done. */
 export function sortByUrgency(findings: ItemFindings[]): ItemFindings[] {
-  const getRank = (itemFindings: ItemFindings) =>
-    [
-      countConcerns(itemFindings) > 0,
-      itemFindings.repeatedIngredients.length > 0,
-      countUncheckedFindings(itemFindings) > 0,
-      true,
-    ].indexOf(true);
-  return [...findings].sort((first, second) => getRank(first) - getRank(second));
+  return [...findings].sort((first, second) => getUrgencyRank(first) - getUrgencyRank(second));
 }

@@ -10,6 +10,7 @@ export const RECALL_FAILURES = [
   'labelUnavailable',
   'incompleteData',
   'noIdentifiers',
+  'notStored',
 ] as const;
 
 export type RecallFailure = (typeof RECALL_FAILURES)[number];
@@ -35,7 +36,7 @@ export interface RecallFinding extends Pick<RecallCheck, 'dataDate' | 'checkedAt
 }
 
 /** A failed attempt keeps the recalls found before, so that a finding never disappears unseen. */
-export function recordRecallFailure(
+export function createFailedCheck(
   labelRecordId: string,
   failure: RecallFailure,
   previous?: RecallCheck,
@@ -43,17 +44,13 @@ export function recordRecallFailure(
   return { labelRecordId, recalls: [], dataDate: null, checkedAt: null, ...previous, failure };
 }
 
-export function recordRecallResult(
+export function createCheckFromResult(
   result: RecallCheckResult,
   now: Date,
   previous?: RecallCheck,
 ): RecallCheck {
   if (result.status === 'notChecked') {
-    return recordRecallFailure(
-      result.id,
-      result.notCheckedReason ?? 'providerUnavailable',
-      previous,
-    );
+    return createFailedCheck(result.id, result.notCheckedReason ?? 'providerUnavailable', previous);
   }
   const { id, recalls, dataDate } = result;
   return { labelRecordId: id, recalls, dataDate, checkedAt: now, failure: null };

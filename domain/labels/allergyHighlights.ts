@@ -1,6 +1,6 @@
-import { getSearchTerms } from '@/domain/allergies/allergyTerms';
-import { classifyMention } from '@/domain/allergies/classifyMention';
-import { createMentionFinder } from '@/domain/allergies/findMentions';
+import { checkAllergies } from '@/domain/allergies/checkAllergies';
+import { createSubstanceFinder, getSubstances } from '@/domain/allergies/substances';
+import type { LabelSummary } from '@/domain/label';
 
 interface TextSegment {
   text: string;
@@ -11,11 +11,10 @@ export type Highlighter = (text: string) => TextSegment[];
 
 /** Marks each mention of one of `allergyNames`, except in an absence claim such as "lactose-free". */
 export function createAllergyHighlighter(allergyNames: string[]): Highlighter {
-  const terms = allergyNames.flatMap((name) => getSearchTerms(name).flat());
+  const substances = allergyNames.flatMap(getSubstances);
   return (text) => {
-    const spans = terms
-      .flatMap(createMentionFinder(text))
-      .filter((span) => classifyMention(text, span) !== 'absent')
+    const spans = substances
+      .flatMap(createSubstanceFinder(text))
       .sort((first, second) => first.start - second.start);
     const segments: TextSegment[] = [];
     let offset = 0;
@@ -31,4 +30,11 @@ export function createAllergyHighlighter(allergyNames: string[]): Highlighter {
     segments.push({ text: text.slice(offset), isHighlighted: false });
     return segments.filter((segment) => segment.text !== '');
   };
+}
+
+export function listMatchingIngredients(allergyNames: string[], label: LabelSummary): string[] {
+  const finding = checkAllergies(allergyNames, { label });
+  const matches = finding.status === 'match' ? finding.matches : [];
+  const listedMatches = matches.filter(({ basis }) => basis === 'listed');
+  return [...new Set(listedMatches.map(({ ingredient }) => ingredient))];
 }

@@ -1,3 +1,4 @@
+import { abbreviateList } from '@/domain/abbreviateList';
 import type { Candidate, LabelSource, ProductKind } from '@/domain/label';
 
 export const KIND_NAMES: Record<ProductKind, string> = { drug: 'Drug', supplement: 'Supplement' };
@@ -6,6 +7,11 @@ export const SOURCE_NAMES: Record<LabelSource, { short: string; full: string }> 
   drugLabel: { short: 'FDA label', full: 'U.S. FDA drug label (openFDA)' },
   supplementLabel: { short: 'NIH label', full: 'NIH Dietary Supplement Label Database' },
 };
+
+/** A homeopathic product's generic name can list dozens of ingredients. */
+const MAX_GENERIC_NAME_COUNT = 3;
+/** The no-break space keeps the dot from starting a wrapped line. */
+const DETAIL_SEPARATOR = '\u00A0· ';
 
 type DescribedFields = Pick<
   Candidate,
@@ -18,8 +24,8 @@ export function describeProduct(product: DescribedFields): string[] {
   const isGenericNameNew =
     !!genericName && !productName.toLowerCase().includes(genericName.toLowerCase());
   return [
-    isGenericNameNew ? genericName : '',
-    [strength, form].filter(Boolean).join(' · '),
+    isGenericNameNew ? abbreviateList(genericName.split(', '), MAX_GENERIC_NAME_COUNT) : '',
+    [strength, form].filter(Boolean).join(DETAIL_SEPARATOR),
     maker ?? 'Maker not listed',
   ].filter(Boolean);
 }

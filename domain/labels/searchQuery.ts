@@ -1,10 +1,12 @@
+import { collapseWhitespace } from '@/domain/collapseWhitespace';
+
 export const MAX_QUERY_LENGTH = 200;
 
 const MIN_NAME_LENGTH = 3;
 const MIN_CODE_DIGIT_COUNT = 8;
 
 export function normalizeQuery(text: string): string {
-  return text.trim().replace(/\s+/g, ' ').slice(0, MAX_QUERY_LENGTH);
+  return collapseWhitespace(text).slice(0, MAX_QUERY_LENGTH);
 }
 
 /** True for an NDC or a UPC, whole or partly typed. */

@@ -50,6 +50,16 @@ test('a list of allergies is split, corrected and extended with a brand’s ingr
   await expect(getButton(page, /^Remove /)).toHaveText([/penicillin/, /Advil/, /ibuprofen/]);
 });
 
+test('a food group is extended with the names that labels use', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Skip').click();
+  await getField(page, 'Allergy').fill('gluten');
+  await getButton(page, 'Add').click();
+  await getButton(page, 'Add them too').click();
+
+  await expect(getButton(page, /^Remove /)).toHaveText([/gluten/, /barley/, /rye/, /wheat/]);
+});
+
 test('deleting the active profile switches to the remaining one', async ({ page }) => {
   await completeOnboarding(page);
   await addProfile(page, { name: 'Mum' });

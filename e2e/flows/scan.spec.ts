@@ -15,6 +15,7 @@ import { chooseLibraryPhoto, stallRequests, takeLabelPhoto } from '../support/sc
 
 const ALLERGY_RELIEF_BARCODE = '036000291452';
 const UNLISTED_BARCODE = '075123400983';
+const ANTACID_DATA_MATRIX = '(01)00399001102968(21)SERIAL77(17)280200(10)A2291';
 
 function recordBarcodeRequests(page: Page) {
   const bodies: unknown[] = [];
@@ -82,19 +83,45 @@ test('a library photo with only a name lets the user pick the maker', async ({
   await expect(getText(page, /Brightwater/)).toBeVisible();
 });
 
-test('a DataMatrix sends only its GTIN, once, and its lot reaches the recall', async ({
+test('a DataMatrix sends nothing but one request with its GTIN', async ({
   page,
   setCameraPicture,
 }) => {
-  const text = '(01)00399001102968(21)SERIAL77(17)280200(10)A2291';
-  await setCameraPicture(await drawBarcode(text, 'DataMatrix'));
+  await setCameraPicture(await drawBarcode(ANTACID_DATA_MATRIX, 'DataMatrix'));
   await completeOnboarding(page);
   const requestBodies = recordBarcodeRequests(page);
   await openTab(page, 'Scan');
 
-  await expect(getText(page, /names your lot/)).toBeVisible();
-  await expect(getText(page, /Feb 29, 2028/)).toBeVisible();
+  await expect(getButton(page, 'Add to Cabinet')).toBeVisible();
   expect(requestBodies).toEqual([{ code: '00399001102968' }]);
+});
+
+test('the lot and expiry date of a DataMatrix reach the findings', async ({
+  page,
+  setCameraPicture,
+}) => {
+  await setCameraPicture(await drawBarcode(ANTACID_DATA_MATRIX, 'DataMatrix'));
+  await completeOnboarding(page);
+  await openTab(page, 'Scan');
+
+  await expect(getText(page, /^Found · names your lot$/)).toBeVisible();
+  await expect(getText(page, /Feb 29, 2028/)).toBeVisible();
+});
+
+test('the lot of an unknown DataMatrix reaches the editor without a link', async ({
+  page,
+  setCameraPicture,
+}) => {
+  await setCameraPicture(await drawBarcode(`(01)00${UNLISTED_BARCODE}(10)K77`, 'DataMatrix'));
+  await completeOnboarding(page);
+  await openTab(page, 'Scan');
+  await expect(getText(page, /^This barcode isn’t listed$/)).toBeVisible();
+  await getButton(page, 'Type a name').click();
+  await getField(page, 'Name or code').fill('Low Dose Aspirin');
+  await getCandidateRows(page, 'Low Dose Aspirin').click();
+  await getButton(page, 'Add to Cabinet').click();
+
+  await expect(getField(page, 'Lot number')).toHaveValue('K77');
 });
 
 test('a pharmacy’s own barcode is explained and not looked up', async ({

@@ -45,7 +45,12 @@ test('safety check of an empty Cabinet', async ({ page, saveScreenshot }) => {
 test('recall details', async ({ page, saveScreenshot }) => {
   await completeOnboarding(page);
   await openSampleLabel(page, 'Sample Antacid');
+  await getButton(page, 'See the recall and check your lot').waitFor();
+  await page.goto(`${page.url()}&lot=A2291&expiryDate=2027-01-31`);
+  await getText(page, /^Found · names your lot$/).waitFor();
+  await saveScreenshot('label-recalled-and-expired', { height: 1000 });
   await getButton(page, 'See the recall and check your lot').click();
+  await getField(page, 'Lot on your package').clear();
   await saveScreenshot('recall-details');
   await getField(page, 'Lot on your package').fill('A2291');
   await saveScreenshot('recall-lot-named');

@@ -10,15 +10,20 @@ const LABELS = {
   table: "Children's Ibuprofen",
   prescription: 'Metformin',
   supplement: 'Whey Protein',
+  facility: 'Fish Oil',
+  similar: 'Amoxicillin',
+  unchecked: 'Senna Laxative',
 };
 
 async function openLabel(page: Page, name: string) {
   await getField(page, 'Name or code').fill(name);
   await getCandidateRows(page, name).first().click();
-  await getText(page, /^(None found|Found|May be this product)$/).waitFor();
+  await getText(page, /^(None found|Found)$/).waitFor();
 }
 
-test.beforeEach(({ page }) => completeOnboarding(page, { allergies: ['lactose', 'milk'] }));
+test.beforeEach(({ page }) =>
+  completeOnboarding(page, { allergies: ['lactose', 'whey', 'soy', 'amoxicilline trihydrate'] }),
+);
 
 test('search', async ({ page, saveScreenshot }) => {
   await searchByName(page, 'ibuprofen');
@@ -39,6 +44,9 @@ test('search', async ({ page, saveScreenshot }) => {
   await field.fill('metformine');
   await getText(page, /Showing results for/).waitFor();
   await saveScreenshot('search-corrected');
+  await field.fill('acetaminophen #3');
+  await getText(page, /No exact match/).waitFor();
+  await saveScreenshot('search-unmatched-words');
   await field.fill('zzqqxx');
   await getText(page, 'No label has this name').waitFor();
   await saveScreenshot('search-empty');
@@ -53,6 +61,20 @@ test('search', async ({ page, saveScreenshot }) => {
   await field.fill('ibuprofen 200');
   await getText(page, 'This list is incomplete').waitFor();
   await saveScreenshot('search-incomplete');
+  await page.route('**/v1/identifications/name', (route) =>
+    route.fulfill({
+      status: 429,
+      headers: {
+        'Retry-After': '20',
+        'Access-Control-Allow-Origin': '*',
+        'Access-Control-Expose-Headers': 'Retry-After',
+      },
+      json: { code: 'rateLimited', message: 'Rate limit exceeded' },
+    }),
+  );
+  await field.fill('omeprazole');
+  await getText(page, 'Too many lookups').waitFor();
+  await saveScreenshot('search-rate-limited');
   await stallRequests(page, 'identifications/name');
   await field.fill('aspirin');
   await page.getByRole('progressbar').waitFor();
@@ -68,13 +90,13 @@ test('labels', async ({ page, context, saveScreenshot }) => {
     await getButton(page, 'Back').click();
   }
   await context.setOffline(true);
-  await getCandidateRows(page, LABELS.supplement).click();
+  await getCandidateRows(page, LABELS.unchecked).click();
   await getText(page, /Saved copy/).waitFor();
   await saveScreenshot('label-offline');
   await context.setOffline(false);
 
-  await page.goto('/search?query=Lisinopril');
-  await getCandidateRows(page, 'Lisinopril').first().click();
+  await page.goto('/search?query=Atorvastatin');
+  await getCandidateRows(page, 'Atorvastatin').first().click();
   await getButton(page, 'Ask Aura').waitFor();
   const url = new URL(page.url());
   url.searchParams.set('productName', LONG_NAME);
@@ -84,4 +106,8 @@ test('labels', async ({ page, context, saveScreenshot }) => {
   await page.goto('/label/supplementLabel/1');
   await getButton(page, 'Try again').waitFor();
   await saveScreenshot('label-error');
+  await stallRequests(page, 'labels/**');
+  await page.reload();
+  await page.getByRole('heading', { name: 'Label' }).waitFor();
+  await saveScreenshot('label-loading');
 });

@@ -20,6 +20,11 @@ test('tour and first profile', async ({ page, saveScreenshot }) => {
   await getField(page, 'Allergy').fill('sulfa, penicillin');
   await getButton(page, 'Add').click();
   await saveScreenshot('profile-split-question');
+  await getButton(page, 'Add separately').click();
+  await getButton(page, 'Remove penicillin').waitFor();
+  await getField(page, 'Allergy').fill('tree nuts');
+  await getButton(page, 'Add').click();
+  await saveScreenshot('profile-food-group-question');
 });
 
 test('people', async ({ page, saveScreenshot, hasLargestText }) => {

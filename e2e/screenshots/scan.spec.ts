@@ -5,7 +5,8 @@ import { drawBarcode, drawLabel, IBUPROFEN_LABEL } from '../support/packagePictu
 import { stallRequests, takeLabelPhoto } from '../support/scanSteps';
 
 test('label photo', async ({ page, setCameraPicture, saveScreenshot }) => {
-  await setCameraPicture(drawLabel(IBUPROFEN_LABEL));
+  // The browser mirrors its camera preview, but not the photo.
+  await setCameraPicture(`${drawLabel(IBUPROFEN_LABEL)}<style>div{scale:-1 1}</style>`);
   await completeOnboarding(page);
   await openTab(page, 'Scan');
   await getButton(page, 'Turn the light on').waitFor();
@@ -13,6 +14,9 @@ test('label photo', async ({ page, setCameraPicture, saveScreenshot }) => {
   await page.getByRole('radio', { name: 'Label' }).click();
   await getButton(page, 'Turn the light on').click();
   await saveScreenshot('scan-label');
+  await openTab(page, 'Cabinet');
+  await setCameraPicture(drawLabel(IBUPROFEN_LABEL));
+  await openTab(page, 'Scan');
   await takeLabelPhoto(page);
   await saveScreenshot('scan-preview');
   await getButton(page, 'Use this photo').click();
@@ -27,9 +31,13 @@ test('label photo', async ({ page, setCameraPicture, saveScreenshot }) => {
   await saveScreenshot('scan-not-sure');
 
   await getButton(page, 'Take another photo').click();
-  await stallRequests(page, 'identifications/photo');
+  await page.route('**/v1/identifications/photo', (route) => route.abort());
   await takeLabelPhoto(page);
   await getButton(page, 'Use this photo').click();
+  await getButton(page, 'Back to Scan').waitFor();
+  await saveScreenshot('scan-failed');
+  await stallRequests(page, 'identifications/photo');
+  await getButton(page, 'Try again').click();
   await saveScreenshot('scan-progress');
 });
 

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Identification } from '@/services/api';
 
 import { getButton, getField, openTab } from './appSteps';
+import { openCabinet, saveEditor } from './itemSteps';
 
 export async function searchByName(page: Page, query: string) {
   await openTab(page, 'Scan');
@@ -20,6 +21,14 @@ export async function openSampleLabel(page: Page, name: string) {
   await searchByName(page, name);
   await getCandidateRows(page, name).first().click();
   await expect(getButton(page, 'Ask Aura')).toBeVisible();
+}
+
+/** From a tab, adds a sample product as an as-needed item. Ends on the Cabinet. */
+export async function addSampleItem(page: Page, name: string) {
+  await openSampleLabel(page, name);
+  await getButton(page, 'Add to Cabinet').click();
+  await saveEditor(page, { isAsNeeded: true });
+  await openCabinet(page);
 }
 
 /** The sample records fill no more than one page, so this repeats a search's first row. */

@@ -31,7 +31,7 @@ export function useRecallCheck(label: LabelReference): RecallCheckState {
   const check = run.data ?? stored.data ?? undefined;
   return {
     // An outcome that could not be stored must not leave an old "None found" standing.
-    check: check && run.isError ? { ...check, failure: 'incompleteData' } : check,
+    check: check && run.isError ? { ...check, failure: 'notStored' } : check,
     isChecking: run.isFetching,
     checkAgain: () => void run.refetch(),
   };

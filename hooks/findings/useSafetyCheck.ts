@@ -18,7 +18,11 @@ interface SafetyCheckState {
 export function useSafetyCheck(): SafetyCheckState {
   const services = useServices();
   const profileId = useProfiles().activeProfile.id;
-  const [progress, setProgress] = useState({ completedStepCount: 0, stepCount: 0 });
+  const [progress, setProgress] = useState<SafetyCheckProgress>({
+    stage: 'labels',
+    completedStepCount: 0,
+    stepCount: 0,
+  });
   const run = useQuery({
     queryKey: ['safetyCheck', profileId],
     queryFn: () => runSafetyCheck(services, profileId, setProgress),

@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { ScannedBarcode } from '@/domain/barcodes/parseBarcode';
-import type { LabelSource } from '@/domain/label';
+import type { LabelReference, LabelSource } from '@/domain/label';
 import type { Product } from '@/domain/labels/productIdentity';
 
 /** What Scan or the item editor hands on through Search to Result. */
@@ -50,6 +50,11 @@ export function getLabelHref(
     form: form ?? undefined,
   };
   return { pathname: '/label/[source]/[id]', params };
+}
+
+/** Opens a label that no lookup led to, such as that of the Cabinet item `itemId`. */
+export function getStoredLabelHref({ source, id }: LabelReference, itemId?: string): Href {
+  return { pathname: '/label/[source]/[id]', params: { source, id, itemId } };
 }
 
 export function getSearchHref(context: LookupContext, query?: string): Href {

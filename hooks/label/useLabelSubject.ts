@@ -44,15 +44,12 @@ export function useLabelSubject(
   if (!label || !data) return null;
 
   const { item, profileItems, linkedProduct } = data;
-  const isBarcodeLinked = linkedProduct?.id === label.id;
-  // The lot of an unknown barcode belongs to this label only after the user has said so.
-  const scannedPackage = unknownGtin && !isBarcodeLinked ? {} : params;
-  const { lot = null, expiryDate = null }: Partial<PackageDetails> = item ?? scannedPackage;
+  const { lot = null, expiryDate = null }: Partial<PackageDetails> = item ?? params;
   const cabinetItems = item ? [item] : profileItems;
   return {
     product: getProduct(label, params),
     packageDetails: { lot, expiryDate },
-    isBarcodeLinked,
+    isBarcodeLinked: linkedProduct?.id === label.id,
     item,
     cabinetItem: cabinetItems.find(({ labelRecordId }) => labelRecordId === label.id) ?? null,
   };

@@ -1,6 +1,7 @@
-import { type PermissionStatus, useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { type PermissionResponse, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { Platform } from 'react-native';
+
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 
 interface CameraAccess {
   /** Null until the phone has answered. */
@@ -8,16 +9,19 @@ interface CameraAccess {
   requestAccess(): void;
 }
 
+/** Android reports an expired "Only this time" grant as denied, although it can prompt again. */
+function getEffectiveStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+  const canPromptAgain =
+    Platform.OS === 'android' && status === PermissionStatus.DENIED && canAskAgain;
+  return canPromptAgain ? PermissionStatus.UNDETERMINED : status;
+}
+
 /** Reads the permission again on foreground, since the user may come back from Settings. */
 export function useCameraAccess(): CameraAccess {
   const [permission, requestPermission, getPermission] = useCameraPermissions();
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void getPermission();
-    });
-    return () => subscription.remove();
-  }, [getPermission]);
-
-  return { status: permission?.status ?? null, requestAccess: () => void requestPermission() };
+  useForegroundEffect(getPermission);
+  return {
+    status: permission && getEffectiveStatus(permission),
+    requestAccess: () => void requestPermission(),
+  };
 }

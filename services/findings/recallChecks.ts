@@ -2,8 +2,8 @@ import { selectRecallChecks, upsertRecallCheck } from '@/db/recallCheckRepositor
 import {
   type RecallCheck,
   type RecallFailure,
-  recordRecallFailure,
-  recordRecallResult,
+  createFailedCheck,
+  createCheckFromResult,
 } from '@/domain/findings/recallFinding';
 import type { LabelReference, RecallCheckResult } from '@/domain/label';
 import { checkRecalls } from '@/services/api';
@@ -49,8 +49,8 @@ export async function runRecallChecks(services: Services, labels: LabelReference
       await upsertRecallCheck(
         connection,
         result
-          ? recordRecallResult(result, services.clock.getNow(), previous)
-          : recordRecallFailure(id, failure, previous),
+          ? createCheckFromResult(result, services.clock.getNow(), previous)
+          : createFailedCheck(id, failure, previous),
       );
     }
   });

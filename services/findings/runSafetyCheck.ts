@@ -9,6 +9,7 @@ import { runRecallChecks } from './recallChecks';
 const BATCH_SIZE = 20;
 
 export interface SafetyCheckProgress {
+  stage: 'labels' | 'recalls';
   completedStepCount: number;
   stepCount: number;
 }
@@ -28,14 +29,14 @@ export async function runSafetyCheck(
   const labels = [...(await loadCabinetRecords(services, profileId)).labels.values()];
   const staleLabelIds: string[] = [];
   let completedStepCount = 0;
-  const reportSteps = (count: number) => {
+  const reportSteps = (stage: SafetyCheckProgress['stage'], count: number) => {
     completedStepCount += count;
-    onProgress({ completedStepCount, stepCount: 2 * labels.length });
+    onProgress({ stage, completedStepCount, stepCount: 2 * labels.length });
   };
 
-  reportSteps(0);
   for (let start = 0; start < labels.length; start += BATCH_SIZE) {
     const batch = labels.slice(start, start + BATCH_SIZE);
+    reportSteps('labels', 0);
     await Promise.all(
       batch.map(async (label) => {
         try {
@@ -44,11 +45,12 @@ export async function runSafetyCheck(
           if (!(error instanceof ApiError)) throw error;
           staleLabelIds.push(label.id);
         }
-        reportSteps(1);
+        reportSteps('labels', 1);
       }),
     );
+    reportSteps('recalls', 0);
     await runRecallChecks(services, batch);
-    reportSteps(batch.length);
+    reportSteps('recalls', batch.length);
   }
   return { finishedAt: services.clock.getNow(), staleLabelIds };
 }

@@ -11,23 +11,22 @@ export async function loadAllergyNames(
   return allergies.map(({ name }) => name);
 }
 
-/** Returns the operation that inserts `names`, for use inside a write. */
-export function createAllergyWriter(
+/** For use inside a write. */
+export async function insertAllergies(
   { createId }: Services,
+  connection: Connection,
   profileId: string,
   names: string[],
-): (connection: Connection) => Promise<void> {
-  return async (connection) => {
-    for (const typedName of names) {
-      const name = allergyNameSchema.parse(typedName);
-      await insertAllergy(connection, {
-        id: createId(),
-        profileId,
-        name,
-        normalized: normalizeAllergyName(name),
-      });
-    }
-  };
+): Promise<void> {
+  for (const typedName of names) {
+    const name = allergyNameSchema.parse(typedName);
+    await insertAllergy(connection, {
+      id: createId(),
+      profileId,
+      name,
+      normalized: normalizeAllergyName(name),
+    });
+  }
 }
 
 export function addAllergies(
@@ -35,7 +34,9 @@ export function addAllergies(
   profileId: string,
   names: string[],
 ): Promise<void> {
-  return services.database.write(createAllergyWriter(services, profileId, names));
+  return services.database.write((connection) =>
+    insertAllergies(services, connection, profileId, names),
+  );
 }
 
 export function removeAllergy(

@@ -7,7 +7,7 @@ import {
 import { type Profile, type ProfileDetails, profileDetailsSchema } from '@/domain/profile';
 import type { Services } from '@/services/services';
 
-import { createAllergyWriter } from './allergies';
+import { insertAllergies } from './allergies';
 
 export function loadProfiles({ database }: Services): Promise<Profile[]> {
   return database.read(selectProfiles);
@@ -32,7 +32,7 @@ export function createProfile(
       createdAt: services.clock.getNow(),
     };
     await insertProfile(connection, profile);
-    await createAllergyWriter(services, profile.id, allergyNames)(connection);
+    await insertAllergies(services, connection, profile.id, allergyNames);
     return profile;
   });
 }

@@ -25,7 +25,7 @@ async function renderScan() {
     initialUrl: '/scan',
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await screen.findByText('It scans by itself', {}, WAIT_OPTIONS);
+  await screen.findByText('Aim at the barcode', {}, WAIT_OPTIONS);
   return services;
 }
 

@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 
 import { checkAllergies } from '@/domain/allergies/checkAllergies';
-import type { LabelRecord } from '@/domain/label';
 import { createLabel } from '@/test/support/createLabel';
-
-function findMatches(allergyName: string, overrides: Partial<LabelRecord>) {
-  const finding = checkAllergies([allergyName], {
-    label: createLabel({ ingredients: [], ...overrides }),
-  });
-  return finding.status === 'match' ? finding.matches : [];
-}
+import { findMatches } from '@/test/support/findAllergyMatches';
 
 function getStatementBasis(allergyName: string, statement: string) {
   return findMatches(allergyName, { ingredientStatements: [statement] })[0]?.basis;
@@ -88,6 +81,28 @@ describe('statements', () => {
     ['lactose', 'Tablets are made with or without lactose.'],
     ['soy', 'Contains no more than 2% of soy lecithin.'],
     ['peanut', 'Do not use if you are allergic to peanuts.'],
+    ['niacin', 'No Flush Niacin'],
+    ['niacin', 'Made with No-Flush Niacin'],
+    ['whey', 'Zero Sugar Whey'],
+    ['peanut', 'No Salt Added Peanut Butter'],
+    ['soy', 'Contains no gluten and is made with soy lecithin.'],
+    ['milk', 'Free of gluten; milk protein 2 g.'],
+    ['milk', 'Free of gluten - milk protein blend'],
+    ['soy', 'Contains no gluten, although soy lecithin is an emulsifier.'],
+    ['lactose', 'Does not contain gluten, lactose is present.'],
+    ['milk', 'No allergens apart from milk.'],
+    ['milk', 'Free of all allergens with the exception of milk.'],
+    ['lactose', 'Does not contain more than 5 mg lactose.'],
+    ['lactose', 'Free of dyes* Lactose monohydrate 20 mg'],
+    ['lactose', 'Inactive ingredients: no added color, lactose, starch.'],
+    ['lactose', 'Inactive ingredients: flavor free of alcohol, lactose, starch.'],
+    ['lactose', 'Starch [free from gluten], lactose'],
+    ['lactose', 'Capsule without dye, lactose, talc'],
+    ['lactose', 'Lactose, starch and preservative-free water.'],
+    ['lactose', 'LACTOSE FREE FLOWING'],
+    ['milk', 'Milk and gluten-free oats'],
+    ['milk', 'Lactose-free milk'],
+    ['bacitracin', 'Free from Neomycin FIRST AID ANTIBIOTIC OINTMENT Bacitracin Zinc'],
   ])('%s is listed in "%s"', (allergyName, statement) => {
     expect(getStatementBasis(allergyName, statement)).toBe('listed');
   });
@@ -106,12 +121,35 @@ describe('statements', () => {
     ['latex', 'The stopper is not made with natural rubber latex.'],
     ['soy', 'Formulated to exclude: Wheat, soy protein and egg.'],
     ['fish', 'Free of milk, eggs, fish and tree nuts.'],
+    ['tree nuts', 'No peanuts or tree nuts.'],
+    ['soy', 'Free of:\r\nmilk,\r\nsoy'],
+    ['soy', 'Does not contain any of the following ingredients: milk, soy.'],
+    ['soy', 'Contains neither milk nor soy.'],
+    ['soy', 'No wheat, milk, soy.'],
+    ['soy', 'Soy-, egg- and dairy-free.'],
+    ['soy', 'Soy/Egg/Dairy Free'],
+    ['gluten', '100% gluten\u2011free formula'],
+    ['gluten', 'Gluten: None'],
+    ['latex', 'Natural rubber latex-free.'],
+    ['latex', 'Latex is not used in the stopper.'],
+    ['benzyl alcohol', 'Benzyl alcohol-free.'],
+    ['parabens', 'No methylparaben.'],
+    ['Red 3', 'The tablet is (FD&C Red Dye No. 3) free.'],
+    ['Yellow 5', 'Contains no FD&C Red No. 40 or FD&C Yellow No. 5.'],
+    ['peanut', 'Made in a facility that does not process peanuts.'],
   ])('%s is absent from "%s"', (allergyName, statement) => {
     expect(getStatementBasis(allergyName, statement)).toBeUndefined();
   });
 
-  test('"may contain" is reported as such', () => {
-    expect(getStatementBasis('milk', 'May contain milk.')).toBe('mayContain');
+  test.each([
+    'May contain milk.',
+    'This product is not milk-free.',
+    'Not free of milk.',
+    'Virtually milk free.',
+    '99% milk-free.',
+    'We cannot guarantee that it is free from soy or milk.',
+  ])('a possible presence is reported as such: "%s"', (statement) => {
+    expect(getStatementBasis('milk', statement)).toBe('mayContain');
   });
 
   test.each([

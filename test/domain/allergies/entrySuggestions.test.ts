@@ -2,6 +2,7 @@ import { allergyNameSchema } from '@/domain/allergies/allergy';
 import { splitAllergyList } from '@/domain/allergies/allergyTerms';
 import {
   getBrandIngredients,
+  getFoodGroupNames,
   isDrugClass,
   suggestSpelling,
 } from '@/domain/allergies/entrySuggestions';
@@ -30,6 +31,18 @@ test.each([
 
 test('a brand offers its active ingredient', () => {
   expect(getBrandIngredients('advil liqui-gels')).toEqual(['ibuprofen']);
+});
+
+test.each([
+  ['Tree nut allergy', 'almond'],
+  ['shell fish (hives)', 'shrimp'],
+  ["cow's milk protein", 'whey'],
+])('the food group "%s" offers %s', (text, expected) => {
+  expect(getFoodGroupNames(text)).toContain(expected);
+});
+
+test('a single food offers no other names', () => {
+  expect(getFoodGroupNames('milk thistle')).toEqual([]);
 });
 
 test('a drug class is told apart from a substance', () => {

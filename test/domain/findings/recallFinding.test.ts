@@ -1,13 +1,13 @@
 import {
   getRecallFinding,
-  recordRecallFailure,
-  recordRecallResult,
+  createFailedCheck,
+  createCheckFromResult,
 } from '@/domain/findings/recallFinding';
 import { createRecall, createRecallResult } from '@/test/support/createRecall';
 
 const NOW = new Date('2027-06-07T11:00:00Z');
-const openCheck = recordRecallResult(createRecallResult([createRecall()]), NOW);
-const terminatedCheck = recordRecallResult(
+const openCheck = createCheckFromResult(createRecallResult([createRecall()]), NOW);
+const terminatedCheck = createCheckFromResult(
   createRecallResult([createRecall({ isTerminated: true })]),
   NOW,
 );
@@ -31,7 +31,7 @@ test('a terminated recall is found when it names the lot', () => {
 });
 
 test('a failed re-check keeps the earlier recall with its date', () => {
-  const check = recordRecallFailure('label-1', 'offline', openCheck);
+  const check = createFailedCheck('label-1', 'offline', openCheck);
   expect(getRecallFinding(check, null)).toMatchObject({
     status: 'found',
     failure: 'offline',
@@ -40,10 +40,10 @@ test('a failed re-check keeps the earlier recall with its date', () => {
 });
 
 test('a failed re-check after none found is not checked', () => {
-  const check = recordRecallFailure(
+  const check = createFailedCheck(
     'label-1',
     'offline',
-    recordRecallResult(createRecallResult([]), NOW),
+    createCheckFromResult(createRecallResult([]), NOW),
   );
   expect(getRecallFinding(check, null).status).toBe('notChecked');
 });

@@ -23,7 +23,40 @@ test('two salts of one medicine are the same ingredient', () => {
     createProduct('Night Pain', 'Diphenhydramine Citrate'),
   ];
   expect(findRepeatedIngredients(products)[0]).toEqual([
-    { ingredient: 'Diphenhydramine', otherNames: ['Night Pain'] },
+    { ingredients: ['Diphenhydramine'], otherNames: ['Night Pain'] },
+  ]);
+});
+
+test.each([
+  ['Doxycycline Hyclate', 'Doxycycline Monohydrate'],
+  ['Calcium Carbonate', 'Calcium'],
+  ['Ferrous Sulfate', 'Iron'],
+  ['Vitamin D3', 'Vitamin D'],
+  ['Cholecalciferol', 'Vitamin D'],
+  ['organic Ginger root extract', 'Ginger'],
+  ['Paracetamol', 'Acetaminophen'],
+])('%s and %s are reported as one ingredient', (first, second) => {
+  const products = [createProduct('First', first), createProduct('Second', second)];
+  expect(findRepeatedIngredients(products)[0]).toMatchObject([
+    { ingredients: [expect.any(String)] },
+  ]);
+});
+
+test('two sodium salts are different ingredients', () => {
+  const products = [
+    createProduct('Saline', 'Sodium Chloride'),
+    createProduct('Enema', 'Sodium Phosphate'),
+  ];
+  expect(findRepeatedIngredients(products)).toEqual([[], []]);
+});
+
+test('ingredients that the same items share are one finding', () => {
+  const products = [
+    createProduct('Multi', 'Zinc', 'Biotin', 'Iodine'),
+    createProduct('Hair', 'Biotin', 'Zinc'),
+  ];
+  expect(findRepeatedIngredients(products)[0]).toEqual([
+    { ingredients: ['Zinc', 'Biotin'], otherNames: ['Hair'] },
   ]);
 });
 
@@ -41,6 +74,6 @@ test('an item with no label is compared by its name', () => {
     createProduct('Cold Relief', 'Acetaminophen'),
   ];
   expect(findRepeatedIngredients(products)[0]).toEqual([
-    { ingredient: 'Acetaminophen', otherNames: ['Cold Relief'] },
+    { ingredients: ['Acetaminophen'], otherNames: ['Cold Relief'] },
   ]);
 });
