@@ -1,7 +1,7 @@
-import { and, between, count, desc, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gte, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { StateCounts } from '@/domain/doses/course';
-import { type DoseEvent, OPEN_STATES } from '@/domain/doses/doseEvent';
+import { compareByTime, type DoseEvent, OPEN_STATES } from '@/domain/doses/doseEvent';
 import type { LocalDate, WallClock } from '@/domain/wallClock';
 
 import type { Connection } from './database';
@@ -60,18 +60,20 @@ export async function selectEventAt(
 }
 
 /** Returns the items' open events and all their events from `fromDate` on, in time order. */
-export function selectCurrentEvents(
+export async function selectCurrentEvents(
   connection: Connection,
   itemIds: string[],
   fromDate: LocalDate,
 ): Promise<DoseEvent[]> {
-  // Repeating the item condition lets SQLite use an index for each branch.
-  const hasItem = inArray(doseEvents.itemId, itemIds);
-  return connection
-    .select()
-    .from(doseEvents)
-    .where(or(and(hasItem, hasOpenState), and(hasItem, gte(doseEvents.date, fromDate))))
-    .orderBy(sql`${doseEvents.date} || ${doseEvents.time}`);
+  const selectWhere = (...conditions: SQL[]) =>
+    connection
+      .select()
+      .from(doseEvents)
+      .where(and(inArray(doseEvents.itemId, itemIds), ...conditions));
+  // The unary plus keeps SQLite from reading the whole history through the date index.
+  const olderEvents = await selectWhere(hasOpenState, sql`+${doseEvents.date} < ${fromDate}`);
+  const recentEvents = await selectWhere(gte(doseEvents.date, fromDate));
+  return [...olderEvents, ...recentEvents].sort(compareByTime);
 }
 
 /** Returns the open events of all profiles in a range of dates, in time order. */

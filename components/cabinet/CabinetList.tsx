@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { pageContent, spacing } from '@/constants/layout';
+import { groupItemsBySchedule } from '@/domain/items/groupItemsBySchedule';
 import { useCurrentDoses } from '@/hooks/cabinet/useCurrentDoses';
 import { useDeleteItem } from '@/hooks/cabinet/useDeleteItem';
 import type { ItemOverview } from '@/services/items/loadItems';
@@ -16,12 +17,12 @@ import { CurrentDoseRow } from './CurrentDoseRow';
 import { ItemCard } from './ItemCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
-function groupItems(items: ItemOverview[]) {
-  const current = items.filter(({ course }) => !course?.isFinished);
+function createSections(items: ItemOverview[]) {
+  const { scheduled, asNeeded, finished } = groupItemsBySchedule(items);
   return [
-    { key: 'Scheduled', data: current.filter(({ isAsNeeded }) => !isAsNeeded) },
-    { key: 'As needed', data: current.filter(({ isAsNeeded }) => isAsNeeded) },
-    { key: 'Finished courses', data: items.filter(({ course }) => course?.isFinished) },
+    { key: 'Scheduled', data: scheduled },
+    { key: 'As needed', data: asNeeded },
+    { key: 'Finished courses', data: finished },
   ].filter(({ data }) => data.length > 0);
 }
 
@@ -46,7 +47,7 @@ export function CabinetList({ items, onAdd }: { items: ItemOverview[]; onAdd(): 
   );
   return (
     <SectionList
-      sections={groupItems(items)}
+      sections={createSections(items)}
       keyExtractor={({ id }) => id}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
 import { isOpen } from '@/domain/doses/doseEvent';
 import type { CurrentDoses } from '@/hooks/cabinet/useCurrentDoses';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -35,11 +35,7 @@ export function CurrentDoseRow({ itemId, doses }: { itemId: string; doses: Curre
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    ...spreadRow,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopColor: colors.border,

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { useProductKinds } from '@/hooks/doses/useProductKinds';
-import { useFormatter, useWallClock } from '@/hooks/useClock';
+import { useWordingContext } from '@/hooks/doses/useWordingContext';
 import { useServices } from '@/hooks/useServices';
 import { useIsCompact } from '@/hooks/useTheme';
 import type { ItemOverview } from '@/services/items/loadItems';
@@ -29,7 +29,7 @@ interface ItemCardProps {
 export function ItemCard({ item, onDelete, children }: ItemCardProps) {
   const isCompact = useIsCompact();
   const timeZone = useServices().clock.getTimeZone();
-  const context = { formatter: useFormatter(), today: useWallClock().date };
+  const context = useWordingContext();
   const kind = useProductKinds().get(item.id);
   const { course, supply } = item;
   const isCurrent = !course?.isFinished;

@@ -21,7 +21,7 @@ export function SwipeToDelete({ name, onDelete, children }: SwipeToDeleteProps) 
   const [isOpen, setIsOpen] = useState(false);
 
   const renderAction = () => (
-    <View aria-hidden={!isOpen} style={styles.action}>
+    <View aria-hidden={!isOpen} collapsable={false} style={styles.action}>
       <Touchable aria-label={`Delete ${name}`} onPress={() => onDelete()} style={styles.button}>
         <Icon name="trash-outline" color={color} />
         <Text variant="smallStrong" color={color}>

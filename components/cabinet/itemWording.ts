@@ -1,14 +1,14 @@
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { CourseProgress } from '@/domain/doses/course';
+import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import { formatCount } from '@/domain/formatter';
 import {
   describeDay,
-  describeDoseTime,
+  describeLastDose,
   type WordingContext,
 } from '@/domain/items/describeDoseTime';
 import { describeDays, describeSchedule } from '@/domain/items/describeSchedule';
 import type { Supply } from '@/domain/items/supply';
-import { toWallClock } from '@/domain/wallClock';
 import type { ItemOverview } from '@/services/items/loadItems';
 
 /** More times than this are counted instead of listed. */
@@ -33,14 +33,13 @@ export function describeTiming(
   timeZone: string,
 ): string {
   if (!item.isAsNeeded) return summarizeSchedule(item, context);
-  if (!item.lastTakenAt) return 'No dose logged yet';
-  return `Last taken ${describeDoseTime(toWallClock(item.lastTakenAt, timeZone), context)}`;
+  return describeLastDose(item.lastTakenAt, timeZone, context);
 }
 
 /** Returns "7 of 21 doses taken · ends Jun 11". */
 export function describeCourse(course: CourseProgress, context: WordingContext): string {
-  const { takenCount, doseCount, endDate, isFinished } = course;
-  const progress = `${takenCount} of ${formatCount(doseCount, 'dose')} taken`;
+  const { endDate, isFinished } = course;
+  const progress = describeTakenCount(course);
   if (!endDate) return progress;
   const verb = isFinished && endDate <= context.today ? 'ended' : 'ends';
   const ending = `${verb} ${describeDay(endDate, context)}`.replaceAll(' ', NO_BREAK_SPACE);

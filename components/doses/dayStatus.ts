@@ -1,9 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
+import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { DayStatus, DaySummary } from '@/domain/doses/dose';
 import { formatCount } from '@/domain/formatter';
-
-import { describeTakenCount } from './doseWording';
 
 /** Each status has its own shape, so that colour is never the only signal. */
 export const DAY_STATUS_MARKS: Record<DayStatus, { icon: IconName; tone: Tone; label: string }> = {

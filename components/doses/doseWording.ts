@@ -1,6 +1,6 @@
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { Dose } from '@/domain/doses/dose';
-import { formatCount, type Formatter } from '@/domain/formatter';
+import type { Formatter } from '@/domain/formatter';
 
 export function getStateBadge(dose: Dose): BadgeProps {
   if (dose.state === 'taken') return { label: 'Taken', tone: 'success', icon: 'checkmark' };
@@ -37,10 +37,6 @@ export function describeTakenAt(dose: Dose, formatter: Formatter): string {
   const date = formatter.formatInstantDate(dose.actedAt, 'monthDay');
   const isSameDate = date === formatter.formatDate(dose.date, 'monthDay');
   return isSameDate ? `at ${time}` : `${date}, ${time}`;
-}
-
-export function describeTakenCount(counts: { takenCount: number; doseCount: number }): string {
-  return `${counts.takenCount} of ${formatCount(counts.doseCount, 'dose')} taken`;
 }
 
 export function getTakeAllLabel(doseCount: number): string {

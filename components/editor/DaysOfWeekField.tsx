@@ -26,8 +26,9 @@ export function DaysOfWeekField() {
   const summary = describeDays(useDraftSchedule(), formatter);
 
   function toggleDay(toggledDay: number): void {
+    const otherDays = field.value.filter((day) => day !== toggledDay);
     field.onChange(
-      ALL_DAYS_OF_WEEK.filter((day) => field.value.includes(day) !== (day === toggledDay)),
+      field.value.includes(toggledDay) ? otherDays : [...otherDays, toggledDay].sort(),
     );
   }
 

@@ -12,7 +12,8 @@ import { addDays, type LocalDate } from '@/domain/wallClock';
 import { useDraftSchedule, useItemFormContext } from '@/hooks/editor/useItemForm';
 import { useWallClock } from '@/hooks/useClock';
 
-import { FieldAnchor, ItemTextField } from './FieldAnchor';
+import { FieldAnchor } from './FieldAnchor';
+import { ItemTextField } from './ItemTextField';
 
 const DURATION_OPTIONS: { label: string; value: Duration }[] = [
   { label: 'Ongoing', value: 'ongoing' },

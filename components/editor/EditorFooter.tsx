@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { formatCount } from '@/domain/formatter';
 import { describeDoseTime, type WordingContext } from '@/domain/items/describeDoseTime';
+import { useWordingContext } from '@/hooks/doses/useWordingContext';
 import { useDraftSchedule } from '@/hooks/editor/useItemForm';
-import { useFormatter, useWallClock } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsCompact } from '@/hooks/useTheme';
 import { previewSchedule, type SchedulePreview } from '@/services/items/previewSchedule';
@@ -36,7 +36,7 @@ interface EditorFooterProps {
 
 export function EditorFooter({ itemId, isSaving, onSave }: EditorFooterProps) {
   const schedule = useDraftSchedule();
-  const context = { formatter: useFormatter(), today: useWallClock().date };
+  const context = useWordingContext();
   const isCompact = useIsCompact();
   const { data: preview } = useDatabaseQuery(
     // A query key is hashed as JSON, which writes an invalid count (NaN) like an unused one (null).

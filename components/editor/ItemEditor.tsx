@@ -16,7 +16,7 @@ import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 import { DurationSection } from './DurationSection';
 import { EditorFindings } from './EditorFindings';
 import { EditorFooter } from './EditorFooter';
-import { ItemTextField } from './FieldAnchor';
+import { ItemTextField } from './ItemTextField';
 import { LabelLinkRow } from './LabelLinkRow';
 import { NameField } from './NameField';
 import { OwnerRow } from './OwnerRow';

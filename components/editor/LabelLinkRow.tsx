@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
 import type { Item } from '@/domain/items/item';
 import type { LabelSummary } from '@/domain/label';
 import { SOURCE_NAMES } from '@/domain/labels/describeProduct';
@@ -51,10 +51,7 @@ export function LabelLinkRow({ item, label, onUnlink }: LabelLinkRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...spreadRow,
     gap: spacing.md,
   },
   links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xl },

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';
 import { useIsCompact } from '@/hooks/useTheme';
 
-import { ItemTextField } from './FieldAnchor';
+import { ItemTextField } from './ItemTextField';
 
 const MIN_HEIGHT = 52;
 /** Centres one line in `MIN_HEIGHT`, since multiline text starts at the top. */

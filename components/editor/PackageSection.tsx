@@ -6,7 +6,8 @@ import { GroupCaption } from '@/components/ui/SectionHeading';
 import { TextLink } from '@/components/ui/TextLink';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';
 
-import { FieldAnchor, ItemTextField } from './FieldAnchor';
+import { FieldAnchor } from './FieldAnchor';
+import { ItemTextField } from './ItemTextField';
 
 export function PackageSection() {
   const { control } = useItemFormContext();

@@ -9,7 +9,7 @@ import type { Frequency } from '@/domain/items/itemForm';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';
 
 import { DaysOfWeekField } from './DaysOfWeekField';
-import { ItemTextField } from './FieldAnchor';
+import { ItemTextField } from './ItemTextField';
 import { TimesField } from './TimesField';
 
 const FREQUENCY_OPTIONS: { label: string; value: Frequency }[] = [

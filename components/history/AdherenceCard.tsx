@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeTakenCount, joinDetails } from '@/components/doses/doseWording';
+import { joinDetails } from '@/components/doses/doseWording';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { LocalDate } from '@/domain/wallClock';
 import { useAdherence } from '@/hooks/history/useHistory';
-import type { TakenShare } from '@/services/doses/loadHistory';
+import type { Adherence } from '@/services/doses/loadAdherence';
 
-import { ShareRing } from './ShareRing';
+import { AdherenceRing } from './AdherenceRing';
 
 interface AdherenceCardProps {
   title: string;
@@ -18,7 +19,7 @@ interface AdherenceCardProps {
   to: LocalDate;
 }
 
-function describeUntakenDoses({ missedCount, skippedCount }: TakenShare): string {
+function describeUntakenDoses({ missedCount, skippedCount }: Adherence): string {
   return joinDetails(
     missedCount > 0 ? `${missedCount} missed` : '',
     skippedCount > 0 ? `${skippedCount} skipped` : '',
@@ -29,19 +30,19 @@ function describeUntakenDoses({ missedCount, skippedCount }: TakenShare): string
 export function AdherenceCard({ title, ...range }: AdherenceCardProps) {
   return (
     <QueryView query={useAdherence(range)}>
-      {(takenShare) => (
+      {(adherence) => (
         <Card accessible style={styles.card}>
-          <ShareRing share={takenShare.share} />
+          <AdherenceRing takenFraction={adherence.takenFraction} />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="small" isSecondary>
-              {takenShare.doseCount > 0
-                ? describeTakenCount(takenShare)
+              {adherence.doseCount > 0
+                ? describeTakenCount(adherence)
                 : 'No scheduled doses to count'}
             </Text>
-            {takenShare.takenCount < takenShare.doseCount && (
+            {adherence.takenCount < adherence.doseCount && (
               <Text variant="small" isSecondary>
-                {describeUntakenDoses(takenShare)}
+                {describeUntakenDoses(adherence)}
               </Text>
             )}
           </View>

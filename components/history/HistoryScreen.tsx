@@ -26,23 +26,23 @@ type Layout = (typeof LAYOUT_OPTIONS)[number]['value'];
 
 function ProfileHistory({ layout }: { layout: Layout }) {
   const { data: items = [] } = useHistoryItems();
-  const [selectedItemId, selectItem] = useState<string | null>(null);
-  const [openedDose, openDose] = useState<Dose | null>(null);
+  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const [openedDose, setOpenedDose] = useState<Dose | null>(null);
   const controls: HistoryControls = {
     formatter: useFormatter(),
     productKinds: useProductKinds(),
     getDayName: useDayWording().getDayName,
-    openDose,
+    openDose: setOpenedDose,
   };
   // An item that is deleted without any history leaves the filter.
   const itemId = items.some(({ id }) => id === selectedItemId) ? selectedItemId : null;
-  const filter = <ItemFilter items={items} itemId={itemId} onSelect={selectItem} />;
+  const filter = <ItemFilter items={items} itemId={itemId} onSelect={setSelectedItemId} />;
   const HistoryView = layout === 'list' ? HistoryList : HistoryCalendar;
 
   return (
     <>
       <HistoryView itemId={itemId} filter={filter} controls={controls} />
-      {openedDose && <DoseSheet dose={openedDose} onClose={() => openDose(null)} />}
+      {openedDose && <DoseSheet dose={openedDose} onClose={() => setOpenedDose(null)} />}
     </>
   );
 }

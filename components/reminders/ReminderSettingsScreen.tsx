@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useReminderStatus } from '@/hooks/reminders/useReminderStatus';
 
-import { DeliveryNotices } from './DeliveryNotices';
+import { DeliveryNotice } from './DeliveryNotice';
 import { PhoneSection } from './PhoneSection';
 import { ServerSection } from './ServerSection';
 
@@ -16,7 +16,7 @@ export function ReminderSettingsScreen() {
       <QueryView query={statusQuery}>
         {(status) => (
           <>
-            <DeliveryNotices status={status} actions={actions} />
+            <DeliveryNotice />
             <ServerSection status={status} actions={actions} />
             <PhoneSection status={status} actions={actions} />
             <Button

@@ -15,6 +15,7 @@ const FAILURE_REASONS: Record<SyncFailure, string> = {
   offline: 'The server could not be reached.',
   pushUnavailable: 'The server can’t send notifications.',
   noPushAddress: 'This phone got no notification address.',
+  refused: 'The server didn’t accept them.',
   serverError: 'The server had a problem.',
 };
 

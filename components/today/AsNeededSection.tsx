@@ -5,8 +5,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { ProductTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { toWallClock } from '@/domain/wallClock';
-import { useDayWording } from '@/hooks/doses/useDayWording';
+import { describeLastDose } from '@/domain/items/describeDoseTime';
+import { useWordingContext } from '@/hooks/doses/useWordingContext';
 import type { TodayData } from '@/hooks/today/useToday';
 import { useIsCompact } from '@/hooks/useTheme';
 import type { ItemOverview } from '@/services/items/loadItems';
@@ -22,16 +22,13 @@ interface AsNeededSectionProps {
 /** The doses logged on the selected day and, on today's page, the items that can be logged. */
 export function AsNeededSection({ data: { day, items, now }, controls }: AsNeededSectionProps) {
   const isCompact = useIsCompact();
-  const { getDayPhrase } = useDayWording();
+  const context = useWordingContext();
   const [loggingItem, setLoggingItem] = useState<ItemOverview | null>(null);
   const asNeededItems = day.date === now.date ? items.filter((item) => item.isAsNeeded) : [];
   if (asNeededItems.length + day.asNeededDoses.length === 0) return null;
 
-  function describeLastDose({ lastTakenAt }: ItemOverview): string {
-    if (!lastTakenAt) return 'No dose logged yet';
-    const { date, time } = toWallClock(lastTakenAt, now.timeZone);
-    return `Last taken ${getDayPhrase(date)} at ${controls.formatter.formatTime(time)}`;
-  }
+  const getLastDoseText = ({ lastTakenAt }: ItemOverview) =>
+    describeLastDose(lastTakenAt, now.timeZone, context);
 
   function renderItem(item: ItemOverview) {
     const logButton = (
@@ -48,7 +45,7 @@ export function AsNeededSection({ data: { day, items, now }, controls }: AsNeede
         key={item.id}
         isStrong
         title={item.name}
-        subtitle={describeLastDose(item)}
+        subtitle={getLastDoseText(item)}
         leading={!isCompact && <ProductTile kind={controls.productKinds.get(item.id)} />}
         trailing={!isCompact && logButton}
       >
@@ -71,7 +68,7 @@ export function AsNeededSection({ data: { day, items, now }, controls }: AsNeede
       {loggingItem && (
         <LogDoseSheet
           item={loggingItem}
-          lastDoseDescription={describeLastDose(loggingItem)}
+          lastDoseDescription={getLastDoseText(loggingItem)}
           onClose={() => {
             setLoggingItem(null);
             void controls.answers.runLocked();

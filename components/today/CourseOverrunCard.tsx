@@ -1,14 +1,13 @@
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { RowGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/formatter';
-import { useDayWording } from '@/hooks/doses/useDayWording';
 import type { CourseOverrun } from '@/services/doses/loadToday';
 import { resolveCourseOverrun } from '@/services/doses/missedDoses';
 
-import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
+import { DatedDoseList } from './DatedDoseList';
+import type { DoseControls } from './TodayDoseRow';
 
 const MAX_LISTED_DOSE_COUNT = 3;
 
@@ -20,7 +19,6 @@ interface CourseOverrunCardProps {
 /** Asks whether the missed doses that have extended a dose-count course were in fact taken. */
 export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps) {
   const { item, missedDoses } = overrun;
-  const { getDayName } = useDayWording();
   const resolveOverrun = (state: 'taken' | 'missed') =>
     controls.answers.runLocked((services) => resolveCourseOverrun(services, item.id, state));
   const isSingle = missedDoses.length === 1;
@@ -36,16 +34,7 @@ export function CourseOverrunCard({ overrun, controls }: CourseOverrunCardProps)
       }
       message={`The ${item.name} course is running past its planned end to make up for ${pronoun}.`}
     >
-      <RowGroup>
-        {missedDoses.slice(0, MAX_LISTED_DOSE_COUNT).map((dose) => (
-          <TodayDoseRow
-            key={dose.id}
-            dose={dose}
-            controls={controls}
-            timeLabel={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
-          />
-        ))}
-      </RowGroup>
+      <DatedDoseList doses={missedDoses.slice(0, MAX_LISTED_DOSE_COUNT)} controls={controls} />
       {unlistedCount > 0 && (
         <Text variant="small">{`And ${formatCount(unlistedCount, 'more dose')}, listed in History.`}</Text>
       )}

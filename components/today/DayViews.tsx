@@ -1,3 +1,4 @@
+import { DeliveryNotice } from '@/components/reminders/DeliveryNotice';
 import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -13,7 +14,6 @@ import { DoseSection, PeriodSection } from './DoseSection';
 import { EmptyToday } from './EmptyToday';
 import { LastAnswerBar } from './LastAnswerBar';
 import { NextDoseCard } from './NextDoseCard';
-import { NotificationsBanner } from './NotificationsBanner';
 import { RefillNotices } from './RefillNotices';
 import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 import { ZoneChangeCard } from './ZoneChangeCard';
@@ -29,7 +29,7 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
     return (
       <>
         <EmptyToday />
-        <NotificationsBanner />
+        <DeliveryNotice />
       </>
     );
   }
@@ -53,7 +53,7 @@ export function CurrentDayView({ data, controls }: DayViewProps) {
       {nextDoses.length > 0 && <NextDoseCard data={data} controls={controls} />}
       <LastAnswerBar controls={controls} />
       <DoseSection title="Also due now" icon="alarm-outline" doses={dueDoses} controls={controls} />
-      <NotificationsBanner />
+      <DeliveryNotice />
       <DoseSection
         title="Missed today"
         icon="alert-circle-outline"

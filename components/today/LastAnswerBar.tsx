@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
 import type { Dose } from '@/domain/doses/dose';
-import { useUndoableDoses } from '@/hooks/today/useUndoableDoses';
+import { useUndoableDoses } from '@/hooks/doses/useUndoableDoses';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors, useIsCompact } from '@/hooks/useTheme';
 import { undoDoses } from '@/services/doses/answerDoses';

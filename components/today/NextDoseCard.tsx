@@ -2,13 +2,13 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { AnswerButtons } from '@/components/doses/AnswerButtons';
-import { describeTakenCount } from '@/components/doses/doseWording';
 import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
 import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
 import { Card, Divider } from '@/components/ui/Card';
 import { ProductTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/layout';
+import { spacing, spreadRow } from '@/constants/layout';
+import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { Dose } from '@/domain/doses/dose';
 import { useDayWording } from '@/hooks/doses/useDayWording';
 import type { TodayData } from '@/hooks/today/useToday';
@@ -123,10 +123,7 @@ export function NextDoseCard(props: NextDoseCardProps) {
 const useStyles = createThemedStyles((colors) => ({
   card: { borderColor: colors.tones.success.border, borderWidth: 1.5 },
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...spreadRow,
     gap: spacing.xs,
   },
   caption: { letterSpacing: 0.5, textTransform: 'uppercase' },

@@ -4,11 +4,11 @@ import { getTakeAllLabel } from '@/components/doses/doseWording';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { spacing } from '@/constants/layout';
-import type { Dose } from '@/domain/doses/dose';
+import { canTakeFromList, type Dose } from '@/domain/doses/dose';
 import { isUnconfirmedMiss } from '@/domain/doses/doseEvent';
 import { useMissedDoseCorrection } from '@/hooks/today/useMissedDoseCorrection';
 
-import { canTakeFromList, type DoseControls, TodayDoseRow } from './TodayDoseRow';
+import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
 
 export interface DoseListProps {
   doses: Dose[];

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DoseRow } from '@/components/doses/DoseRow';
-import type { Dose } from '@/domain/doses/dose';
-import { isOpen } from '@/domain/doses/doseEvent';
+import { canTakeFromList, type Dose } from '@/domain/doses/dose';
 import type { Formatter } from '@/domain/formatter';
 import type { LocalDate } from '@/domain/wallClock';
 import type { DoseAnswers } from '@/hooks/doses/useDoseAnswers';
@@ -15,11 +14,6 @@ export interface DoseControls {
   formatter: Formatter;
   productKinds: ProductKinds;
   openDose(dose: Dose): void;
-}
-
-/** A later day's dose is answered only from the next-dose card or its sheet. */
-export function canTakeFromList(dose: Dose, today: LocalDate): boolean {
-  return isOpen(dose) && dose.date <= today;
 }
 
 interface TodayDoseRowProps {

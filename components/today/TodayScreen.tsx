@@ -24,18 +24,18 @@ import { WeekStrip } from './WeekStrip';
 function ProfileToday({ today }: { today: LocalDate }) {
   const [selectedDate, selectDate] = useSelectedDate(today);
   const query = useToday(selectedDate);
-  const [openedDose, openDose] = useState<Dose | null>(null);
+  const [openedDose, setOpenedDose] = useState<Dose | null>(null);
   const { getDayName } = useDayWording();
   const controls: DoseControls = {
     today,
     answers: useDoseAnswers(),
     formatter: useFormatter(),
     productKinds: useProductKinds(),
-    openDose,
+    openDose: setOpenedDose,
   };
 
   function closeDose(): void {
-    openDose(null);
+    setOpenedDose(null);
     void controls.answers.runLocked();
   }
 

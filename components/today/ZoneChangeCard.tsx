@@ -1,34 +1,24 @@
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Dose } from '@/domain/doses/dose';
-import { useDayWording } from '@/hooks/doses/useDayWording';
+import { formatDuration } from '@/domain/formatter';
 import { useProfiles } from '@/hooks/useProfiles';
 import { dismissZoneChange, type ZoneChangeNotice } from '@/services/doses/zoneChange';
 
+import { DatedDoseList } from './DatedDoseList';
 import type { DoseListProps } from './TimeGroup';
-import { type DoseControls, TodayDoseRow } from './TodayDoseRow';
-import { formatDuration, getZoneName } from './todayWording';
+import type { DoseControls } from './TodayDoseRow';
+import { getZoneName } from './todayWording';
 
 function PassedDoses({ doses, controls }: DoseListProps) {
-  const { getDayName } = useDayWording();
   if (doses.length === 0) return null;
   return (
     <>
       <Text variant="small">
         These times have already passed here. Mark what you took; the rest will count as missed.
       </Text>
-      <RowGroup>
-        {doses.map((dose) => (
-          <TodayDoseRow
-            key={dose.id}
-            dose={dose}
-            controls={controls}
-            timeLabel={`${getDayName(dose.date)}, ${controls.formatter.formatTime(dose.time)}`}
-          />
-        ))}
-      </RowGroup>
+      <DatedDoseList doses={doses} controls={controls} />
     </>
   );
 }

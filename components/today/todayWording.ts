@@ -2,17 +2,9 @@ import { getStateBadge } from '@/components/doses/doseWording';
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { Dose } from '@/domain/doses/dose';
 import { getMsUntilDue } from '@/domain/doses/doseEvent';
-import { formatCount, type Formatter } from '@/domain/formatter';
+import { formatCount, formatDuration, type Formatter } from '@/domain/formatter';
 import type { Supply } from '@/domain/items/supply';
 import { MINUTE_MS, type Moment } from '@/domain/wallClock';
-
-/** Returns "25 min", "2 hr" or "2 hr 5 min". */
-export function formatDuration(minuteCount: number): string {
-  const hours = Math.floor(minuteCount / 60);
-  const minutes = minuteCount % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
-}
 
 /** Returns null unless the dose will alert again. */
 export function getSnoozeBadge(dose: Dose, now: Moment, formatter: Formatter): BadgeProps | null {

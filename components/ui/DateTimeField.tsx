@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { radius, spacing } from '@/constants/layout';
+import { radius, spacing, spreadRow } from '@/constants/layout';
 import type { LocalDate, LocalTime } from '@/domain/wallClock';
 import { useFormatter, useWallClock } from '@/hooks/useClock';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -75,13 +75,7 @@ function PickerField(props: PickerFieldProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  row: spreadRow,
   value: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,9 +13,14 @@ import type { NotificationPermission, Notifications } from './reminderDevices';
 /** Without a connection, iOS never answers a token request. */
 const PUSH_TOKEN_TIMEOUT_MS = 10_000;
 
-function toPermission(status: Expo.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+async function resolvePermission(
+  status: Expo.NotificationPermissionsStatus,
+): Promise<NotificationPermission> {
+  if (!status.granted) return status.canAskAgain ? 'undetermined' : 'denied';
+  if (Platform.OS !== 'android') return 'granted';
+  // The user can block the channel while the app keeps its permission.
+  const channel = await Expo.getNotificationChannelAsync(DOSE_CHANNEL_ID);
+  return channel?.importance === Expo.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 function toTrigger({ triggerAt, localDateTime }: LocalNotification): Expo.NotificationTriggerInput {
@@ -63,12 +68,12 @@ export function createExpoNotifications(): Notifications {
   return {
     async getPermission() {
       await ensureConfigured();
-      return toPermission(await Expo.getPermissionsAsync());
+      return resolvePermission(await Expo.getPermissionsAsync());
     },
     async requestPermission() {
       // Android 13 shows its prompt only after a channel exists.
       await ensureConfigured();
-      return toPermission(await Expo.requestPermissionsAsync());
+      return resolvePermission(await Expo.requestPermissionsAsync());
     },
     async schedule(notification) {
       await ensureConfigured();

@@ -1,5 +1,5 @@
 import { Text, VStack } from '@expo/ui/swift-ui';
-import { font, lineLimit } from '@expo/ui/swift-ui/modifiers';
+import { containerBackground, font, lineLimit } from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 
 import type { LockScreenEntry } from '@/domain/reminders/lockScreenTimeline';
@@ -9,10 +9,11 @@ import type { LockScreen } from './reminderDevices';
 type NextDoseProps = Partial<Pick<LockScreenEntry, 'title' | 'body'>>;
 
 // Runs in the widget extension, so it can use nothing from this module's scope.
+// Without `containerBackground`, iOS 17 shows an error in place of the content.
 function NextDose({ title, body }: NextDoseProps) {
   'widget';
   return (
-    <VStack alignment="leading">
+    <VStack alignment="leading" modifiers={[containerBackground('clear', 'widget')]}>
       <Text modifiers={[font({ size: 16, weight: 'bold' }), lineLimit(2)]}>
         {title ?? 'Doseleaf'}
       </Text>

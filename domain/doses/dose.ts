@@ -31,6 +31,11 @@ export function toDose(event: DoseEvent, now: Moment): Dose {
   };
 }
 
+/** A later day's dose is answered only from the next-dose card or its sheet. */
+export function canTakeFromList(dose: Dose, today: LocalDate): boolean {
+  return isOpen(dose) && dose.date <= today;
+}
+
 export type DayPeriod = 'night' | 'morning' | 'afternoon' | 'evening';
 
 /** Periods follow each other within one date, so `night` is the hours after midnight. */

@@ -28,7 +28,7 @@ export function planEvents(state: ScheduleState, from: WallClock, today: LocalDa
   const { item, events, takenCount } = state;
   const start = getProjectionStart(item, from);
   const lastDate = getLastStoredDate(today);
-  const unclaimed = new Map(
+  const unplannedEventsByTime = new Map(
     events
       .filter((event) => isOpen(event) && compareByTime(event, start) >= 0)
       .map((event) => [toLocalDateTime(event), event]),
@@ -40,11 +40,12 @@ export function planEvents(state: ScheduleState, from: WallClock, today: LocalDa
   for (const { date, time, replaces } of projectDoses(state, from)) {
     if (date > today) nextDoseDate ??= date;
     if (date > lastDate && date !== nextDoseDate) break;
-    if (!unclaimed.delete(toLocalDateTime({ date, time }))) additions.push({ date, time });
+    if (!unplannedEventsByTime.delete(toLocalDateTime({ date, time })))
+      additions.push({ date, time });
     if (replaces) replaced.push(replaces);
   }
 
   const allowedOpenCount = Math.max(0, (item.courseDoseCount ?? Infinity) - takenCount);
-  const surplus = listOpenEventsBefore(events, start).slice(allowedOpenCount);
-  return { additions, removals: [...unclaimed.values(), ...replaced, ...surplus] };
+  const excessEvents = listOpenEventsBefore(events, start).slice(allowedOpenCount);
+  return { additions, removals: [...unplannedEventsByTime.values(), ...replaced, ...excessEvents] };
 }

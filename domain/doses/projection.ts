@@ -55,9 +55,9 @@ function projectDay(slots: WallClock[], events: DoseEvent[], from: WallClock): P
   if (events.length === 0) return slots.filter((slot) => compareByTime(slot, from) >= 0);
 
   const times = slots.map(({ time }) => time);
-  const settled = events.filter((event) => !isOpen(event) || compareByTime(event, from) < 0);
-  const unmatched = settled.filter(({ time }) => !times.includes(time));
-  let freeTimes = times.filter((time) => !settled.some((event) => event.time === time));
+  const fixedEvents = events.filter((event) => !isOpen(event) || compareByTime(event, from) < 0);
+  const unmatched = fixedEvents.filter(({ time }) => !times.includes(time));
+  let freeTimes = times.filter((time) => !fixedEvents.some((event) => event.time === time));
 
   for (const event of unmatched.filter(isAnswered)) {
     const nearest = findNearestTime(freeTimes, event.time);
@@ -99,7 +99,10 @@ export function* projectDoses(state: ScheduleState, now: WallClock): Generator<P
     const slots = listTimes(item, date).map((time) => ({ date, time }));
     for (const dose of projectDay(slots, eventsByDate.get(date) ?? [], from)) {
       const isAlreadyCounted = dose.replaces !== undefined && isOpen(dose.replaces);
-      if (!isAlreadyCounted && remainingCount-- <= 0) return;
+      if (!isAlreadyCounted) {
+        if (remainingCount <= 0) return;
+        remainingCount -= 1;
+      }
       yield dose;
     }
   }

@@ -1,5 +1,5 @@
 import type { Formatter } from '@/domain/formatter';
-import { addDays, type LocalDate, type WallClock } from '@/domain/wallClock';
+import { addDays, type LocalDate, toWallClock, type WallClock } from '@/domain/wallClock';
 
 export interface WordingContext {
   formatter: Formatter;
@@ -17,4 +17,14 @@ export function describeDay(date: LocalDate, { formatter, today }: WordingContex
 /** Returns "Jun 11, 8:00 PM". */
 export function describeDoseTime({ date, time }: WallClock, context: WordingContext): string {
   return `${describeDay(date, context)}, ${context.formatter.formatTime(time)}`;
+}
+
+/** Returns "Last taken today, 8:00 AM". */
+export function describeLastDose(
+  lastTakenAt: Date | null,
+  timeZone: string,
+  context: WordingContext,
+): string {
+  if (!lastTakenAt) return 'No dose logged yet';
+  return `Last taken ${describeDoseTime(toWallClock(lastTakenAt, timeZone), context)}`;
 }

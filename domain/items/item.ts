@@ -14,7 +14,7 @@ import {
 
 export const MAX_ITEM_NAME_LENGTH = 120;
 export const MAX_DOSE_TEXT_LENGTH = 120;
-export const MAX_ITEM_NOTES_LENGTH = 2000;
+const MAX_ITEM_NOTES_LENGTH = 2000;
 export const MAX_LOT_LENGTH = 40;
 export const MAX_SUPPLY_COUNT = 9999;
 

@@ -10,9 +10,9 @@ import {
 
 export const ALL_DAYS_OF_WEEK = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_TIMES_PER_DAY = 12;
-export const MAX_INTERVAL_DAYS = 365;
-export const MAX_COURSE_DOSE_COUNT = 999;
-export const MAX_COURSE_YEARS = 5;
+const MAX_INTERVAL_DAYS = 365;
+const MAX_COURSE_DOSE_COUNT = 999;
+const MAX_COURSE_YEARS = 5;
 
 export interface Schedule {
   /** An as-needed item has no times, course or reminders. */

@@ -1,6 +1,7 @@
 import { compareByTime, type DoseEvent, getMsUntilDue, isOpen } from '@/domain/doses/doseEvent';
 import { iterateScheduledTimes, projectDoses, type ScheduleState } from '@/domain/doses/projection';
 import type { Item } from '@/domain/items/item';
+import { isCourse } from '@/domain/items/schedule';
 import { type Moment, toLocalDateTime, type WallClock } from '@/domain/wallClock';
 
 /** Two days of a large regimen. The rest of the limit is left for snoozes and notices. */
@@ -30,22 +31,25 @@ export function needsFirstAlert(event: DoseEvent, now: Moment): boolean {
  * Returns the last scheduled time that the server must not push, because its dose was answered
  * early, already alerted, or is covered by an earlier dose that day.
  */
-function findLastSilentTime({ item, events }: ScheduleState<Item>, now: Moment): WallClock | null {
+function findLastSuppressedTime(
+  { item, events }: ScheduleState<Item>,
+  now: Moment,
+): WallClock | null {
   const lastDate = events.filter((event) => !needsFirstAlert(event, now)).at(-1)?.date;
   if (!lastDate) return null;
 
   const alerting = events.filter((event) => needsFirstAlert(event, now));
   const alertingTimes = new Set(alerting.map(toLocalDateTime));
-  let lastSilentTime = null;
+  let lastSuppressedTime = null;
   for (const scheduledTime of iterateScheduledTimes(item, now)) {
     if (scheduledTime.date > lastDate) break;
-    if (!alertingTimes.has(toLocalDateTime(scheduledTime))) lastSilentTime = scheduledTime;
+    if (!alertingTimes.has(toLocalDateTime(scheduledTime))) lastSuppressedTime = scheduledTime;
   }
-  return lastSilentTime;
+  return lastSuppressedTime;
 }
 
 /** Doses at one time stay together: answering one moves the window while another's push is unsent. */
-function takeWholeTimes(events: DoseEvent[], count: number): DoseEvent[] {
+function sliceAtTimeBoundary(events: DoseEvent[], count: number): DoseEvent[] {
   const firstExcluded = events[count];
   if (!firstExcluded) return events;
   const earlier = events.filter((event) => compareByTime(event, firstExcluded) < 0);
@@ -66,7 +70,7 @@ function findHandover(
     const event = eventsByTime.get(toLocalDateTime(dose));
     if (event && (localEvents.has(event) || !needsFirstAlert(event, now))) continue;
     firstDose ??= dose;
-    if (item.courseEnd === null && item.courseDoseCount === null) break;
+    if (!isCourse(item)) break;
     lastDose = dose;
   }
   return firstDose && { item, firstDose, lastDose };
@@ -81,14 +85,16 @@ export function planDoseWindow(
   const upcoming = states
     .flatMap(({ events }) => events.filter((event) => needsFirstAlert(event, now)))
     .sort(compareByTime);
-  const localEvents = new Set(takeWholeTimes(upcoming, Math.min(capacity, REGULAR_ALERT_COUNT)));
+  const localEvents = new Set(
+    sliceAtTimeBoundary(upcoming, Math.min(capacity, REGULAR_ALERT_COUNT)),
+  );
 
-  // The server pushes every time from its start on, so the phone keeps the doses before a silent one.
+  // The server pushes every time from its start on, so the phone keeps the doses before a suppressed one.
   for (const state of states) {
-    const lastSilentTime = findLastSilentTime(state, now);
-    if (!lastSilentTime) continue;
+    const lastSuppressedTime = findLastSuppressedTime(state, now);
+    if (!lastSuppressedTime) continue;
     for (const event of state.events) {
-      const isKept = needsFirstAlert(event, now) && compareByTime(event, lastSilentTime) < 0;
+      const isKept = needsFirstAlert(event, now) && compareByTime(event, lastSuppressedTime) < 0;
       if (isKept && localEvents.size < capacity) localEvents.add(event);
     }
   }

@@ -80,7 +80,8 @@ function toRefillNotification(item: Item, { profileNames }: PlanInput): LocalNot
 /** A snooze granted shortly before the dose turned missed still alerts. */
 function isAwaitingAnswer(event: DoseEvent, now: Moment): boolean {
   if (isOpen(event)) return true;
-  return isUnconfirmedMiss(event) && Number(event.snoozedUntil) > +now.instant - SNOOZE_MS;
+  const cutoff = new Date(+now.instant - SNOOZE_MS);
+  return isUnconfirmedMiss(event) && event.snoozedUntil !== null && event.snoozedUntil > cutoff;
 }
 
 /** Computes every notification from the stored items and events, within the OS's pending limit. */
@@ -92,7 +93,8 @@ export function planReminders(input: PlanInput, pendingIdentifiers: Set<string>)
   const alerted = states
     .flatMap(({ events }) => events)
     .filter((event) => isAwaitingAnswer(event, now) && !needsFirstAlert(event, now));
-  const isSnoozed = ({ snoozedUntil }: DoseEvent) => Number(snoozedUntil) > +now.instant;
+  const isSnoozed = ({ snoozedUntil }: DoseEvent) =>
+    snoozedUntil !== null && snoozedUntil > now.instant;
   const toNotification = (event: DoseEvent) => toDoseNotification(event, input);
   const refills = input.states.flatMap(({ item }) => toRefillNotification(item, input));
 

@@ -5,9 +5,11 @@ export type ServerReminderChoice = 'undecided' | 'on' | 'off';
 
 /**
  * `offline`: no response. `pushUnavailable`: the server has no push credentials.
- * `noPushAddress`: the phone got no push token. `serverError`: any other refusal.
+ * `noPushAddress`: the phone got no push token. `refused`: the server rejected the registration.
+ * `serverError`: any other failure.
  */
-export type SyncFailure = 'offline' | 'pushUnavailable' | 'noPushAddress' | 'serverError';
+export type SyncFailure =
+  'offline' | 'pushUnavailable' | 'noPushAddress' | 'refused' | 'serverError';
 
 export interface ReminderSettings {
   serverReminders: ServerReminderChoice;

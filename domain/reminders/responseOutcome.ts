@@ -1,6 +1,11 @@
-import { type DoseEvent, getCurrentState, MAX_SNOOZE_COUNT } from '@/domain/doses/doseEvent';
+import {
+  type DoseEvent,
+  getCurrentState,
+  MAX_SNOOZE_COUNT,
+  SNOOZE_MS,
+} from '@/domain/doses/doseEvent';
 import type { Formatter } from '@/domain/formatter';
-import type { Moment } from '@/domain/wallClock';
+import { MINUTE_MS, type Moment } from '@/domain/wallClock';
 
 import type { NotificationResponse } from './notification';
 
@@ -42,7 +47,7 @@ export function describeOutcome({ kind, dose }: ResponseOutcome, formatter: Form
   const name = dose && `${dose.itemName} (${formatter.formatTime(dose.time)})`;
   const messages: Record<OutcomeKind, string | null> = {
     taken: `${name} marked as taken.`,
-    snoozed: `We’ll remind you about ${name} in 10 minutes.`,
+    snoozed: `We’ll remind you about ${name} in ${SNOOZE_MS / MINUTE_MS} minutes.`,
     snoozeLimitReached: `${name} can’t be put off again. Mark it on Today when you take it.`,
     opened: null,
     missed: `${name} is now marked as missed. If you took it, correct it in History.`,

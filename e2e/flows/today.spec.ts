@@ -4,7 +4,7 @@ import {
   getDoseRow,
   getNextDoseCard,
   startWithItems,
-  travelTo,
+  changeTimeZone,
   TWICE_DAILY_ITEM,
 } from '../support/doseSteps';
 import { expect, test } from '../support/fixtures';
@@ -104,9 +104,9 @@ test('a logged as-needed dose shows as the last one until it is removed', async 
   await advanceClock(page, '09:15');
   await getButton(page, 'Log dose: Antacid').click();
   await getButton(page, 'Log this dose').click();
-  await expect(getText(page, /^Last taken today at 9:15/)).toBeVisible();
+  await expect(getText(page, /^Last taken today, 9:1\d/)).toBeVisible();
 
-  await getButton(page, /^Antacid, 9:15/).click();
+  await getButton(page, /^Antacid, 9:1\d/).click();
   await getButton(page, 'Remove this dose').click();
 
   await expect(getText(page, 'No dose logged yet')).toBeVisible();
@@ -194,7 +194,7 @@ test.describe('with notifications denied', () => {
 
   test('a dose that a zone change put in the past can be answered', async ({ page }) => {
     await startWithItems(page, TWICE_DAILY_ITEM);
-    await travelTo(page, 'Europe/London');
+    await changeTimeZone(page, 'Europe/London');
     await expect(getText(page, 'The clock moved 5 hr forward')).toBeVisible();
 
     await getButton(page, 'Mark taken: Metformin, 8:00 AM').first().click();

@@ -44,7 +44,7 @@ test.describe('with notifications denied', () => {
   test('the notice', async ({ page, saveScreenshot, hasLargestText }) => {
     await completeOnboarding(page);
     await page.goto('/settings/reminders');
-    await getButton(page, 'Open phone settings').waitFor();
+    await getButton(page, 'Open Settings').waitFor();
     await saveScreenshot('reminders-denied', { height: hasLargestText ? 1800 : 1100 });
   });
 });

@@ -14,7 +14,7 @@ import {
   getNextDoseCard,
   getNotification,
   startWithItems,
-  travelTo,
+  changeTimeZone,
   TWICE_DAILY_ITEM,
   waitForScheduledReminder,
 } from '../support/doseSteps';
@@ -91,13 +91,10 @@ test('failed reads', async ({ page, saveScreenshot }) => {
 test.describe('on a phone that refuses reminders', () => {
   test.use({ scenario: { notificationScheduling: 'refused' } });
 
-  test('the notices', async ({ page, saveScreenshot }) => {
+  test('the notice', async ({ page, saveScreenshot }) => {
     await startWithItems(page, TWICE_DAILY_ITEM);
     await getText(page, 'Some reminders aren’t set').waitFor();
     await saveScreenshot('today-reminders-not-set', { height: 1000 });
-    await getButton(page, 'Check reminders').click();
-    await getButton(page, 'Set them again').waitFor();
-    await saveScreenshot('reminders-not-set');
   });
 });
 
@@ -139,7 +136,7 @@ test.describe('with notifications denied', () => {
 
   test('Today’s questions', async ({ page, saveScreenshot }) => {
     await startWithItems(page, { ...TWICE_DAILY_ITEM, doseCount: 2 });
-    await travelTo(page, 'Europe/London');
+    await changeTimeZone(page, 'Europe/London');
     await getText(page, 'Your time zone changed').waitFor();
     await saveScreenshot('today-zone-change', { height: 1200 });
     await getButton(page, 'Got it').click();

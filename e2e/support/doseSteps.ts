@@ -56,7 +56,7 @@ export async function dismissToast(page: Page, message: string | RegExp) {
 }
 
 /** Makes the browser report another zone, and opens the app again. */
-export async function travelTo(page: Page, timeZone: string) {
+export async function changeTimeZone(page: Page, timeZone: string) {
   await page.addInitScript((newTimeZone) => {
     const { DateTimeFormat } = Intl;
     Intl.DateTimeFormat = function (locale?: string, options?: Intl.DateTimeFormatOptions) {

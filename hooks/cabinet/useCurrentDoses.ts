@@ -1,16 +1,14 @@
 import type { Dose } from '@/domain/doses/dose';
-import { isOpen } from '@/domain/doses/doseEvent';
 import { useDoseAnswers } from '@/hooks/doses/useDoseAnswers';
-import { useUndoableDoses } from '@/hooks/today/useUndoableDoses';
+import { useUndoableDoses } from '@/hooks/doses/useUndoableDoses';
 import { useAction } from '@/hooks/useAction';
-import { useWallClock } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useProfiles } from '@/hooks/useProfiles';
 import { undoDoses } from '@/services/doses/answerDoses';
-import { loadDay } from '@/services/doses/loadDay';
+import { loadCurrentDoses } from '@/services/doses/loadCurrentDoses';
 
 export interface CurrentDoses {
-  /** Returns the item's dose that was just taken here, or else today's that is due or nearly so. */
+  /** Returns the item's dose that was just taken here, or else the one that is due or nearly so. */
   getDose(itemId: string): Dose | undefined;
   takeDose(dose: Dose): void;
   undoDose(dose: Dose): void;
@@ -20,15 +18,10 @@ export interface CurrentDoses {
 /** Lets the Cabinet record a dose through the same use cases as Today. */
 export function useCurrentDoses(): CurrentDoses {
   const profileId = useProfiles().activeProfile.id;
-  const today = useWallClock().date;
   const answers = useDoseAnswers();
   const undo = useAction(undoDoses);
-  const { data: openDoses = [] } = useDatabaseQuery(
-    ['currentDoses', profileId, today],
-    async (services) =>
-      (await loadDay(services, profileId, today)).periods
-        .flatMap(({ doses }) => doses)
-        .filter((dose) => isOpen(dose) && !dose.isEarly),
+  const { data: openDoses = [] } = useDatabaseQuery(['currentDoses', profileId], (services) =>
+    loadCurrentDoses(services, profileId),
   );
   const doses = [...useUndoableDoses(answers.lastAnsweredIds), ...openDoses];
 

@@ -1,6 +1,7 @@
 import { describeDay } from '@/domain/items/describeDoseTime';
 import { countDaysBetween, type LocalDate } from '@/domain/wallClock';
-import { useFormatter, useWallClock } from '@/hooks/useClock';
+
+import { useWordingContext } from './useWordingContext';
 
 interface DayWording {
   /** Returns "Tomorrow" or "Wed, Jun 9". */
@@ -10,7 +11,7 @@ interface DayWording {
 }
 
 export function useDayWording(): DayWording {
-  const context = { formatter: useFormatter(), today: useWallClock().date };
+  const context = useWordingContext();
   const hasRelativeName = (date: LocalDate) => Math.abs(countDaysBetween(context.today, date)) <= 1;
   return {
     getDayName(date) {

@@ -28,7 +28,7 @@ export interface DoseAnswers {
 
 const listIds = (doses: Dose[]) => doses.map(({ id }) => id);
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDelay(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -40,7 +40,7 @@ export function useDoseAnswers(): DoseAnswers {
   const answer = useAction(async (services, doses: Dose[], state: AnswerState) => {
     let result = await answerDoses(services, listIds(doses), { state });
     if (result.status === 'needsEarlyConfirmation') {
-      await sleep(CONFIRMATION_DELAY_MS);
+      await waitForDelay(CONFIRMATION_DELAY_MS);
       const chosenDoses = await askAboutEarlyAnswer(doses, state);
       if (!chosenDoses) return;
       result = await answerDoses(services, listIds(chosenDoses), { state, isEarlyConfirmed: true });
@@ -48,12 +48,12 @@ export function useDoseAnswers(): DoseAnswers {
     if (result.status !== 'recorded') return;
     setLastAnsweredIds(result.doseIds);
     void notificationAsync(NotificationFeedbackType.Success);
-    await sleep(REPEAT_TAP_WINDOW_MS);
+    await waitForDelay(REPEAT_TAP_WINDOW_MS);
   });
 
   const lockedChange = useAction(async (services, change?: Change) => {
     await change?.(services);
-    await sleep(REPEAT_TAP_WINDOW_MS);
+    await waitForDelay(REPEAT_TAP_WINDOW_MS);
   });
 
   return {

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { findDuplicateItem } from '@/domain/items/findDuplicateItem';
 import { hasReminders, type Item, type ItemDetails } from '@/domain/items/item';
+import { useWordingContext } from '@/hooks/doses/useWordingContext';
 import { getSearchHref } from '@/hooks/label/labelRoute';
 import { askAboutReminders } from '@/hooks/reminders/askAboutReminders';
 import { type Action, useAction } from '@/hooks/useAction';
-import { useFormatter, useWallClock } from '@/hooks/useClock';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
 import { loadItem, loadItems } from '@/services/items/loadItems';
@@ -28,7 +28,7 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
   const { itemId, allowLeaving, closeEditor } = options;
   const services = useServices();
   const { activeProfile } = useProfiles();
-  const context = { formatter: useFormatter(), today: useWallClock().date };
+  const context = useWordingContext();
 
   async function confirmAddition(details: ItemDetails): Promise<boolean> {
     const items = await loadItems(services, activeProfile.id);
@@ -48,7 +48,8 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
   /** Resolves with null when the user returns to the form. */
   async function storeItem(details: ItemDetails): Promise<Item | null> {
     // Linking and unlinking write at once, and the form can still hold the earlier label.
-    const { labelRecordId } = (itemId && (await loadItem(services, itemId))) || details;
+    const storedItem = itemId ? await loadItem(services, itemId) : null;
+    const { labelRecordId } = storedItem ?? details;
     const request = { profileId: activeProfile.id, itemId, details: { ...details, labelRecordId } };
     let result = await saveItem(services, request);
     if (result.status === 'needsPastDoseChoice') {
@@ -64,7 +65,9 @@ export function useSaveItem(options: SaveOptions): Action<[ItemDetails]> {
 
   async function announceSavedItem(item: Item): Promise<void> {
     const message = `${itemId ? 'Saved' : 'Added'} ${item.name}`;
-    if (hasReminders(item) && (await askAboutReminders(services)) !== 'granted') {
+    // The item is already stored, so a failure here must not be reported as a failed save.
+    const askForPermission = () => askAboutReminders(services).catch(() => null);
+    if (hasReminders(item) && (await askForPermission()) !== 'granted') {
       showToast(`${message}. Notifications are off, so it can’t remind you.`, {
         label: 'Turn on',
         onPress: () => router.push('/settings/reminders'),

@@ -5,13 +5,8 @@ import type { LocalDate } from '@/domain/wallClock';
 import { DATABASE_QUERY_KEY, useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
-import {
-  type Adherence,
-  type HistoryDay,
-  loadAdherence,
-  loadHistoryItems,
-  loadHistoryPage,
-} from '@/services/doses/loadHistory';
+import { type Adherence, loadAdherence } from '@/services/doses/loadAdherence';
+import { type HistoryDay, loadHistoryItems, loadHistoryPage } from '@/services/doses/loadHistory';
 
 export function useHistoryItems(): UseQueryResult<Item[]> {
   const profileId = useProfiles().activeProfile.id;

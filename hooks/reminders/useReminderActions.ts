@@ -1,4 +1,5 @@
 import { useAction } from '@/hooks/useAction';
+import { openAppSettings } from '@/services/openLink';
 import {
   deleteServerReminderData,
   openExactAlarmSettings,
@@ -24,7 +25,7 @@ export function useReminderActions() {
     switchLockScreen: useAction(setLockScreenOn),
     retrySync: useAction(retryServerSync),
     requestPermission: useAction(requestNotificationPermission),
-    openSystemSettings: useAction(({ links }) => links.openSettings()),
+    openSystemSettings: useAction(openAppSettings),
     openAlarmSettings: useAction(openExactAlarmSettings),
 
     sendTest: useAction(async (services) => {

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { type LocalDate, type Moment, toMoment } from '@/domain/wallClock';
+import type { LocalDate } from '@/domain/wallClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useProfiles } from '@/hooks/useProfiles';
 import { type Day, loadDay } from '@/services/doses/loadDay';
@@ -8,7 +8,6 @@ import { loadToday, type TodayOverview } from '@/services/doses/loadToday';
 
 export interface TodayData extends TodayOverview {
   day: Day;
-  now: Moment;
 }
 
 /**
@@ -24,8 +23,7 @@ export function useToday(date: LocalDate): UseQueryResult<TodayData> {
         loadToday(services, profileId),
         loadDay(services, profileId, date),
       ]);
-      const now = toMoment(services.clock.getNow(), services.clock.getTimeZone());
-      return { ...overview, day, now };
+      return { ...overview, day };
     },
     { keepsPreviousData: true },
   );

@@ -23,15 +23,15 @@ export async function changeDoseState(
   const { connection } = context;
   const item = await requireItem(connection, event.itemId);
 
-  const isRefunded = event.isDeductedFromSupply && isAfterSupplyCount(item, event.actedAt);
-  const availableCount = (item.supplyCount ?? 0) + Number(isRefunded);
+  const isRestoredToSupply = event.isDeductedFromSupply && isAfterSupplyCount(item, event.actedAt);
+  const availableCount = (item.supplyCount ?? 0) + Number(isRestoredToSupply);
   const isDeductedFromSupply =
     change.state === 'taken' && availableCount > 0 && isAfterSupplyCount(item, change.actedAt);
   await updateEvents(connection, [event.id], { ...change, isDeductedFromSupply });
 
   const isScheduledTime = item.times.includes(event.time);
   if (item.courseDoseCount !== null || !isScheduledTime) await replanItem(context, item);
-  if (isRefunded !== isDeductedFromSupply) {
+  if (isRestoredToSupply !== isDeductedFromSupply) {
     const supplyCount = availableCount - Number(isDeductedFromSupply);
     await updateItem(connection, item.id, { supplyCount });
     await updateRefillNotice(context, { ...item, supplyCount });

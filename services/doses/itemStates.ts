@@ -5,6 +5,7 @@ import {
   NO_EVENTS,
   selectCurrentEvents,
 } from '@/db/doseEventRepository';
+import { selectActiveItems } from '@/db/itemRepository';
 import type { StateCounts } from '@/domain/doses/course';
 import { type DoseEvent, PENDING_EVENT_FIELDS } from '@/domain/doses/doseEvent';
 import { planEvents } from '@/domain/doses/eventPlan';
@@ -51,6 +52,14 @@ export async function selectItemStates(
     });
   }
   return states;
+}
+
+/** Returns the states of the profile's items that are not deleted. */
+export async function selectProfileStates(
+  context: DoseContext,
+  profileId: string,
+): Promise<ItemState[]> {
+  return selectItemStates(context, await selectActiveItems(context.connection, profileId));
 }
 
 export function createEvent(id: string, item: Item, { date, time }: WallClock): DoseEvent {

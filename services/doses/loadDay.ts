@@ -1,5 +1,4 @@
 import { type DateRange, type DoseFilter, selectEventsBetween } from '@/db/doseHistoryRepository';
-import { selectActiveItems } from '@/db/itemRepository';
 import {
   type DayPeriod,
   type DaySummary,
@@ -15,7 +14,7 @@ import { groupBy } from '@/domain/groupBy';
 import { type LocalDate, toLocalDateTime } from '@/domain/wallClock';
 
 import { type DoseContext, type DoseServices, readDoses } from './doseContext';
-import { createEvent, selectItemStates } from './itemStates';
+import { createEvent, selectProfileStates } from './itemStates';
 
 export interface Day {
   date: LocalDate;
@@ -29,10 +28,9 @@ async function selectProjectedDoses(
   context: DoseContext,
   query: DoseFilter & DateRange,
 ): Promise<Dose[]> {
-  const items = await selectActiveItems(context.connection, query.profileId);
-  const filtered = items.filter(({ id }) => !query.itemId || id === query.itemId);
+  const states = await selectProfileStates(context, query.profileId);
   const doses: Dose[] = [];
-  for (const state of await selectItemStates(context, filtered)) {
+  for (const state of states.filter(({ item }) => !query.itemId || item.id === query.itemId)) {
     const storedTimes = new Set(state.events.map(toLocalDateTime));
     for (const dose of projectDoses(state, context.now)) {
       if (dose.date > query.to) break;

@@ -1,16 +1,15 @@
-import { selectEvents } from '@/db/doseEventRepository';
-import { type DateRange, type DoseFilter, selectEventDates } from '@/db/doseHistoryRepository';
+import { type DoseFilter, selectEventDates } from '@/db/doseHistoryRepository';
 import { selectProfileItems } from '@/db/itemRepository';
-import { type DaySummary, type Dose, summarizeDay, toDose } from '@/domain/doses/dose';
+import { type DaySummary, type Dose, summarizeDay } from '@/domain/doses/dose';
 import { isOpen } from '@/domain/doses/doseEvent';
 import { groupBy } from '@/domain/groupBy';
 import type { Item } from '@/domain/items/item';
-import { addDays, type LocalDate } from '@/domain/wallClock';
+import { type LocalDate } from '@/domain/wallClock';
 
 import { type DoseServices, readDoses } from './doseContext';
 import { selectDoses } from './loadDay';
 
-export const HISTORY_PAGE_DAY_COUNT = 14;
+const HISTORY_PAGE_DAY_COUNT = 14;
 
 export interface HistoryDay {
   date: LocalDate;
@@ -51,42 +50,6 @@ export function loadHistoryPage(services: DoseServices, query: HistoryQuery): Pr
   });
 }
 
-/** Counts scheduled doses that are no longer open. */
-export interface TakenShare {
-  takenCount: number;
-  skippedCount: number;
-  missedCount: number;
-  doseCount: number;
-  /** From 0 to 1, or null when `doseCount` is 0. */
-  share: number | null;
-}
-
-function getTakenShare(doses: Dose[]): TakenShare {
-  const [takenCount, skippedCount, missedCount] = ['taken', 'skipped', 'missed'].map(
-    (state) => doses.filter((dose) => dose.state === state).length,
-  );
-  const doseCount = doses.length;
-  return {
-    takenCount,
-    skippedCount,
-    missedCount,
-    doseCount,
-    share: doseCount ? takenCount / doseCount : null,
-  };
-}
-
-/** Without a range, covers the last 30 days. */
-export function loadAdherence(
-  services: DoseServices,
-  query: DoseFilter & Partial<DateRange>,
-): Promise<TakenShare> {
-  return readDoses(services, async (context) => {
-    const { to = context.now.date, from = addDays(to, -29) } = query;
-    const allDoses = await selectDoses(context, { ...query, from, to });
-    return getTakenShare(allDoses.filter((dose) => !dose.isAsNeeded && !isOpen(dose)));
-  });
-}
-
 /** For the filter: current items by name, then the deleted ones (`archived`) that have history. */
 export function loadHistoryItems(services: DoseServices, profileId: string): Promise<Item[]> {
   return readDoses(services, async ({ connection, now }) => {
@@ -98,14 +61,7 @@ export function loadHistoryItems(services: DoseServices, profileId: string): Pro
     }
     return items.sort(
       (first, second) =>
-        +first.archived - +second.archived || first.name.localeCompare(second.name),
+        Number(first.archived) - Number(second.archived) || first.name.localeCompare(second.name),
     );
-  });
-}
-
-export function loadDose(services: DoseServices, doseId: string): Promise<Dose | null> {
-  return readDoses(services, async ({ connection, now }) => {
-    const [event] = await selectEvents(connection, [doseId]);
-    return event ? toDose(event, now) : null;
   });
 }

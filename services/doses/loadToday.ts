@@ -1,5 +1,4 @@
 import { selectOpenEventsBetween, selectUnconfirmedMisses } from '@/db/doseEventRepository';
-import { selectActiveItems } from '@/db/itemRepository';
 import { isCourseOverrun } from '@/domain/doses/course';
 import { type Dose, toDose } from '@/domain/doses/dose';
 import {
@@ -10,11 +9,11 @@ import {
   isOverdue,
 } from '@/domain/doses/doseEvent';
 import type { Item } from '@/domain/items/item';
-import { addDays, type LocalDate } from '@/domain/wallClock';
+import { addDays, type Moment } from '@/domain/wallClock';
 import { type ItemOverview, selectItemOverviews } from '@/services/items/loadItems';
 
 import { type DoseContext, type DoseServices, readDoses } from './doseContext';
-import { type ItemState, selectItemStates } from './itemStates';
+import { type ItemState, selectProfileStates } from './itemStates';
 import { selectZoneChange, type ZoneChangeNotice } from './zoneChange';
 
 /** A dose-count course that missed doses have extended. Answer with `resolveCourseOverrun`. */
@@ -25,7 +24,7 @@ export interface CourseOverrun {
 
 /** What Today shows whichever day is selected. `loadDay` gives the selected day's doses. */
 export interface TodayOverview {
-  today: LocalDate;
+  now: Moment;
   /** All doses at the earliest unanswered time, which can be on another day. Empty if none is left. */
   nextDoses: Dose[];
   /** For the empty state, as-needed items and refill notices. */
@@ -61,12 +60,9 @@ async function selectCourseOverruns(
 
 export function loadToday(services: DoseServices, profileId: string): Promise<TodayOverview> {
   return readDoses(services, async (context) => {
-    const states = await selectItemStates(
-      context,
-      await selectActiveItems(context.connection, profileId),
-    );
+    const states = await selectProfileStates(context, profileId);
     return {
-      today: context.now.date,
+      now: context.now,
       nextDoses: findNextDoses(context, states),
       items: await selectItemOverviews(context, states),
       zoneChange: await selectZoneChange(context, profileId),

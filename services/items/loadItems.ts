@@ -1,10 +1,10 @@
 import { selectLastTakenEvent } from '@/db/doseEventRepository';
-import { selectActiveItems, selectItem } from '@/db/itemRepository';
+import { selectItem } from '@/db/itemRepository';
 import { type CourseProgress, getCourseProgress } from '@/domain/doses/course';
 import type { Item } from '@/domain/items/item';
 import { getSupply, type Supply } from '@/domain/items/supply';
 import { type DoseContext, type DoseServices, readDoses } from '@/services/doses/doseContext';
-import { type ItemState, selectItemStates } from '@/services/doses/itemStates';
+import { type ItemState, selectItemStates, selectProfileStates } from '@/services/doses/itemStates';
 
 export interface ItemOverview extends Item {
   /** Null for an item that is not a course. */
@@ -34,10 +34,9 @@ export async function selectItemOverviews(
 }
 
 export function loadItems(services: DoseServices, profileId: string): Promise<ItemOverview[]> {
-  return readDoses(services, async (context) => {
-    const items = await selectActiveItems(context.connection, profileId);
-    return selectItemOverviews(context, await selectItemStates(context, items));
-  });
+  return readDoses(services, async (context) =>
+    selectItemOverviews(context, await selectProfileStates(context, profileId)),
+  );
 }
 
 /** Returns null for an unknown or deleted item. */

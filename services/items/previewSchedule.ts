@@ -20,18 +20,18 @@ import { selectItemStates } from '@/services/doses/itemStates';
 
 import { requireItem } from './requireItem';
 
-export interface ScheduleOutline {
+export interface DraftSummary {
   /** The whole course, past doses included. Null for a schedule without an end. */
   doseCount: number | null;
   nextDose: WallClock | null;
   lastDose: WallClock | null;
 }
 
-export interface SchedulePreview extends ScheduleOutline {
+export interface SchedulePreview extends DraftSummary {
   /** A new course's doses before now. When there are any, `saveItem` needs a `pastDoseChoice`. */
   pastDoses: WallClock[];
   /** The result of "start with the next dose". Null when `pastDoses` is empty. */
-  postponed: ScheduleOutline | null;
+  postponed: DraftSummary | null;
 }
 
 interface ScheduleDraft extends ScheduleState {
@@ -72,7 +72,7 @@ export async function selectScheduleDraft(
   return { ...state, item, pastDoses: hasStarted ? [] : listPastDoses(schedule, now) };
 }
 
-function getOutline(draft: ScheduleDraft, now: WallClock): ScheduleOutline {
+function summarizeDraft(draft: ScheduleDraft, now: WallClock): DraftSummary {
   const takenCount = draft.takenCount + draft.pastDoses.length;
   const state = { ...draft, takenCount };
   const course = getCourseProgress(state, { ...draft.counts, taken: takenCount }, now);
@@ -99,8 +99,8 @@ export async function previewSchedule(
     const draft = await selectScheduleDraft(context, validSchedule, existing);
     const { pastDoses } = draft;
     const postponed = pastDoses.length
-      ? getOutline({ ...draft, item: postponeCourse(validSchedule, now), pastDoses: [] }, now)
+      ? summarizeDraft({ ...draft, item: postponeCourse(validSchedule, now), pastDoses: [] }, now)
       : null;
-    return { ...getOutline(draft, now), pastDoses, postponed };
+    return { ...summarizeDraft(draft, now), pastDoses, postponed };
   });
 }

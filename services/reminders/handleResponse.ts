@@ -2,7 +2,7 @@ import { selectEventAt, updateEvents } from '@/db/doseEventRepository';
 import { selectAllItemIds } from '@/db/itemRepository';
 import { selectReminderSettings, updateReminderSettings } from '@/db/reminderSettingsRepository';
 import { type DoseEvent, SNOOZE_MS } from '@/domain/doses/doseEvent';
-import { createFormatter } from '@/domain/formatter';
+import { getFormatter } from '@/domain/formatter';
 import {
   type DoseReference,
   type NotificationResponse,
@@ -83,7 +83,7 @@ function announceRefusedSnooze(
   services: ReminderServices,
   outcome: ResponseOutcome,
 ): Promise<void> {
-  const formatter = createFormatter(services.clock.getDisplayPreferences());
+  const formatter = getFormatter(services.clock.getDisplayPreferences());
   return scheduleNotification(services, {
     identifier: REFUSED_SNOOZE_IDENTIFIER,
     title: 'No more reminders for this dose',

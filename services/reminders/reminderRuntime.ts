@@ -12,6 +12,8 @@ interface ReminderRuntime {
   /** The inputs of the last scheduling run. */
   inputDigest?: string;
   lockScreenDigest?: string;
+  /** The push address of the last confirmed upload. */
+  uploadedAddress?: string;
 }
 
 const runtimes = new WeakMap<Database, ReminderRuntime>();

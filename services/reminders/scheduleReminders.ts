@@ -2,7 +2,7 @@ import { selectOpenEventsDigest } from '@/db/doseEventRepository';
 import { selectActiveItems } from '@/db/itemRepository';
 import { selectProfiles } from '@/db/profileRepository';
 import { selectReminderSettings, updateReminderSettings } from '@/db/reminderSettingsRepository';
-import { createFormatter } from '@/domain/formatter';
+import { getFormatter } from '@/domain/formatter';
 import {
   type LockScreenEntry,
   planLockScreenTimeline,
@@ -47,7 +47,7 @@ async function refreshAndPlan(services: ReminderServices) {
     const profileNames = new Map(
       profiles.length > 1 ? profiles.map(({ id, name }) => [id, name]) : [],
     );
-    const formatter = createFormatter(services.clock.getDisplayPreferences());
+    const formatter = getFormatter(services.clock.getDisplayPreferences());
     const input = { states, profileNames, formatter, now };
     const { upcoming, elapsed, handovers } = planReminders(input, pendingIdentifiers);
 
@@ -97,7 +97,8 @@ export function scheduleReminders(
     try {
       await applyNotifications(services, plan, cause === 'resume');
       await applyLockScreen(services, plan.timeline, cause);
-    } catch {
+    } catch (error) {
+      console.warn('Scheduling notifications failed', error);
       hasSchedulingFailed = true;
     }
     await storeReminderSettings(services, { hasSchedulingFailed });

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { MINUTE_MS } from '@/domain/wallClock';
+import { startMinuteTimer } from '@/services/startMinuteTimer';
 
 import { handleResponse } from './handleResponse';
 import { reconcileReminders } from './reconcileReminders';
@@ -21,20 +21,11 @@ export function startReminders(services: ReminderServices): () => void {
   const reconcile = (cause: SchedulingCause) =>
     void reconcileReminders(services, cause).catch(logFailure);
 
-  let timer: ReturnType<typeof setTimeout>;
-  const scheduleTick = () => {
-    const delayMs = MINUTE_MS - ((+clock.getNow() - TICK_OFFSET_MS) % MINUTE_MS);
-    timer = setTimeout(() => {
-      reconcile('clock');
-      scheduleTick();
-    }, delayMs);
-  };
-  scheduleTick();
-
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') reconcile('resume');
   });
   const unsubscribers = [
+    startMinuteTimer(clock, TICK_OFFSET_MS, () => reconcile('clock')),
     notifications.subscribeToResponses(
       (response) => void handleResponse(services, response).catch(logFailure),
     ),
@@ -44,7 +35,6 @@ export function startReminders(services: ReminderServices): () => void {
   reconcile('resume');
 
   return () => {
-    clearTimeout(timer);
     appStateSubscription.remove();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

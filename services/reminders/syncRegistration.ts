@@ -14,7 +14,15 @@ import { getReminderRuntime } from './reminderRuntime';
 import type { ReminderServices } from './reminderServices';
 import { storeReminderSettings } from './storeReminderSettings';
 
+type PushAddress = Pick<ReminderRegistration, 'deviceAddress' | 'platform'>;
 type RegistrationContent = Pick<ReminderRegistration, 'timeZone' | 'items'>;
+
+const FAILURES_BY_CODE: Partial<Record<string, SyncFailure>> = {
+  addressInUse: 'refused',
+  invalidRequest: 'refused',
+  offline: 'offline',
+  pushUnavailable: 'pushUnavailable',
+};
 
 /** Returns the JSON that the server should hold, or null when the phone covers every dose. */
 export function serializeRegistration(handovers: Handover[], timeZone: string): string | null {
@@ -44,8 +52,7 @@ async function getOrCreateSecret({
 }
 
 function toSyncFailure(error: unknown): SyncFailure {
-  const code = error instanceof ApiError ? error.code : null;
-  return code === 'offline' || code === 'pushUnavailable' ? code : 'serverError';
+  return (error instanceof ApiError && FAILURES_BY_CODE[error.code]) || 'serverError';
 }
 
 /** Stores that a request is starting, unless the user has switched the server off meanwhile. */
@@ -68,15 +75,31 @@ function confirmUpload({ database }: ReminderServices, registration: string): Pr
   });
 }
 
+async function putRegistration(
+  services: ReminderServices,
+  address: PushAddress,
+  registration: string,
+): Promise<void> {
+  const auth = await getOrCreateSecret(services);
+  const body = { ...address, ...(JSON.parse(registration) as RegistrationContent) };
+  await putReminderRegistration({ client: services.api, auth, body, throwOnError: true });
+  getReminderRuntime(services).uploadedAddress = address.deviceAddress;
+}
+
 async function uploadRegistration(services: ReminderServices, registration: string): Promise<void> {
   const address = await services.notifications.getPushAddress().catch(() => null);
   if (!address) return storeReminderSettings(services, { syncFailure: 'noPushAddress' });
-  const auth = await getOrCreateSecret(services);
   if (!(await beginUpload(services))) return;
-
-  const body = { ...address, ...(JSON.parse(registration) as RegistrationContent) };
-  await putReminderRegistration({ client: services.api, auth, body, throwOnError: true });
+  await putRegistration(services, address, registration);
   await confirmUpload(services, registration);
+}
+
+/** The OS can replace the push token while the confirmed `registration` stays the same. */
+async function updateAddress(services: ReminderServices, registration: string): Promise<void> {
+  if (!(await services.network.getIsOnline())) return;
+  const address = await services.notifications.getPushAddress();
+  if (address.deviceAddress === getReminderRuntime(services).uploadedAddress) return;
+  await putRegistration(services, address, registration);
 }
 
 async function removeRegistration(services: ReminderServices): Promise<void> {
@@ -93,17 +116,25 @@ async function removeRegistration(services: ReminderServices): Promise<void> {
 
 /**
  * Makes the server hold the planned registration, or nothing. A failure is stored in the settings,
- * not thrown. Without `retriesRefusal`, a registration that the server refused is not sent again.
+ * not thrown. A refused registration and the push address are checked only when `isResuming`.
  */
-export function syncRegistration(
-  services: ReminderServices,
-  retriesRefusal: boolean,
-): Promise<void> {
+export function syncRegistration(services: ReminderServices, isResuming: boolean): Promise<void> {
   return getReminderRuntime(services).serverMutex.runExclusive(async () => {
     const settings = await services.database.read(selectReminderSettings);
-    const { plannedRegistration: planned, confirmedRegistration, mayBeOnServer } = settings;
-    if (planned === null ? !mayBeOnServer : planned === confirmedRegistration) return;
-    if (planned !== null && settings.syncFailure === 'pushUnavailable' && !retriesRefusal) return;
+    const {
+      plannedRegistration: planned,
+      confirmedRegistration,
+      mayBeOnServer,
+      syncFailure,
+    } = settings;
+    if (planned === null && !mayBeOnServer) return;
+    if (planned !== null && planned === confirmedRegistration) {
+      // A failure leaves the confirmed registration in force, and the next resume tries again.
+      if (isResuming) await updateAddress(services, planned).catch(() => undefined);
+      return;
+    }
+    const isRefused = syncFailure === 'pushUnavailable' || syncFailure === 'refused';
+    if (planned !== null && isRefused && !isResuming) return;
     if (!(await services.network.getIsOnline()))
       return storeReminderSettings(services, { syncFailure: 'offline' });
 

@@ -1,5 +1,5 @@
 import { loadSampleFamily } from '@/dev/sampleFamily';
-import { loadAdherence } from '@/services/doses/loadHistory';
+import { loadAdherence } from '@/services/doses/loadAdherence';
 import { loadProfiles } from '@/services/profiles/profiles';
 import { createTestServices } from '@/test/support/createTestServices';
 
@@ -10,6 +10,8 @@ test('the sample family loads offline, with most past doses taken', async () => 
 
   expect(profiles).toHaveLength(3);
   for (const { id: profileId } of profiles) {
-    expect((await loadAdherence(services, { profileId })).overall.share).toBeGreaterThan(0.85);
+    const range = { from: '2027-05-08', to: '2027-06-07' };
+    const { takenFraction } = await loadAdherence(services, { profileId, ...range });
+    expect(takenFraction).toBeGreaterThan(0.85);
   }
 });

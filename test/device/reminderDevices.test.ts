@@ -8,7 +8,7 @@ import { createReminderDevices } from '@/device/reminders/createReminderDevices'
 import { getFingerprint, type LocalNotification } from '@/domain/reminders/notification';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, MAX: 7 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5, MAX: 7 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
@@ -21,6 +21,7 @@ jest.mock('expo-notifications', () => ({
       'getAllScheduledNotificationsAsync',
       'getDevicePushTokenAsync',
       'getLastNotificationResponse',
+      'getNotificationChannelAsync',
       'getPermissionsAsync',
       'scheduleNotificationAsync',
       'setNotificationCategoryAsync',
@@ -88,6 +89,19 @@ describe('notifications', () => {
         ? { type: 'calendar', year: 2027, month: 6, day: 7, hour: 8, minute: 0, repeats: false }
         : { type: 'date', date: DOSE.triggerAt, channelId: 'doses' },
     );
+  });
+
+  test('a blocked dose channel counts as denied on Android', async () => {
+    expo.getPermissionsAsync.mockResolvedValueOnce({
+      granted: true,
+    } as Expo.NotificationPermissionsStatus);
+    expo.getNotificationChannelAsync.mockResolvedValueOnce({
+      importance: Expo.AndroidImportance.NONE,
+    } as Expo.NotificationChannel);
+
+    const permission = await createReminderDevices().notifications.getPermission();
+
+    expect(permission).toBe(isIos ? 'granted' : 'denied');
   });
 
   test('a snooze keeps its instant', async () => {

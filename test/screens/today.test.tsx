@@ -1,12 +1,10 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { toDoseIdentifier } from '@/domain/reminders/notification';
-import { ServicesContext } from '@/hooks/useServices';
 import { loadDay } from '@/services/doses/loadDay';
 import { handleResponse } from '@/services/reminders/handleResponse';
 import { createPhone } from '@/test/support/reminders/createPhone';
-
-const FIND_OPTIONS = { timeout: 20_000 };
+import { renderRoutes, WAIT_OPTIONS } from '@/test/support/renderRoutes';
 
 afterEach(() => jest.useRealTimers());
 
@@ -14,15 +12,12 @@ async function renderApp(initialUrl: string, now: string) {
   const phone = await createPhone();
   await phone.saveItem({ name: 'Metformin' });
   await phone.openAppAt(now);
-  renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
-  });
+  renderRoutes(phone.services, initialUrl);
   return phone;
 }
 
 async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }, FIND_OPTIONS));
+  fireEvent.press(await screen.findByRole(role, { name }, WAIT_OPTIONS));
 }
 
 /** On a phone a sheet is its own window, but here it is a child of the screen that it hides. */
@@ -35,7 +30,7 @@ test('Taken on Today records the next dose', async () => {
 
   await pressControl('button', 'Taken');
 
-  await screen.findByText('1 of 2 doses taken', {}, FIND_OPTIONS);
+  await screen.findByText('1 of 2 doses taken', {}, WAIT_OPTIONS);
   const { periods } = await loadDay(services, profile.id, '2027-06-07');
   expect(periods.flatMap(({ doses }) => doses)).toMatchObject([
     { time: '08:00', state: 'taken', actedAt: services.clock.getNow() },
@@ -52,17 +47,17 @@ test('a missed dose is corrected from History’s calendar', async () => {
   pressInSheet('Save');
 
   const name = 'Monday, June 7, 1 of 2 doses taken';
-  expect(await screen.findByRole('button', { name }, FIND_OPTIONS)).toBeSelected();
+  expect(await screen.findByRole('button', { name }, WAIT_OPTIONS)).toBeSelected();
 });
 
 test('a push for a removed dose is explained on the open screen', async () => {
   const { services } = await renderApp('/history', '2027-06-07T08:01');
-  await screen.findByText('Last 7 days', {}, FIND_OPTIONS);
+  await screen.findByText('Last 7 days', {}, WAIT_OPTIONS);
   const identifier = toDoseIdentifier(services.createId(), '2027-06-07T08:00');
 
   await act(() => handleResponse(services, { identifier, action: 'taken', deliveryTimestamp: 0 }));
 
-  expect(await screen.findByText(/Nothing was recorded/, {}, FIND_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(/Nothing was recorded/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 
 test('a failed save is reported and leaves the dose unanswered', async () => {
@@ -71,6 +66,19 @@ test('a failed save is reported and leaves the dose unanswered', async () => {
 
   await pressControl('button', 'Taken');
 
-  await screen.findByText(/Nothing was changed/, {}, FIND_OPTIONS);
+  await screen.findByText(/That didn’t work/, {}, WAIT_OPTIONS);
   expect(screen.getByText('Due now')).toBeOnTheScreen();
+});
+
+test('a failed permission request does not report a saved item as unsaved', async () => {
+  const { services } = await renderApp('/items/new', '2027-06-07T07:00');
+  fireEvent.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), 'Iron');
+  services.notifications.setPermission('undetermined');
+  jest
+    .spyOn(services.notifications, 'requestPermission')
+    .mockRejectedValue(new Error('No activity'));
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/^Added Iron/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });

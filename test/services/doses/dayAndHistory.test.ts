@@ -1,6 +1,7 @@
 import { answerDoses, correctDose, undoDoses } from '@/services/doses/answerDoses';
+import { loadAdherence } from '@/services/doses/loadAdherence';
 import { loadDay, loadDaySummaries } from '@/services/doses/loadDay';
-import { loadAdherence, loadHistoryItems, loadHistoryPage } from '@/services/doses/loadHistory';
+import { loadHistoryItems, loadHistoryPage } from '@/services/doses/loadHistory';
 import { loadToday } from '@/services/doses/loadToday';
 import { logAsNeededDose } from '@/services/doses/logAsNeededDose';
 import { deleteItem } from '@/services/items/deleteItem';
@@ -162,12 +163,13 @@ describe('history', () => {
 
   test('the share taken leaves out doses that are still open', async () => {
     const { services, profileId } = await createHistory();
+    const query = { profileId, from: '2027-06-01', to: '2027-06-30' };
 
-    expect(await loadAdherence(services, { profileId })).toMatchObject({
+    expect(await loadAdherence(services, query)).toMatchObject({
       takenCount: 3,
       missedCount: 3,
       doseCount: 6,
-      share: 0.5,
+      takenFraction: 0.5,
     });
   });
 

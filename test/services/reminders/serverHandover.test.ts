@@ -151,6 +151,30 @@ describe('failures', () => {
     expect(phone.services.server.requests).toHaveLength(1);
   });
 
+  test('a refused registration is sent again only on resuming', async () => {
+    const phone = await createPhone();
+    const { server } = phone.services;
+    server.setHandler(PUT_ROUTE, () => ({ status: 409, body: { code: 'addressInUse' } }));
+    await phone.saveItem();
+    await reconcileReminders(phone.services, 'clock');
+    expect(server.requests).toHaveLength(1);
+
+    phone.server.start();
+    await phone.openApp();
+    expect(await getServerStatus(phone)).toBe('synced');
+  });
+
+  test('a replaced push token is uploaded on resuming', async () => {
+    const phone = await createPhone();
+    await phone.saveItem();
+    jest
+      .spyOn(phone.services.notifications, 'getPushAddress')
+      .mockResolvedValue({ deviceAddress: 'replaced', platform: 'android' });
+    await phone.openApp();
+
+    expect(phone.server.getRegistration()?.deviceAddress).toBe('replaced');
+  });
+
   test('a phone without a push token is reported', async () => {
     const phone = await createPhone();
     jest

@@ -9,7 +9,7 @@ const MORNING = '2027-06-07T08:00';
 
 let stopReminders: () => void;
 
-async function startApp({ isOnline = true } = {}) {
+async function startReminderRuntime({ isOnline = true } = {}) {
   const phone = await createPhone();
   phone.services.network.setIsOnline(isOnline);
   jest.useFakeTimers();
@@ -27,14 +27,14 @@ afterEach(() => {
 });
 
 test('a write schedules notifications and registers with the server', async () => {
-  const { phone, notifications } = await startApp();
+  const { phone, notifications } = await startReminderRuntime();
 
   expect(await notifications.listPending()).toHaveLength(28);
   expect(phone.server.getRegistration()?.items).toHaveLength(1);
 });
 
 test('a tap on a notification’s button records the dose', async () => {
-  const { phone, notifications, waitForState } = await startApp();
+  const { phone, notifications, waitForState } = await startReminderRuntime();
   phone.advanceTo(MORNING);
   notifications.respond(notifications.getPresented()[0], 'taken');
 
@@ -42,7 +42,7 @@ test('a tap on a notification’s button records the dose', async () => {
 });
 
 test('a dose turns missed within a minute while the app is open', async () => {
-  const { phone, waitForState } = await startApp();
+  const { phone, waitForState } = await startReminderRuntime();
   phone.advanceTo('2027-06-07T10:00');
   await jest.advanceTimersByTimeAsync(60_000);
 
@@ -50,7 +50,7 @@ test('a dose turns missed within a minute while the app is open', async () => {
 });
 
 test('returning to the foreground refreshes the doses', async () => {
-  const { phone, waitForState } = await startApp();
+  const { phone, waitForState } = await startReminderRuntime();
   phone.advanceTo('2027-06-07T10:00');
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
 
@@ -58,7 +58,7 @@ test('returning to the foreground refreshes the doses', async () => {
 });
 
 test('reconnecting sends the pending registration', async () => {
-  const { phone, network } = await startApp({ isOnline: false });
+  const { phone, network } = await startReminderRuntime({ isOnline: false });
   expect(phone.server.getRegistration()).toBeNull();
 
   network.setIsOnline(true);
@@ -66,7 +66,7 @@ test('reconnecting sends the pending registration', async () => {
 });
 
 test('a failing server causes no loop of requests', async () => {
-  const { phone, server } = await startApp();
+  const { phone, server } = await startReminderRuntime();
   phone.server.stop();
   const requestCount = server.requests.length;
   await saveItem(phone.services, { profileId: phone.profile.id, details: ITEM_A });

@@ -8,7 +8,7 @@ import { createPhone } from '@/test/support/reminders/createPhone';
 const EVENING = '2027-06-07T20:00';
 
 /** Takes the morning dose in New York, then changes zone at the given New York time. */
-async function travel(departure: string, timeZone: string) {
+async function createPhoneInNewZone(departure: string, timeZone: string) {
   const phone = await createPhone();
   await phone.saveItem();
   await phone.takeDose('2027-06-07T08:00');
@@ -20,7 +20,7 @@ async function travel(departure: string, timeZone: string) {
 }
 
 test('Today lists the doses that an eastward move put in the past or closer together', async () => {
-  const { loadNotice } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  const { loadNotice } = await createPhoneInNewZone('2027-06-07T17:00', 'Europe/Stockholm');
   const notice = await loadNotice();
 
   expect(notice).toMatchObject({ previousTimeZone: 'America/New_York', shiftMinutes: 360 });
@@ -29,7 +29,7 @@ test('Today lists the doses that an eastward move put in the past or closer toge
 });
 
 test('a dose put in the past alerts once, right away', async () => {
-  const { phone } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  const { phone } = await createPhoneInNewZone('2027-06-07T17:00', 'Europe/Stockholm');
   await phone.openAppAt('2027-06-07T23:30');
   phone.advanceTo('2027-06-08T07:00');
 
@@ -37,7 +37,7 @@ test('a dose put in the past alerts once, right away', async () => {
 });
 
 test('a dose put in the past turns missed only after the notice is dismissed', async () => {
-  const { phone, loadNotice } = await travel('2027-06-07T17:00', 'Europe/Stockholm');
+  const { phone, loadNotice } = await createPhoneInNewZone('2027-06-07T17:00', 'Europe/Stockholm');
   await phone.openAppAt('2027-06-12T07:00');
   expect((await phone.getEvent(EVENING)).state).toBe('pending');
 
@@ -48,7 +48,7 @@ test('a dose put in the past turns missed only after the notice is dismissed', a
 });
 
 test('a dose that alerted before a westward move is offered again but does not alert again', async () => {
-  const { phone } = await travel('2027-06-07T22:30', 'America/Los_Angeles');
+  const { phone } = await createPhoneInNewZone('2027-06-07T22:30', 'America/Los_Angeles');
   expect(await phone.getNextDoseTime()).toBe(EVENING);
 
   phone.advanceTo('2027-06-07T23:00');
@@ -56,7 +56,7 @@ test('a dose that alerted before a westward move is offered again but does not a
 });
 
 test('a zone with the same time gives no notice', async () => {
-  const { loadNotice } = await travel('2027-06-07T17:00', 'America/Toronto');
+  const { loadNotice } = await createPhoneInNewZone('2027-06-07T17:00', 'America/Toronto');
 
   expect(await loadNotice()).toBeNull();
 });
@@ -73,7 +73,7 @@ test('doses put in the past count toward the pending limit', async () => {
 });
 
 test('the alert for a dose put in the past says that it is sooner than usual', async () => {
-  const { phone } = await travel('2027-06-07T15:00', 'Europe/Stockholm');
+  const { phone } = await createPhoneInNewZone('2027-06-07T15:00', 'Europe/Stockholm');
   phone.advanceTo('2027-06-07T21:01');
 
   expect(phone.services.notifications.getPresented()).toMatchObject([
@@ -82,7 +82,7 @@ test('the alert for a dose put in the past says that it is sooner than usual', a
 });
 
 test('a dose put in the past is not also the next dose', async () => {
-  const { phone } = await travel('2027-06-07T15:00', 'Europe/Stockholm');
+  const { phone } = await createPhoneInNewZone('2027-06-07T15:00', 'Europe/Stockholm');
 
   expect(await phone.getNextDoseTime()).toBe('2027-06-08T08:00');
 });

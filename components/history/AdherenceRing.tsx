@@ -11,28 +11,28 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
 /** Never rounds up to 100%, which would hide a missed dose. */
-function formatShare(share: number): string {
-  return `${share < 1 ? Math.min(99, Math.round(share * 100)) : 100}%`;
+function formatPercentage(takenFraction: number): string {
+  return `${takenFraction < 1 ? Math.min(99, Math.round(takenFraction * 100)) : 100}%`;
 }
 
-/** `share` is from 0 to 1, or null when there is nothing to count. */
-export function ShareRing({ share }: { share: number | null }) {
+/** `takenFraction` is from 0 to 1, or null when there is nothing to count. */
+export function AdherenceRing({ takenFraction }: { takenFraction: number | null }) {
   const colors = useColors();
   return (
     <View style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
         <Circle {...CIRCLE} stroke={colors.fill} />
-        {!!share && (
+        {!!takenFraction && (
           <Circle
             {...CIRCLE}
             stroke={colors.primary}
             strokeLinecap="round"
-            strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
+            strokeDasharray={[takenFraction * CIRCUMFERENCE, CIRCUMFERENCE]}
           />
         )}
       </Svg>
       <Text variant="bodyStrong" allowFontScaling={false}>
-        {share === null ? '–' : formatShare(share)}
+        {takenFraction === null ? '–' : formatPercentage(takenFraction)}
       </Text>
     </View>
   );
