@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Outermost first. A directory can import only from its own layer and the layers after it. */
 const LAYERS = [

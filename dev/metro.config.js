@@ -1,6 +1,5 @@
-const path = require('node:path');
-
 const config = require('expo/metro-config').getDefaultConfig(__dirname);
+const path = require('node:path');
 
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.sourceExts.push('sql');

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { test as base, expect } from '@playwright/test';
+import path from 'node:path';
 
 import { SERVER_PORT } from './ports';
 

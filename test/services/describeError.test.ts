@@ -11,12 +11,15 @@ async function describeResponse(response: object) {
 }
 
 test.each([
-  [429, 'rateLimited', '20', 'Try again in 20 seconds.'],
-  [503, 'serverBusy', '90', 'Try again in 2 minutes.'],
-])('status %i with Retry-After says how long to wait', async (status, code, seconds, message) => {
-  const response = { status, body: { code }, headers: { 'retry-after': seconds } };
-  expect(await describeResponse(response)).toMatchObject({ message });
-});
+  { status: 429, code: 'rateLimited', seconds: '20', message: 'Try again in 20 seconds.' },
+  { status: 503, code: 'serverBusy', seconds: '90', message: 'Try again in 2 minutes.' },
+])(
+  'status $status with Retry-After says how long to wait',
+  async ({ status, code, seconds, message }) => {
+    const response = { status, body: { code }, headers: { 'retry-after': seconds } };
+    expect(await describeResponse(response)).toMatchObject({ message });
+  },
+);
 
 test('a captive portal’s page reads as no connection', async () => {
   expect(await describeResponse({ body: '<html></html>' })).toMatchObject({
