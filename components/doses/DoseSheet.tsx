@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { TimeField } from '@/components/ui/DateTimeField';
 import { RadioRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Dose } from '@/domain/doses/dose';
@@ -10,6 +11,7 @@ import { isAnswered, isOpen } from '@/domain/doses/doseEvent';
 import { useDayWording } from '@/hooks/doses/useDayWording';
 import type { DoseAnswers } from '@/hooks/doses/useDoseAnswers';
 import { type CorrectedState, useDoseCorrection } from '@/hooks/doses/useDoseCorrection';
+import { useItemNotes } from '@/hooks/doses/useItemNotes';
 import { useFormatter } from '@/hooks/useClock';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -91,6 +93,7 @@ export function DoseSheet(props: DoseSheetProps) {
   const formatter = useFormatter();
   const { getDayName } = useDayWording();
   const schedule = describeDueTime(dose, formatter);
+  const notes = useItemNotes(dose.itemId);
   const isUpcoming = isOpen(dose) && !dose.isDue;
   return (
     <Sheet title={dose.itemName} onClose={onClose}>
@@ -98,6 +101,7 @@ export function DoseSheet(props: DoseSheetProps) {
         <Text isSecondary>{joinDetails(getDayName(dose.date), schedule, dose.doseText)}</Text>
         {dose.isDue && <Badge {...getStateBadge(dose)} />}
       </WrapRow>
+      {notes !== '' && <Notice icon="document-text-outline" message={notes} />}
       {isUpcoming ? <UpcomingDoseActions {...props} /> : <CorrectionForm {...props} />}
     </Sheet>
   );

@@ -5,8 +5,10 @@ import { AnswerButtons } from '@/components/doses/AnswerButtons';
 import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
 import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
 import { Card, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { ProductTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing, spreadRow } from '@/constants/layout';
 import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { Dose } from '@/domain/doses/dose';
@@ -37,7 +39,11 @@ function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }
   const isCompact = useIsCompact();
   const course = data.items.find(({ id }) => id === dose.itemId)?.course;
   return (
-    <View style={styles.dose}>
+    <Touchable
+      accessibilityHint="Shows notes and more options"
+      onPress={() => controls.openDose(dose)}
+      style={styles.dose}
+    >
       {!isCompact && <ProductTile kind={controls.productKinds.get(dose.itemId)} size={52} />}
       <View style={styles.texts}>
         <Text variant={isCompact ? 'bodyStrong' : 'headline'}>{dose.itemName}</Text>
@@ -53,7 +59,8 @@ function SingleDose({ dose, data, controls }: NextDoseCardProps & { dose: Dose }
           <DoseBadges dose={dose} data={data} controls={controls} />
         </WrapRow>
       </View>
-    </View>
+      {!isCompact && <Icon name="chevron-forward" size={20} />}
+    </Touchable>
   );
 }
 

@@ -14,6 +14,7 @@ import {
   saveEditor,
 } from '../support/itemSteps';
 import { getCandidateRows, openSampleLabel } from '../support/labelSteps';
+import { dismissToast } from '../support/toastSteps';
 
 const COURSE = { name: 'Amoxicillin', times: ['08:00', '20:00'], courseDays: 5 as const };
 
@@ -32,7 +33,7 @@ async function listReminderInstants(page: Page): Promise<string[]> {
 async function linkLabel(page: Page, name: string) {
   await getCandidateRows(page, name).first().click();
   await getButton(page, /^Link this label/).click();
-  await page.getByRole('status').getByText('Label linked').click();
+  await dismissToast(page, 'Label linked');
 }
 
 test.beforeEach(({ page }) => completeOnboarding(page, { allergies: ['penicillin'] }));

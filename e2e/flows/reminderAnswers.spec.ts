@@ -12,7 +12,6 @@ import {
 import {
   advanceClock,
   answerNotification,
-  dismissToast,
   getDoseRow,
   getNextDoseCard,
   getNotification,
@@ -29,6 +28,7 @@ import {
   openNewItem,
   saveEditor,
 } from '../support/itemSteps';
+import { dismissToast } from '../support/toastSteps';
 
 const MORNING_REMINDER = 'Metformin due 8:00 AM';
 

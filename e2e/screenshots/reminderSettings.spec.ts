@@ -1,6 +1,7 @@
 import { completeOnboarding, getButton, getText } from '../support/appSteps';
 import { test } from '../support/fixtures';
 import { addItem } from '../support/itemSteps';
+import { dismissToast } from '../support/toastSteps';
 
 test('server states', async ({ page, context, saveScreenshot, hasLargestText }) => {
   const options = { height: hasLargestText ? 1500 : 950 };
@@ -20,7 +21,7 @@ test('server states', async ({ page, context, saveScreenshot, hasLargestText }) 
   await getButton(page, 'Delete server reminder data').click();
   await saveScreenshot('reminders-delete-question');
   await getButton(page, 'Delete from the server').click();
-  await getText(page, 'Not deleted yet').click();
+  await dismissToast(page, 'Not deleted yet');
   await saveScreenshot('reminders-deletion-pending', options);
   await context.setOffline(false);
   await getText(page, 'Deleted from the server').waitFor();

@@ -10,7 +10,6 @@ import {
 import {
   advanceClock,
   breakDoseStorage,
-  dismissToast,
   getNextDoseCard,
   getNotification,
   startWithItems,
@@ -20,6 +19,7 @@ import {
 } from '../support/doseSteps';
 import { test } from '../support/fixtures';
 import { addItem, getRadio } from '../support/itemSteps';
+import { dismissToast } from '../support/toastSteps';
 
 const TALL = { height: 1700 };
 

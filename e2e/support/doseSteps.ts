@@ -51,10 +51,6 @@ export async function answerNotification(page: Page, title: string, action: stri
   await expect(getNotification(page, title)).toBeHidden();
 }
 
-export async function dismissToast(page: Page, message: string | RegExp) {
-  await page.getByRole('status').getByText(message).click();
-}
-
 /** Makes the browser report another zone, and opens the app again. */
 export async function changeTimeZone(page: Page, timeZone: string) {
   await page.addInitScript((newTimeZone) => {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getField, getText, openTab } from './appSteps';
+import { closeToast, getToast } from './toastSteps';
 
 export interface ItemEntry {
   /** Omit it to keep the name that a label filled in. */
@@ -70,10 +71,13 @@ export async function fillEditor(page: Page, entry: ItemEntry) {
 /** Answers the first-reminder question if it comes, and dismisses the toast that follows a save. */
 export async function finishSaving(page: Page, { hasServerBackup }: ItemEntry = {}) {
   const answer = getButton(page, hasServerBackup ? 'Use phone and server' : 'Only on this phone');
-  const toast = page.getByRole('status').getByText(/^(Added|Saved) /);
+  const toast = getToast(page, /^(Added|Saved) /);
   await expect(answer.or(toast)).toBeVisible();
-  if (await answer.isVisible()) await answer.click();
-  await toast.click();
+  if (await answer.isVisible()) {
+    await answer.click();
+    await toast.waitFor();
+  }
+  await closeToast(toast);
 }
 
 /** Fills in the open editor and saves. */

@@ -10,7 +10,7 @@ afterEach(() => jest.useRealTimers());
 
 async function renderApp(initialUrl: string, now: string) {
   const phone = await createPhone();
-  await phone.saveItem({ name: 'Metformin' });
+  await phone.saveItem({ name: 'Metformin', notes: 'With food' });
   await phone.openAppAt(now);
   renderRoutes(phone.services, initialUrl);
   return phone;
@@ -81,4 +81,13 @@ test('a failed permission request does not report a saved item as unsaved', asyn
   await pressControl('button', 'Save');
 
   expect(await screen.findByText(/^Added Iron/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+test('the next dose opens its sheet, which shows the item’s notes', async () => {
+  await renderApp('/', '2027-06-07T08:01');
+
+  await pressControl('button', /Metformin(?!,)/);
+
+  const options = { includeHiddenElements: true };
+  expect(await screen.findByText('With food', options, WAIT_OPTIONS)).toBeOnTheScreen();
 });
