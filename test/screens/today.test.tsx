@@ -86,7 +86,7 @@ test('a failed permission request does not report a saved item as unsaved', asyn
 test('the next dose opens its sheet, which shows the item’s notes', async () => {
   await renderApp('/', '2027-06-07T08:01');
 
-  await pressControl('button', /Metformin(?!,)/);
+  fireEvent.press(await screen.findByHintText('Shows notes and more options', {}, WAIT_OPTIONS));
 
   const options = { includeHiddenElements: true };
   expect(await screen.findByText('With food', options, WAIT_OPTIONS)).toBeOnTheScreen();
