@@ -1,5 +1,7 @@
-const config = require('expo/metro-config').getDefaultConfig(__dirname);
+const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.sourceExts.push('sql');
