@@ -1,4 +1,4 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { startMinuteTimer } from '@/services/startMinuteTimer';
@@ -6,6 +6,10 @@ import { startMinuteTimer } from '@/services/startMinuteTimer';
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useServices } from './useServices';
+
+const queryKey = [DATABASE_QUERY_KEY];
+
+const isFirstLoad = (query: Query) => query.state.data === undefined && query.isActive();
 
 /** Requests that arrive during a refresh share one further refresh, so a burst of writes is cheap. */
 function createQueryRefresher(queryClient: QueryClient): () => Promise<void> {
@@ -16,10 +20,9 @@ function createQueryRefresher(queryClient: QueryClient): () => Promise<void> {
     if (isRefreshing) return;
     isRefreshing = true;
     while (isRefreshRequested) {
-      isRefreshRequested = false;
-      // Invalidation alone would let a first load that began before the write count as current.
-      await queryClient.cancelQueries({ queryKey: [DATABASE_QUERY_KEY] });
-      await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      // A first load is left to finish, so that its screen shows. It may predate the write, though.
+      isRefreshRequested = queryClient.isFetching({ queryKey, predicate: isFirstLoad }) > 0;
+      await queryClient.invalidateQueries({ queryKey });
     }
     isRefreshing = false;
   };
