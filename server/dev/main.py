@@ -48,6 +48,7 @@ def create_dev_dependencies(
     push_sender: PushSender | None = None,
     database_url: str = IN_MEMORY_DATABASE_URL,
     http_settings: HttpSettings | None = None,
+    should_prefetch: bool = False,
 ) -> Dependencies:
     """Defaults to the sample records, real OCR, real Aura, fake push and no rate limit."""
     stub_settings = ProviderStubSettings(
@@ -61,6 +62,7 @@ def create_dev_dependencies(
         engine=create_database_engine(database_url),
         http_settings=http_settings
         or HttpSettings(rate_limit_per_minute=UNLIMITED_RATE_PER_MINUTE),
+        should_prefetch=should_prefetch,
     )
 
 
@@ -80,6 +82,7 @@ def create_dev_app(*, is_live: bool, text_reader: TextReader | None = None) -> F
         push_sender=push_sender,
         database_url=DatabaseSettings().database_url,
         http_settings=HttpSettings(),
+        should_prefetch=True,
     )
     app = create_app(dependencies)
     app.include_router(create_inspection_router(record_source, push_sender, dependencies.engine))

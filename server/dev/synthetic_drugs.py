@@ -45,7 +45,7 @@ def create_maker_name(index: int) -> str:
 
 
 def create_ibuprofen_drugs() -> list[SampleDrug]:
-    """Return as many labels named Ibuprofen as openFDA holds. Odd makers are repackagers."""
+    """Returns as many labels named Ibuprofen as openFDA holds. Odd makers are repackagers."""
     return [
         create_drug(
             index,

@@ -34,12 +34,20 @@ class Dependencies:
     push_sender: PushSender
     engine: Engine
     http_settings: HttpSettings
+    should_prefetch: bool = True
+    """Whether the name vocabulary and the open recalls are loaded at startup."""
 
 
 def create_app(dependencies: Dependencies) -> FastAPI:
     engine, push_sender = dependencies.engine, dependencies.push_sender
     reminders = ReminderService(RegistrationRepository(engine), push_sender, _get_current_time)
     dispatcher = ReminderDispatcher(DoseQueue(engine), reminders, push_sender, _get_current_time)
+    services = create_services(
+        providers=dependencies.providers,
+        text_reader=dependencies.text_reader,
+        answerer=dependencies.answerer,
+        reminders=reminders,
+    )
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -49,16 +57,14 @@ def create_app(dependencies: Dependencies) -> FastAPI:
             aclosing(push_sender),
             run_reminder_jobs(dispatcher, reminders),
         ):
+            if dependencies.should_prefetch:
+                services.names.prefetch_vocabulary()
+                services.recalls.prefetch_open_recalls()
             yield
         engine.dispose()
 
     app = create_api(manage_lifespan)
-    app.state.services = create_services(
-        providers=dependencies.providers,
-        text_reader=dependencies.text_reader,
-        answerer=dependencies.answerer,
-        reminders=reminders,
-    )
+    app.state.services = services
     add_http_policies(app, dependencies.http_settings)
     return app
 

@@ -1,7 +1,10 @@
 """The database engine and its migrations, for SQLite and PostgreSQL."""
 
+import logging
 import sqlite3
+from collections.abc import Callable
 from datetime import UTC, datetime
+from typing import TypeVar, TypeVarTuple
 
 from alembic import command
 from alembic.config import Config
@@ -16,14 +19,29 @@ from sqlalchemy import (
     TypeDecorator,
     create_engine,
     event,
+    exc,
     func,
     make_url,
     select,
 )
 from sqlalchemy.orm import DeclarativeBase
+from starlette.concurrency import run_in_threadpool
+
+from doseleaf.errors import ServerBusyError
 
 MIGRATION_LOCK_ID = 0x646F7365
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
+POSTGRESQL_TIMEOUT_SECONDS = 5
+RETRY_AFTER_SECONDS = 30
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+logger = logging.getLogger(__name__)
+
+
+class DatabaseUnavailableError(ServerBusyError):
+    """The database refused the connection, lost it or did not answer in time."""
 
 
 class DatabaseSettings(BaseSettings):
@@ -60,7 +78,29 @@ def create_database_engine(database_url: str) -> Engine:
     if make_url(database_url).get_backend_name() == "sqlite":
         return _create_sqlite_engine(database_url)
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    return create_engine(url, hide_parameters=True, pool_pre_ping=True)
+    return create_engine(
+        url,
+        hide_parameters=True,
+        pool_pre_ping=True,
+        pool_timeout=POSTGRESQL_TIMEOUT_SECONDS,
+        connect_args={
+            "connect_timeout": POSTGRESQL_TIMEOUT_SECONDS,
+            "tcp_user_timeout": POSTGRESQL_TIMEOUT_SECONDS * 1000,
+        },
+    )
+
+
+async def run_transaction(
+    transaction: Callable[[*Arguments], Result], *arguments: *Arguments
+) -> Result:
+    """Uses other threads than `asyncio.to_thread`, so that a stalled database delays no lookup."""
+    try:
+        return await run_in_threadpool(lambda: transaction(*arguments))
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        logger.warning("The database is unavailable: %s", type(error.__cause__ or error).__name__)
+        raise DatabaseUnavailableError(
+            "The database is unavailable.", retry_after_seconds=RETRY_AFTER_SECONDS
+        ) from error
 
 
 def apply_migrations(engine: Engine) -> None:

@@ -10,7 +10,7 @@ _HYPHENATED_NDC = re.compile(r"([0-9]{4,5})-([0-9]{3,4})(?:-([0-9]{1,2}))?")
 
 
 def compute_check_digit(payload: str) -> str:
-    """Return the GS1 check digit of `payload`, a GTIN without its last digit."""
+    """Returns the GS1 check digit of `payload`, a GTIN without its last digit."""
     total = sum(
         int(digit) * (1 if index % 2 else 3) for index, digit in enumerate(reversed(payload))
     )
@@ -18,12 +18,12 @@ def compute_check_digit(payload: str) -> str:
 
 
 def is_valid_gtin(code: str) -> bool:
-    """Return whether `code` has 8, 12, 13 or 14 digits and the correct check digit."""
+    """Returns whether `code` has 8, 12, 13 or 14 digits and the correct check digit."""
     return bool(_GTIN.fullmatch(code)) and compute_check_digit(code[:-1]) == code[-1]
 
 
 def expand_upc_e(code: str) -> str | None:
-    """Return the UPC-A that an 8-digit UPC-E abbreviates, or None if `code` is not a UPC-E."""
+    """Returns the UPC-A that an 8-digit UPC-E abbreviates, or None if `code` is not a UPC-E."""
     if not re.fullmatch(r"[01][0-9]{7}", code):
         return None
     digits, mode = code[1:6], code[6]
@@ -38,7 +38,7 @@ def expand_upc_e(code: str) -> str | None:
 
 
 def list_gtin13_readings(code: str) -> list[str]:
-    """Return the GTIN-13 of each valid reading of `code`; the list is empty if there is none.
+    """Returns the GTIN-13 of each valid reading of `code`; the list is empty if there is none.
 
     Eight digits can be both a UPC-E and an EAN-8. A GTIN-14 loses its packaging indicator.
     """
@@ -52,25 +52,25 @@ def list_gtin13_readings(code: str) -> list[str]:
 
 
 def is_placeholder_gtin(gtin13: str) -> bool:
-    """Return whether `gtin13` is artwork filler, such as 0300000000001 or 0123456789012."""
+    """Returns whether `gtin13` is artwork filler, such as 0300000000001 or 0123456789012."""
     # The number system digit and the check digit of a filler are arbitrary.
     item_digits = gtin13[2:-1]
     return len(set(item_digits)) == 1 or item_digits in "01234567890123"
 
 
 def extract_ndc_digits(gtin13: str) -> str | None:
-    """Return the 10 NDC digits that `gtin13` embeds, or None if its prefix is not 03."""
+    """Returns the 10 NDC digits that `gtin13` embeds, or None if its prefix is not 03."""
     return gtin13[2:12] if gtin13.startswith("03") else None
 
 
 def convert_ndc_to_upc(package_ndc: str) -> str:
-    """Return the 12-digit UPC-A that embeds a 10-digit package NDC, with or without hyphens."""
+    """Returns the 12-digit UPC-A that embeds a 10-digit package NDC, with or without hyphens."""
     payload = "3" + package_ndc.replace("-", "")
     return payload + compute_check_digit(payload)
 
 
 def list_ndc_layouts(digits: str) -> list[str]:
-    """Return the three ways to hyphenate the 10 `digits` of a package NDC."""
+    """Returns the three ways to hyphenate the 10 `digits` of a package NDC."""
     return ["-".join(_split_digits(digits, layout)) for layout in NDC_LAYOUTS]
 
 
@@ -85,7 +85,7 @@ def convert_to_billing_ndc(ndc: str) -> str:
 
 
 def list_ndc_readings(text: str) -> list[str]:
-    """Return the NDCs, as openFDA stores them, that `text` can mean.
+    """Returns the NDCs, as openFDA stores them, that `text` can mean.
 
     `text` is a hyphenated product or package NDC, possibly in billing form, or 10 or 11 digits.
     The list is empty for any other text.

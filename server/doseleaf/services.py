@@ -9,6 +9,7 @@ from doseleaf.assistant.service import Answerer, AssistantService
 from doseleaf.identification.barcode_service import BarcodeService
 from doseleaf.identification.name_service import NameService
 from doseleaf.identification.photo_service import PhotoService
+from doseleaf.identification.photo_upload import PhotoUploads
 from doseleaf.labels.service import LabelService
 from doseleaf.providers.clients import Providers
 from doseleaf.recalls.service import RecallService
@@ -22,6 +23,7 @@ class Services:
     barcodes: BarcodeService
     names: NameService
     photos: PhotoService
+    photo_uploads: PhotoUploads
     recalls: RecallService
     assistant: AssistantService
     reminders: ReminderService
@@ -38,6 +40,7 @@ def create_services(
         barcodes=barcodes,
         names=names,
         photos=PhotoService(text_reader, names, barcodes),
+        photo_uploads=PhotoUploads(),
         recalls=RecallService(providers, labels),
         assistant=AssistantService(answerer, labels),
         reminders=reminders,

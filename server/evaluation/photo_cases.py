@@ -6,7 +6,7 @@ from pathlib import Path
 from fastapi.testclient import TestClient
 from pydantic import BaseModel
 
-from doseleaf.identification.photos.results import list_candidates
+from doseleaf.identification.candidates import list_candidates
 from doseleaf.identification.schemas import Identification
 
 TOP_COUNT = 5

@@ -9,7 +9,7 @@ from pathlib import Path
 
 from dev.provider_stub.record_files import Record, read_records, write_records
 from doseleaf.identification.names.word_classes import FORM_BY_WORD, STOP_WORDS
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_name_words
 from doseleaf.product_codes import get_product_ndc
 from evaluation.photo_cases import PhotoCase, PhotoLabel, read_photo_labels
 
@@ -71,7 +71,9 @@ def _find_label_ids(
 
 def _normalize_name(name: str) -> set[str]:
     """Labels leave "tablets" out of a product's name, but not "liquid" or "ointment"."""
-    return {word for word in split_words(name) if FORM_BY_WORD.get(word) != "tablet"} - STOP_WORDS
+    return {
+        word for word in split_name_words(name) if FORM_BY_WORD.get(word) != "tablet"
+    } - STOP_WORDS
 
 
 def _create_drug_record(label: PhotoLabel) -> Record:

@@ -31,11 +31,11 @@ def defocus_image(image: MatLike, sigma: float) -> MatLike:
     return _add_noise(cv2.GaussianBlur(_scale_image(image, BLUR_SIDE_LENGTH), (0, 0), sigma), 2)
 
 
-def shake_image(image: MatLike, length: int) -> MatLike:
+def add_motion_blur(image: MatLike, length: int) -> MatLike:
     return _add_noise(cv2.blur(_scale_image(image, BLUR_SIDE_LENGTH), (length, 1)), 2)
 
 
-def imitate_casual_photo(image: MatLike) -> MatLike:
+def degrade_photo(image: MatLike) -> MatLike:
     """Places the image off center and in perspective on a table, in dim and uneven light."""
     scaled = _scale_image(image, 900)
     height, width = scaled.shape[:2]

@@ -16,7 +16,7 @@ class SuiteReport:
 
 
 def format_ratio(count: int, total: int) -> str:
-    """Return text such as "97/100 (97.0%)"."""
+    """Returns text such as "97/100 (97.0%)"."""
     return f"{count}/{total} ({count / total:.1%})" if total else "0/0"
 
 

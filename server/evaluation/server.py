@@ -19,16 +19,16 @@ class _LazyTextReader:
     """Loads the OCR weights at the first photo, so that the other suites run without them."""
 
     @cached_property
-    def _reader(self) -> TextReader:
+    def _loaded_reader(self) -> TextReader:
         return create_text_reader(TextReadingSettings())
 
     def __getattr__(self, name: str) -> object:
-        return getattr(self._reader, name)
+        return getattr(self._loaded_reader, name)
 
 
 @contextmanager
 def open_client(records_directory: Path, **overrides: Any) -> Iterator[TestClient]:  # noqa: ANN401
-    """Yield a client without rate limits. `overrides` go to `create_dev_dependencies`."""
+    """Yields a client without rate limits. `overrides` go to `create_dev_dependencies`."""
     overrides.setdefault("text_reader", _LazyTextReader())
     dependencies = create_dev_dependencies(records_directory=records_directory, **overrides)
     with TestClient(create_app(dependencies)) as client:

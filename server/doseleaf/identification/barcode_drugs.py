@@ -4,7 +4,7 @@ import asyncio
 from dataclasses import dataclass
 
 from doseleaf.errors import ProviderUnavailableError
-from doseleaf.identification.barcode_candidates import (
+from doseleaf.identification.candidates import (
     build_drug_label_candidate,
     build_ndc_candidate,
 )
@@ -37,34 +37,40 @@ class DrugCodes:
         return "product_ndc" if is_product_ndc else "package_ndc"
 
 
+@dataclass(frozen=True)
+class _ProductSearch:
+    products: list[JsonObject]
+    error: ProviderUnavailableError | None = None
+
+
 class DrugCodeLookup:
     def __init__(self, openfda: OpenFdaClient, labels: LabelService) -> None:
         self._openfda = openfda
         self._labels = labels
 
-    async def identify(self, codes: DrugCodes) -> Identification | None:
-        """Return None if no drug label confirms `codes`."""
-        page, products = await asyncio.gather(
+    async def identify_product(self, codes: DrugCodes) -> Identification | None:
+        """Returns None if no drug label confirms `codes`."""
+        page, product_search = await asyncio.gather(
             self._openfda.search("drug/label", _build_label_search(codes), limit=MAX_LABEL_COUNT),
             self._find_products(codes),
         )
         records = [record for record in page.records if _is_listed(record, codes)]
-        if isinstance(products, ProviderUnavailableError):
-            # The NDC Directory adds only the strength to a label that lists the code itself.
-            if not records:
-                raise products
-            products = []
+        # The NDC Directory adds only the strength to a label that lists the code itself.
+        if product_search.error and not records:
+            raise product_search.error
+        products = product_search.products
 
         product_candidates = list(filter(None, map(build_ndc_candidate, products)))
         candidates_by_id = {candidate.id: candidate for candidate in product_candidates}
-        for record in records:
-            candidates_by_id.setdefault(record["set_id"], build_drug_label_candidate(record))
-        if len(candidates_by_id) == 1 and page.total == len(page.records):
-            label = await self._get_label(next(iter(candidates_by_id)), records, page)
+        set_ids = {*candidates_by_id, *(record["set_id"] for record in records)}
+        if len(set_ids) == 1 and page.total == len(page.records):
+            label = await self._get_label(set_ids.pop(), records, page)
             if label is not None:
                 label = _apply_product(label, products)
                 return Identification(status="match", label=label, confidence="high")
             candidates_by_id.clear()
+        for record in records:
+            candidates_by_id.setdefault(record["set_id"], build_drug_label_candidate(record))
 
         # A printed NDC can also be that of a repackager's source, so it is never a match.
         candidates = list(candidates_by_id.values()) or [
@@ -74,17 +80,18 @@ class DrugCodeLookup:
         ]
         return _list_candidates(candidates) if candidates else None
 
-    async def _find_products(self, codes: DrugCodes) -> list[JsonObject] | ProviderUnavailableError:
+    async def _find_products(self, codes: DrugCodes) -> _ProductSearch:
         if not codes.ndcs:
-            return []
+            return _ProductSearch([])
         field = "product_ndc" if codes.ndc_field == "product_ndc" else "packaging.package_ndc"
         try:
             page = await self._openfda.search(
                 "drug/ndc", match_any_phrase(field, codes.ndcs), limit=MAX_PRODUCT_COUNT
             )
         except ProviderUnavailableError as error:
-            return error
-        return [product for product in page.records if _list_ndcs(product) & set(codes.ndcs)]
+            return _ProductSearch([], error)
+        ndcs = set(codes.ndcs)
+        return _ProductSearch([product for product in page.records if _list_ndcs(product) & ndcs])
 
     async def _get_label(
         self, set_id: str, records: list[JsonObject], page: OpenFdaPage

@@ -43,7 +43,7 @@ class BarcodeService:
     async def identify_ndc(self, ndc: str) -> Identification:
         """`ndc` is a product or package NDC in a form that `list_ndc_readings` accepts."""
         ndcs = list_ndc_readings(ndc.strip())
-        identification = await self._drugs.identify(DrugCodes([], ndcs)) if ndcs else None
+        identification = await self._drugs.identify_product(DrugCodes([], ndcs)) if ndcs else None
         return identification or _create_unknown_result()
 
     async def _identify_gtins(self, digits: str, gtins: list[str]) -> Identification | None:
@@ -61,16 +61,16 @@ class BarcodeService:
 
     async def _search_providers(self, digits: str, codes: DrugCodes) -> Identification | None:
         try:
-            drug_result = await self._drugs.identify(codes)
+            drug_result = await self._drugs.identify_product(codes)
         except ProviderUnavailableError:
             # A supplement label that confirms the code needs nothing from openFDA.
-            if supplement_result := await self._supplements.identify(digits, codes.gtins):
+            if supplement_result := await self._supplements.identify_product(digits, codes.gtins):
                 return supplement_result
             raise
-        return drug_result or await self._supplements.identify(digits, codes.gtins)
+        return drug_result or await self._supplements.identify_product(digits, codes.gtins)
 
     async def _prefetch_supplements(self, digits: str, gtins: list[str]) -> None:
-        """Start the first DSLD request early. The lookup that needs it reports a failure."""
+        """Starts the first DSLD request early. The lookup that needs it reports a failure."""
         with suppress(ProviderUnavailableError):
             await self._supplements.search_usual_spelling(digits, gtins)
 

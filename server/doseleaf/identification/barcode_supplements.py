@@ -4,7 +4,7 @@ import asyncio
 from itertools import accumulate, pairwise
 
 from doseleaf.errors import ProviderUnavailableError
-from doseleaf.identification.barcode_candidates import build_dsld_candidate
+from doseleaf.identification.candidates import build_dsld_candidate
 from doseleaf.identification.schemas import Candidate, Identification
 from doseleaf.labels.dates import parse_date
 from doseleaf.labels.schemas import LabelReference
@@ -40,8 +40,8 @@ class SupplementCodeLookup:
     async def search_usual_spelling(self, code: str, gtins: list[str]) -> DsldPage:
         return await self._search_phrases(_list_spellings(code, gtins)[:1])
 
-    async def identify(self, code: str, gtins: list[str]) -> Identification | None:
-        """Return None if no label confirms one of `gtins`, the readings of the scanned `code`."""
+    async def identify_product(self, code: str, gtins: list[str]) -> Identification | None:
+        """Returns None if no label confirms one of `gtins`, the readings of the scanned `code`."""
         usual_page = await self.search_usual_spelling(code, gtins)
         # Another label can store the same code in another spelling, so a hit ends no search.
         usual_hits, other_hits = await asyncio.gather(
@@ -94,7 +94,7 @@ class SupplementCodeLookup:
 
 
 def _list_spellings(code: str, gtins: list[str]) -> list[str]:
-    """Return the usual grouping, then the bare digits, then the rare spellings."""
+    """Returns the usual grouping, then the bare digits, then the rare spellings."""
     printed_codes = [code] if len(code) == 8 else []
     for gtin in gtins:
         if gtin.startswith("00000"):
@@ -113,11 +113,10 @@ def _group_digits(digits: str, group_sizes: tuple[int, ...]) -> str:
 
 def _build_candidate(hit: DsldHit) -> Candidate:
     """Labels that share a barcode are usually revisions with one name, so each gets its date."""
-    sizes = [contents.get("display") for contents in hit.source.get("netContents") or []]
-    entry_date = parse_date(hit.source.get("entryDate"))
+    entry_date = parse_date(hit.entry_date)
     details = [
-        *sizes[:1],
-        entry_date and f"listed {entry_date:%B %Y}",
+        *hit.package_sizes[:1],
+        f"listed {entry_date:%B %Y}" if entry_date else None,
         "no longer sold" if hit.is_off_market else None,
     ]
     package_detail = ", ".join(filter(None, details)) or None
@@ -125,4 +124,4 @@ def _build_candidate(hit: DsldHit) -> Candidate:
 
 
 def _get_recency(hit: DsldHit) -> tuple[bool, str]:
-    return not hit.is_off_market, hit.source.get("entryDate") or ""
+    return not hit.is_off_market, hit.entry_date

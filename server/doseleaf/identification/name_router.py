@@ -10,5 +10,5 @@ router = APIRouter()
 
 @router.post("/v1/identifications/name")
 async def identify_name(request: NameRequest, services: ServicesDependency) -> Identification:
-    """Find products by name, maker, strength and form, or by a typed NDC or UPC."""
+    """Finds products by name, maker, strength and form, or by a typed NDC or UPC."""
     return await services.names.identify_name(request)

@@ -27,12 +27,15 @@ class NameService:
         self._directory = ProductDirectory(providers)
         self._vocabulary_source = VocabularySource(providers)
 
+    def prefetch_vocabulary(self) -> None:
+        self._vocabulary_source.prefetch_vocabulary()
+
     async def get_vocabulary(self) -> Vocabulary:
-        """Raise ProviderUnavailableError if both providers fail."""
+        """Raises ProviderUnavailableError if both providers fail."""
         return await self._vocabulary_source.get_vocabulary()
 
     async def identify_name(self, request: NameRequest) -> Identification:
-        """Raise ProviderUnavailableError if a provider fails and the other has no candidate."""
+        """Raises ProviderUnavailableError if a provider fails and the other has no candidate."""
         if code := parse_product_code(request.query):
             return await self._identify_code(code)
         query = parse_query(request.query)
@@ -45,10 +48,14 @@ class NameService:
         page = await asyncio.to_thread(create_page, ranked, query, request)
         page.unavailable_sources = sorted(collector.errors)
         page.is_truncated = collector.is_truncated
-        is_list_whole = not collector.errors and not collector.is_truncated
+        is_list_complete = not collector.errors and not collector.is_truncated
         is_filtered = request.filters is not None and any(request.filters.model_dump().values())
         is_first_view = not is_filtered and request.offset == 0
-        if is_list_whole and is_first_view and (candidate := find_certain_candidate(query, ranked)):
+        if (
+            is_list_complete
+            and is_first_view
+            and (candidate := find_certain_candidate(query, ranked))
+        ):
             reference = LabelReference(source=candidate.source, id=candidate.id)
             label = await self._labels.get_label(reference)
             return Identification(status="match", confidence="high", label=label, query=page.query)
@@ -67,7 +74,7 @@ class NameService:
         await collector.collect_first_keyword()
         ranked = await asyncio.to_thread(rank_entries, query, collector.entries, vocabulary)
         if not ranked or ranked[0].missing_keywords:
-            keywords = ranked[0].doubtful_keywords if ranked else query.keywords
+            keywords = ranked[0].unconfirmed_keywords if ranked else query.keywords
             await collector.collect_further_keywords(keywords)
             ranked = await asyncio.to_thread(rank_entries, query, collector.entries, vocabulary)
         return collector, ranked

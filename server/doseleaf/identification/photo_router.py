@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Request
 
+from doseleaf.http.input_guard import PHOTO_PATH
 from doseleaf.identification.schemas import Identification
 from doseleaf.services import ServicesDependency
 
@@ -21,8 +22,8 @@ PHOTO_REQUEST_BODY = {
 }
 
 
-@router.post("/v1/identifications/photo", openapi_extra={"requestBody": PHOTO_REQUEST_BODY})
+@router.post(PHOTO_PATH, openapi_extra={"requestBody": PHOTO_REQUEST_BODY})
 async def identify_photo(request: Request, services: ServicesDependency) -> Identification:
     """Identifies a product from a JPEG, PNG or WebP photo of at most 10 MB and 40 megapixels."""
-    async with services.photos.uploads.receive_photo(request) as photo:
+    async with services.photo_uploads.receive_photo(request) as photo:
         return await services.photos.identify_photo(photo)

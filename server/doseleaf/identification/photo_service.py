@@ -3,12 +3,11 @@
 import asyncio
 
 from doseleaf.identification.barcode_service import BarcodeService
+from doseleaf.identification.candidates import merge_candidates
 from doseleaf.identification.name_service import NameService
-from doseleaf.identification.photo_upload import PhotoUploads
 from doseleaf.identification.photos.code_search import CodeFindings, search_codes
 from doseleaf.identification.photos.evidence import EvidenceCollector
 from doseleaf.identification.photos.name_search import PhotoNameSearch
-from doseleaf.identification.photos.results import merge_candidates
 from doseleaf.identification.schemas import Identification
 from doseleaf.text_reading.reader import TextReader
 
@@ -17,7 +16,6 @@ class PhotoService:
     def __init__(
         self, text_reader: TextReader, names: NameService, barcodes: BarcodeService
     ) -> None:
-        self.uploads = PhotoUploads()
         self._text_reader = text_reader
         self._names = names
         self._barcodes = barcodes

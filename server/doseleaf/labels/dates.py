@@ -2,7 +2,7 @@ from datetime import date
 
 
 def parse_date(text: str | None) -> date | None:
-    """Parse YYYYMMDD or YYYY-MM-DD. A missing or malformed date does not invalidate a record."""
+    """Parses YYYYMMDD or YYYY-MM-DD. A missing or malformed date does not invalidate a record."""
     try:
         return date.fromisoformat(text or "")
     except ValueError:

@@ -17,7 +17,7 @@ _ABBREVIATIONS = {
 
 
 def format_display_name(name: str) -> str:
-    """Apply title case to a name in a single case, and to each shouted word of any other name."""
+    """Applies title case to a name in a single case, and to the uppercase words of other names."""
     name = " ".join(name.split())
     is_single_case = name.isupper() or name.islower()
 

@@ -56,7 +56,7 @@ class LabelService:
         return label
 
     async def get_drug_identities(self, set_ids: list[str]) -> dict[str, LabelIdentity]:
-        """Fetch the uncached labels in one request. An id that has no label is omitted."""
+        """Fetches the uncached labels in one request. An id that has no label is omitted."""
         identities = {
             set_id.lower(): get_label_identity(label)
             for set_id in set_ids
@@ -71,7 +71,7 @@ class LabelService:
         return {key: identities[key.lower()] for key in set_ids if key.lower() in identities}
 
     async def parse_drug_record(self, record: JsonObject, fetched_at: datetime) -> LabelRecord:
-        """Parse a record that a search returned, so that `get_label` need not fetch it again."""
+        """Parses a record that a search returned, so that `get_label` need not fetch it again."""
         return await self._cache.get(
             ("drugLabel", record["set_id"].lower()),
             lambda: _parse_in_thread(parse_drug_label, record, fetched_at),

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from doseleaf.labels.display_names import format_display_name
 from doseleaf.labels.drugs.fields import get_openfda_values
+from doseleaf.labels.drugs.package_panel import find_package_form, find_package_strength
 from doseleaf.labels.drugs.product_data import read_listed_name
 from doseleaf.labels.drugs.strengths import find_dosage_form, list_active_ingredients
 from doseleaf.labels.schemas import ActiveIngredient
@@ -33,8 +34,8 @@ def summarize_drug_label(record: JsonObject) -> ProductSummary:
         product_name=name or UNNAMED_PRODUCT,
         generic_name=generic_name,
         maker=maker,
-        strength=_join_strengths(list_active_ingredients(record)),
-        form=find_dosage_form(record),
+        strength=_join_strengths(list_active_ingredients(record)) or find_package_strength(record),
+        form=find_dosage_form(record) or find_package_form(record),
     )
 
 
@@ -79,7 +80,7 @@ def _join_strengths(ingredients: list[ActiveIngredient]) -> str | None:
 
 
 def _format_ndc_strength(strength: str) -> str | None:
-    """Turn ".5 mg/1" into "0.5 mg", and "160 mg/5mL" into "160 mg/5 mL"."""
+    """Turns ".5 mg/1" into "0.5 mg", and "160 mg/5mL" into "160 mg/5 mL"."""
     strength = re.sub(r"(?<![0-9])\.(?=[0-9])", "0.", strength.removesuffix("/1"))
     strength = re.sub(r"(?<=[0-9])(?=[A-Za-z\[])", " ", strength)
     return re.sub(r"\bug\b", "mcg", strength).replace("[iU]", "IU").strip() or None

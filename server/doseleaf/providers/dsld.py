@@ -3,13 +3,8 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from doseleaf.providers.json_client import (
-    JsonClient,
-    JsonObject,
-    Parameters,
-    ProviderResponse,
-    require_objects,
-)
+from doseleaf.providers.json_client import JsonClient, JsonObject, Parameters, ProviderResponse
+from doseleaf.providers.record_shapes import DsldHitShape, DsldLabelShape, select_valid_records
 
 ON_AND_OFF_MARKET_STATUS = 2
 # A hit lists every ingredient, so the default page of 1,000 hits is several megabytes.
@@ -21,6 +16,16 @@ class DsldHit:
     id: str
     source: JsonObject
     """The hit's `_source`, which has no `upcSku` and no `statements`."""
+
+    @property
+    def entry_date(self) -> str:
+        """YYYY-MM-DD, or empty."""
+        return self.source.get("entryDate") or ""
+
+    @property
+    def package_sizes(self) -> list[str]:
+        sizes = (contents.get("display") for contents in self.source.get("netContents") or [])
+        return list(filter(None, sizes))
 
     @property
     def is_off_market(self) -> bool:
@@ -45,7 +50,7 @@ class DsldClient:
         self._json_client = json_client
 
     async def search(self, query: str, *, size: int, offset: int = 0) -> DsldPage:
-        """Search every label field. Unquoted words in `query` match broadly."""
+        """Searches every label field. Unquoted words in `query` match broadly."""
         parameters: Parameters = {
             "q": query,
             "size": size,
@@ -55,7 +60,7 @@ class DsldClient:
         return await self._json_client.get("/search-filter", parameters, _parse_page)
 
     async def get_label(self, label_id: str | int) -> DsldLabel | None:
-        """Return None if DSLD has no label with `label_id`."""
+        """Returns None if DSLD has no label with `label_id`."""
         return await self._json_client.get(f"/label/{int(label_id)}", {}, _parse_label)
 
     async def aclose(self) -> None:
@@ -64,7 +69,7 @@ class DsldClient:
 
 def _parse_page(response: ProviderResponse) -> DsldPage:
     body = response.parse_json()
-    hits = require_objects(body["hits"])
+    hits = select_valid_records(body["hits"], DsldHitShape)
     return DsldPage(
         hits=[DsldHit(str(int(hit["_id"])), dict(hit["_source"])) for hit in hits],
         total=int(body["stats"]["count"]) if hits else 0,
@@ -76,6 +81,5 @@ def _parse_label(response: ProviderResponse) -> DsldLabel | None:
     body = response.parse_json()
     if response.status_code == 404 or not body:
         return None
-    if "id" not in body:
-        raise ValueError("a non-empty 200 response must be a label")
+    DsldLabelShape.model_validate(body)
     return DsldLabel(body, response.fetched_at)

@@ -11,6 +11,7 @@ import httpx
 import orjson
 
 from doseleaf.errors import ProviderUnavailableError
+from doseleaf.http.retry_after import parse_retry_after
 from doseleaf.providers.quota import ProviderQuota
 from doseleaf.providers.settings import ProviderSettings
 from doseleaf.providers.shared_cache import SharedCache
@@ -60,20 +61,26 @@ class JsonClient:
         parameters: Parameters,
         parse_response: Callable[[ProviderResponse], Result],
     ) -> Result:
-        """Return the parsed response. `parameters` with the value None are omitted.
+        """Returns the parsed response. `parameters` with the value None are omitted.
 
         `parse_response` receives a 200 or 404 response. It raises KeyError, TypeError or
         ValueError for an unusable body, which is then not cached.
         """
         query = {name: value for name, value in parameters.items() if value is not None}
+        validated_results: list[Result] = []
+
+        def validate_response(response: ProviderResponse) -> None:
+            validated_results.append(parse_response(response))
 
         def start_request() -> Coroutine[Any, Any, ProviderResponse]:
             # Acquired outside the shared task, so that a refusal reaches only this caller.
             if self._quota is not None:
                 self._quota.acquire()
-            return self._fetch_valid_response(path, query, parse_response)
+            return self._fetch_valid_response(path, query, validate_response)
 
-        return parse_response(await self._cache.get((path, *query.items()), start_request))
+        response = await self._cache.get((path, *query.items()), start_request)
+        # The caller that started the request need not parse the response a second time.
+        return validated_results[0] if validated_results else parse_response(response)
 
     async def aclose(self) -> None:
         self._cache.cancel_pending()
@@ -83,7 +90,7 @@ class JsonClient:
         self,
         path: str,
         query: Mapping[str, str | int],
-        parse_response: Callable[[ProviderResponse], object],
+        validate_response: Callable[[ProviderResponse], None],
     ) -> ProviderResponse:
         # Causes are dropped with `from None` because their text can contain the URL.
         try:
@@ -94,7 +101,7 @@ class JsonClient:
         except (httpx.HTTPError, httpx.InvalidURL):
             raise self._create_error("could not be reached") from None
         try:
-            parse_response(response)
+            await asyncio.to_thread(validate_response, response)
         except (KeyError, TypeError, ValueError):
             raise self._create_error("sent an unusable response body") from None
         return response
@@ -103,7 +110,7 @@ class JsonClient:
         async with self._http_client.stream("GET", path, params=query) as response:
             if response.status_code not in (httpx.codes.OK, httpx.codes.NOT_FOUND):
                 raise self._create_error(
-                    f"responded with status {response.status_code}", _parse_retry_after(response)
+                    f"responded with status {response.status_code}", parse_retry_after(response)
                 )
             content = bytearray()
             async for chunk in response.aiter_bytes():
@@ -124,8 +131,3 @@ def require_objects(value: object) -> list[JsonObject]:
     if not isinstance(value, list) or not all(isinstance(item, dict) for item in value):
         raise TypeError("value must be a list of JSON objects")
     return value
-
-
-def _parse_retry_after(response: httpx.Response) -> int | None:
-    value = response.headers.get("Retry-After", "")
-    return int(value) if value.isascii() and value.isdigit() else None

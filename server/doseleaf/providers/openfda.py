@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import partial
 from typing import Literal
 
 from doseleaf.providers.json_client import (
@@ -11,11 +12,24 @@ from doseleaf.providers.json_client import (
     ProviderResponse,
     require_objects,
 )
+from doseleaf.providers.record_shapes import (
+    DrugLabelShape,
+    NdcRecordShape,
+    OpenFdaRecordShape,
+    select_valid_records,
+)
 
 OpenFdaEndpoint = Literal["drug/label", "drug/ndc", "drug/enforcement", "food/enforcement"]
 
 # The documented maximum of 1,000 gets a 403 API_KEY_MISSING unless the request has an API key.
 MAX_LIMIT = 999
+
+_RECORD_SHAPES: dict[OpenFdaEndpoint, type[OpenFdaRecordShape]] = {
+    "drug/label": DrugLabelShape,
+    "drug/ndc": NdcRecordShape,
+    "drug/enforcement": OpenFdaRecordShape,
+    "food/enforcement": OpenFdaRecordShape,
+}
 
 
 @dataclass(frozen=True)
@@ -53,12 +67,13 @@ class OpenFdaClient:
             "skip": skip or None,
             "sort": sort,
         }
-        return await self._json_client.get(f"/{endpoint}.json", parameters, _parse_page)
+        parse_page = partial(_parse_page, shape=_RECORD_SHAPES[endpoint])
+        return await self._json_client.get(f"/{endpoint}.json", parameters, parse_page)
 
     async def count(
         self, endpoint: OpenFdaEndpoint, field: str, *, search: str | None = None, limit: int
     ) -> list[TermCount]:
-        """Return the most frequent values of `field`; a `.exact` field counts whole values."""
+        """Returns the most frequent values of `field`; a `.exact` field counts whole values."""
         parameters: Parameters = {
             "search": search and f"({search})",
             "count": field,
@@ -78,12 +93,12 @@ def _is_no_match(response: ProviderResponse) -> bool:
     return True
 
 
-def _parse_page(response: ProviderResponse) -> OpenFdaPage:
+def _parse_page(response: ProviderResponse, shape: type[OpenFdaRecordShape]) -> OpenFdaPage:
     if _is_no_match(response):
         return OpenFdaPage([], 0, None, response.fetched_at)
     body = response.parse_json()
     return OpenFdaPage(
-        records=require_objects(body["results"]),
+        records=select_valid_records(body["results"], shape),
         total=int(body["meta"]["results"]["total"]),
         last_updated=date.fromisoformat(body["meta"]["last_updated"]),
         fetched_at=response.fetched_at,
@@ -94,4 +109,4 @@ def _parse_counts(response: ProviderResponse) -> list[TermCount]:
     if _is_no_match(response):
         return []
     results = require_objects(response.parse_json()["results"])
-    return [TermCount(str(result["term"]), int(result["count"])) for result in results]
+    return [TermCount(str(item["term"]), int(item["count"])) for item in results if item["term"]]

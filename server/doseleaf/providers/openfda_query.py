@@ -1,26 +1,24 @@
 """Builds openFDA `search` expressions in which a value can never act as query syntax."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from typing import Literal
+
+from doseleaf.text import remove_accents
 
 # openFDA answers other characters with a 400, even inside quotes.
 _UNSUPPORTED_CHARACTERS = re.compile(r"[^A-Za-z0-9&@%/',._:()\[\]{}+><=-]+")
 
 
 def sanitize_phrase(text: str) -> str:
-    """Remove accents and replace unsupported characters with a space."""
+    """Removes accents and replaces unsupported characters with a space."""
     # NFKD would turn a trademark sign into the letters "TM".
-    decomposed = unicodedata.normalize("NFKD", re.sub("[™℠]", " ", text).replace("’", "'"))
-    unaccented = "".join(
-        character for character in decomposed if not unicodedata.combining(character)
-    )
+    unaccented = remove_accents(re.sub("[™℠]", " ", text).replace("’", "'"))
     return _UNSUPPORTED_CHARACTERS.sub(" ", unaccented).strip()
 
 
 def quote_phrase(text: str) -> str:
-    """Raise ValueError if `text` has no letter or digit: openFDA would drop such a clause."""
+    """Raises ValueError if `text` has no letter or digit: openFDA would drop such a clause."""
     phrase = sanitize_phrase(text)
     if not any(character.isalnum() for character in phrase):
         raise ValueError("text must contain a letter or digit")

@@ -43,7 +43,7 @@ class ProviderQuota:
         )
 
     def acquire(self) -> None:
-        """Count one request, or raise without waiting. A refused request is not counted."""
+        """Counts one request, or raises without waiting. A refused request is not counted."""
         now_ms = int(self._get_time() * 1000)
         client_buckets = self._get_client_buckets()
         if wait_seconds := _get_wait_seconds(client_buckets, now_ms):
@@ -72,7 +72,7 @@ class ProviderQuota:
 
 
 def _get_wait_seconds(buckets: list[InMemoryBucket], now_ms: int) -> int:
-    """Return the seconds until each of `buckets` accepts a request; 0 if all do now."""
+    """Returns the seconds until each of `buckets` accepts a request; 0 if all do now."""
     wait_ms = 0
     for bucket in buckets:
         bucket.leak(now_ms)

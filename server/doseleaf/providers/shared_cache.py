@@ -22,7 +22,7 @@ class SharedCache(Generic[Value]):
     async def get(
         self, key: Hashable, start_load: Callable[[], Coroutine[Any, Any, Value]]
     ) -> Value:
-        """Return the value of `key`, calling `start_load` if it is neither cached nor pending.
+        """Returns the value of `key`, calling `start_load` if it is neither cached nor pending.
 
         A failed load is not cached. Cancelling a caller does not cancel the load.
         """
@@ -33,7 +33,7 @@ class SharedCache(Generic[Value]):
         return await asyncio.shield(self._pending[key])
 
     def prefetch(self, key: Hashable, start_load: Callable[[], Coroutine[Any, Any, Value]]) -> None:
-        """Call `start_load` if `key` is neither cached nor pending, without waiting for it."""
+        """Calls `start_load` if `key` is neither cached nor pending, without waiting for it."""
         if key not in self._values and key not in self._pending:
             self._pending[key] = asyncio.create_task(start_load())
             self._pending[key].add_done_callback(lambda task: self._finish_load(key, task))

@@ -3,7 +3,7 @@
 import re
 
 from doseleaf.recalls.word_lists import GENERIC_FIRM_WORDS
-from doseleaf.recalls.words import split_words
+from doseleaf.recalls.words import split_recall_words
 
 FirmName = list[str]
 
@@ -16,6 +16,6 @@ def remove_generic_words(words: list[str]) -> list[str]:
 
 def parse_firm_names(text: str) -> list[FirmName]:
     """Returns one entry per name: "Acme Labs, Inc. dba Apex Pharmacy" has "acme" and "apex"."""
-    names = [remove_generic_words(split_words(part)) for part in _NAME_SEPARATOR.split(text)]
+    names = [remove_generic_words(split_recall_words(part)) for part in _NAME_SEPARATOR.split(text)]
     # A name such as "Global Health Products" has only generic words, and needs all of them.
-    return [name for name in names if name] or [name for name in [split_words(text)] if name]
+    return [name for name in names if name] or [name for name in [split_recall_words(text)] if name]

@@ -29,9 +29,9 @@ def can_rule_out_recalls(product: ProductIdentity, records: Iterable[RecallRecor
     # A label that is no longer marketed has no firm, and only the NDCs in its package text.
     # Another NDC of the same labeler can therefore belong to it too.
     return bool(product.codes.keys) and not any(
-        _names_product(product, record)
+        _mentions_product(product, record)
         and (
-            not _names_other_code(product, record)
+            not _mentions_other_code(product, record)
             or not product.codes.labeler_codes.isdisjoint(record.text_codes.labeler_codes)
         )
         for record in records
@@ -47,17 +47,17 @@ def _match_recall(product: ProductIdentity, record: RecallRecord) -> MatchKind |
         if not record.text_codes.has_ndc and not record.text_codes.has_upc:
             return "code"
         return "nameAndFirm" if _matches_name(product, record) else None
-    if _names_other_code(product, record) or not _names_product(product, record):
+    if _mentions_other_code(product, record) or not _mentions_product(product, record):
         return None
     is_same_source = _matches_firm(product, record) or _matches_brand(product, record)
     return "nameAndFirm" if is_same_source else None
 
 
-def _names_product(product: ProductIdentity, record: RecallRecord) -> bool:
+def _mentions_product(product: ProductIdentity, record: RecallRecord) -> bool:
     return _matches_name(product, record) or _starts_with_generic_name(product, record)
 
 
-def _names_other_code(product: ProductIdentity, record: RecallRecord) -> bool:
+def _mentions_other_code(product: ProductIdentity, record: RecallRecord) -> bool:
     """Whether the recall's codes rule the product out.
 
     A UPC cannot rule out a drug, because openFDA lacks most UPCs of drug labels.
@@ -104,5 +104,5 @@ def _matches_brand(product: ProductIdentity, record: RecallRecord) -> bool:
     """A retailer, or the brand's former owner, can recall a product without naming its maker."""
     if not product.has_brand or not _matches_name(product, record):
         return False
-    names_ingredient = not product.ingredient_words.isdisjoint(record.description_words)
-    return names_ingredient or not record.names_maker
+    mentions_ingredient = not product.ingredient_words.isdisjoint(record.description_words)
+    return mentions_ingredient or not record.mentions_maker

@@ -1,6 +1,7 @@
 """Keeps all recalls that are not terminated in memory, where spelling cannot hide a code."""
 
 import asyncio
+from functools import partial
 
 from doseleaf.providers.openfda import OpenFdaClient, OpenFdaEndpoint
 from doseleaf.providers.shared_cache import SharedCache
@@ -27,6 +28,10 @@ class OpenRecalls:
         self._cache = SharedCache[RecallSet](
             max_size=len(_EXPECTED_PAGE_COUNTS), ttl_seconds=CACHE_TTL_SECONDS, get_size=lambda _: 1
         )
+
+    def prefetch_sets(self, deadline: float) -> None:
+        for endpoint in _EXPECTED_PAGE_COUNTS:
+            self._cache.prefetch(endpoint, partial(self._fetch_set, endpoint, deadline))
 
     async def get_sets(self, deadline: float) -> list[RecallSet]:
         return await asyncio.gather(

@@ -8,7 +8,7 @@ from doseleaf.labels.schemas import ProductKind
 from doseleaf.recalls.code_keys import CodeKeys, create_label_keys
 from doseleaf.recalls.firm_names import FirmName, parse_firm_names
 from doseleaf.recalls.word_lists import DESCRIPTIVE_WORDS, OPTIONAL_NAME_WORDS, SALT_WORDS
-from doseleaf.recalls.words import split_words
+from doseleaf.recalls.words import split_recall_words
 
 _MIN_BRAND_LENGTH = 3
 # Not part of a web address.
@@ -46,7 +46,7 @@ def create_product_identity(label: LabelIdentity) -> ProductIdentity:
 def _list_required_words(name: str, kind: ProductKind) -> list[str]:
     words = [
         word
-        for word in dict.fromkeys(split_words(name))
+        for word in dict.fromkeys(split_recall_words(name))
         if word not in OPTIONAL_NAME_WORDS and not word.isdigit()
     ]
     if kind == "supplement":
@@ -63,7 +63,7 @@ def _list_name_words(label: LabelIdentity, firm_names: list[FirmName]) -> list[s
         if any(len(word) > 1 for word in candidate):
             return candidate
     # A single letter identifies nothing, so a name such as "C 500 mg" keeps its strength.
-    return split_words(label.product_name)
+    return split_recall_words(label.product_name)
 
 
 def _has_brand(
@@ -76,6 +76,6 @@ def _has_brand(
     # A label capitalizes its brand, so a word that it prints in lower case is an ordinary one.
     lowercase_words = set(_LOWERCASE_WORD.findall(label.purpose or ""))
     ordinary_words = DESCRIPTIVE_WORDS.union(
-        ingredient_words, split_words(" ".join(lowercase_words))
+        ingredient_words, split_recall_words(" ".join(lowercase_words))
     )
     return any(len(word) >= _MIN_BRAND_LENGTH and word not in ordinary_words for word in name_words)

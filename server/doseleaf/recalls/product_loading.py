@@ -20,15 +20,20 @@ def start_product_loads(
 ) -> list[asyncio.Task[LoadedProducts]]:
     """Returns one task per provider request. Together they cover every reference."""
     # Sorting makes a repeated check hit the provider cache.
-    drug_ids = sorted({item.id for item in references if item.source == "drugLabel"})
-    supplement_ids = {item.id for item in references if item.source == "supplementLabel"}
+    drug_ids = sorted({reference.id for reference in references if reference.source == "drugLabel"})
+    supplement_ids = {
+        reference.id for reference in references if reference.source == "supplementLabel"
+    }
     drug_groups = (
         drug_ids[start : start + DRUG_LABELS_PER_REQUEST]
         for start in range(0, len(drug_ids), DRUG_LABELS_PER_REQUEST)
     )
     loads = [
         *(_load_products(labels, "drugLabel", group, deadline) for group in drug_groups),
-        *(_load_products(labels, "supplementLabel", [item], deadline) for item in supplement_ids),
+        *(
+            _load_products(labels, "supplementLabel", [label_id], deadline)
+            for label_id in supplement_ids
+        ),
     ]
     return [asyncio.create_task(load) for load in loads]
 

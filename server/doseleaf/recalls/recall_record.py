@@ -4,13 +4,14 @@ import re
 from functools import cached_property
 
 from doseleaf.labels.dates import parse_date
+from doseleaf.labels.drugs.fields import get_openfda_values
 from doseleaf.product_codes import get_product_ndc
 from doseleaf.providers.json_client import JsonObject
 from doseleaf.recalls.code_extraction import extract_recall_keys
 from doseleaf.recalls.code_keys import CodeKeys, create_label_keys
 from doseleaf.recalls.firm_names import FirmName, parse_firm_names
 from doseleaf.recalls.schemas import MatchKind, Recall
-from doseleaf.recalls.words import join_characters, split_words
+from doseleaf.recalls.words import join_characters, split_recall_words
 
 # FDA cuts `code_info` a little above this length, even inside a lot number.
 _CUT_CODE_INFO_LENGTH = 32_000
@@ -30,18 +31,18 @@ class RecallRecord:
         self.is_terminated = self._get_text("status").lower() == "terminated"
         self.joined_description = join_characters(self._description)
         self.text_codes = extract_recall_keys(f"{self._description} | {self._code_info}")
-        self.annotated_codes = _read_annotated_codes(record.get("openfda") or {})
+        self.annotated_codes = _read_annotated_codes(record)
 
     @cached_property
     def description_words(self) -> list[str]:
-        return split_words(self._description)
+        return split_recall_words(self._description)
 
     @cached_property
     def firm_names(self) -> list[FirmName]:
         return parse_firm_names(self._get_text("recalling_firm"))
 
     @cached_property
-    def names_maker(self) -> bool:
+    def mentions_maker(self) -> bool:
         return bool(_MAKER_STATEMENT.search(self._description))
 
     def describe_match(self, kind: MatchKind) -> Recall:
@@ -66,7 +67,7 @@ class RecallRecord:
         return (code_info + separator + self._get_text("more_code_info")).strip()
 
 
-def _read_annotated_codes(openfda: JsonObject) -> CodeKeys:
+def _read_annotated_codes(record: JsonObject) -> CodeKeys:
     """The `openfda` block describes a whole label, and not only the recalled item."""
-    ndcs = [*openfda.get("product_ndc", []), *openfda.get("package_ndc", [])]
-    return create_label_keys({*map(get_product_ndc, ndcs), *openfda.get("upc", [])})
+    ndcs = get_openfda_values(record, "product_ndc", "package_ndc")
+    return create_label_keys({*map(get_product_ndc, ndcs), *get_openfda_values(record, "upc")})

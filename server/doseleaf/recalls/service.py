@@ -33,9 +33,12 @@ class RecallService:
         self._open_recalls = OpenRecalls(providers.openfda)
         self._timeout_seconds = timeout_seconds
 
+    def prefetch_open_recalls(self) -> None:
+        self._open_recalls.prefetch_sets(self._compute_deadline())
+
     async def check_labels(self, references: list[LabelReference]) -> list[RecallCheckResult]:
         """Returns one result per reference, in order. A failure is a `notChecked` result."""
-        deadline = asyncio.get_running_loop().time() + self._timeout_seconds
+        deadline = self._compute_deadline()
         open_sets = asyncio.create_task(self._open_recalls.get_sets(deadline))
         loads = start_product_loads(self._labels, references, deadline=deadline)
         # Late labels form a second batch, so that they do not use up the others' time.
@@ -45,6 +48,9 @@ class RecallService:
         )
         results = {(item.source, item.id): item for batch in batch_results for item in batch}
         return [results[reference.source, reference.id] for reference in references]
+
+    def _compute_deadline(self) -> float:
+        return asyncio.get_running_loop().time() + self._timeout_seconds
 
     async def _check_batch(
         self,

@@ -1,12 +1,12 @@
 """Words that do not distinguish one product or firm from another."""
 
-from doseleaf.recalls.words import split_words
+from doseleaf.recalls.words import split_recall_words
 
-CONNECTING_WORDS = frozenset(split_words("a an and by for in n of the to w with"))
+CONNECTING_WORDS = frozenset(split_recall_words("a an and by for in n of the to w with"))
 
 # A label's name and a recall's description differ freely in dosage form and unit.
-OPTIONAL_NAME_WORDS = CONNECTING_WORDS - {"a"} | frozenset(
-    split_words(
+OPTIONAL_NAME_WORDS = (CONNECTING_WORDS - {"a"}) | frozenset(
+    split_recall_words(
         """
         caplet capsule cap chewable coated delayed dietary er extended film gelcap injectable
         injection oral release softgel solution supplement suspension tab tablet topical usp
@@ -17,7 +17,7 @@ OPTIONAL_NAME_WORDS = CONNECTING_WORDS - {"a"} | frozenset(
 )
 
 SALT_WORDS = frozenset(
-    split_words(
+    split_recall_words(
         """
         acetate besylate bisulfate bitartrate calcium citrate fumarate hbr hcl hydrobromide
         hydrochloride maleate mesylate monohydrate phosphate potassium sodium succinate sulfate
@@ -27,7 +27,7 @@ SALT_WORDS = frozenset(
 )
 
 GENERIC_FIRM_WORDS = CONNECTING_WORDS | frozenset(
-    split_words(
+    split_recall_words(
         """
         ag bv co company corp corporation gmbh inc incorporated limited llc llp lp ltd plc private
         pvt sa
@@ -41,7 +41,7 @@ GENERIC_FIRM_WORDS = CONNECTING_WORDS | frozenset(
 
 # Many firms use these in product names, so they are not evidence of a brand.
 DESCRIPTIVE_WORDS = CONNECTING_WORDS | frozenset(
-    split_words(
+    split_recall_words(
         """
         acid acne action adult advanced aerosol age aid alcohol all allergy aloe am analgesic
         anesthetic antacid anti antibacterial antibiotic anticavity antidiarrheal antifungal

@@ -14,7 +14,7 @@ _NON_ALPHANUMERIC = re.compile(r"[^a-z0-9]+")
 _MIN_PLURAL_LENGTH = 4
 
 
-def split_words(text: str) -> list[str]:
+def split_recall_words(text: str) -> list[str]:
     """Ignores case, accents, punctuation, possessives, plurals and list markers: "a) 30"."""
     plain_text = sanitize_phrase(text).lower().replace("'s", "").replace("'", "")
     plain_text = _LIST_MARKER.sub("", _INITIALISM_PERIOD.sub("", plain_text))
@@ -24,7 +24,7 @@ def split_words(text: str) -> list[str]:
 
 
 def join_characters(text: str) -> str:
-    """Returns the letters and digits of `text`. Each word of `split_words` is a substring."""
+    """Returns the letters and digits of `text`. They contain each of `split_recall_words`."""
     ascii_text = text if text.isascii() else sanitize_phrase(text)
     return _NON_ALPHANUMERIC.sub("", ascii_text.lower())
 

@@ -2,11 +2,13 @@
 
 import asyncio
 import logging
+from contextlib import suppress
 from datetime import datetime, timedelta
 
+from doseleaf.database import DatabaseUnavailableError, run_transaction
 from doseleaf.reminders.dose_queue import LEASE_DURATION, DeliveryResult, DoseQueue, LeasedEntry
 from doseleaf.reminders.push_content import PUSH_BODY, create_actions, format_title
-from doseleaf.reminders.push_sender import DeadAddressError, PushFailedError, PushSender
+from doseleaf.reminders.push_sender import InvalidAddressError, PushFailedError, PushSender
 from doseleaf.reminders.schedule import Dose
 from doseleaf.reminders.service import Clock, ReminderService
 
@@ -29,11 +31,15 @@ class ReminderDispatcher:
         self._clock = clock
         self._batch_lock = asyncio.Lock()
         self._is_stopping = False
+        self._unrecorded_results: list[DeliveryResult] = []
 
     async def dispatch_due_doses(self) -> None:
         async with self._batch_lock:
-            while not self._is_stopping and await self._dispatch_batch() == BATCH_SIZE:
-                pass
+            # The outage is logged, and the next tick tries again.
+            with suppress(DatabaseUnavailableError):
+                await self._record_results()
+                while not self._is_stopping and await self._dispatch_batch() == BATCH_SIZE:
+                    pass
 
     async def stop(self) -> None:
         """Waits until the current batch is recorded, so that a restart does not repeat it."""
@@ -43,11 +49,16 @@ class ReminderDispatcher:
 
     async def _dispatch_batch(self) -> int:
         """Returns the number of entries in the batch."""
-        entries = await asyncio.to_thread(self._queue.lease_due_entries, self._clock(), BATCH_SIZE)
-        if entries:
-            results = await asyncio.gather(*map(self._deliver_entry, entries))
-            await asyncio.to_thread(self._queue.release_entries, results, self._clock())
+        entries = await run_transaction(self._queue.lease_due_entries, self._clock(), BATCH_SIZE)
+        self._unrecorded_results = await asyncio.gather(*map(self._deliver_entry, entries))
+        await self._record_results()
         return len(entries)
+
+    async def _record_results(self) -> None:
+        """The results outlast a database outage, after which their pushes would be sent again."""
+        if results := self._unrecorded_results:
+            await run_transaction(self._queue.release_entries, results, self._clock())
+            self._unrecorded_results = []
 
     async def _deliver_entry(self, entry: LeasedEntry) -> DeliveryResult:
         """Sends the entry's doses in order and stops at the first failure."""
@@ -56,24 +67,24 @@ class ReminderDispatcher:
         for dose in entry.doses:
             try:
                 async with asyncio.timeout_at(deadline):
-                    is_address_alive = await self._send_dose(entry, dose)
+                    is_address_valid = await self._send_dose(entry, dose)
             # Any error that escaped would leave the rest of the batch sent but unrecorded.
             except Exception as error:
                 retry_at = self._plan_retry(dose, error)
                 return DeliveryResult(entry.row_id, last_sent_local_time, retry_at)
-            if not is_address_alive:
+            if not is_address_valid:
                 break
             last_sent_local_time = dose.local_time
         return DeliveryResult(entry.row_id, last_sent_local_time)
 
     async def _send_dose(self, entry: LeasedEntry, dose: Dose) -> bool:
-        """Returns False after deleting the registration of a dead address."""
+        """Returns False after deleting the registration of an invalid address."""
         title = format_title(entry.item_name, dose)
         actions = create_actions(entry.entry_id, dose)
         try:
             await self._push_sender.send(entry.address, title, PUSH_BODY, actions)
-        except DeadAddressError:
-            await self._reminders.delete_dead_address(entry.address)
+        except InvalidAddressError:
+            await self._reminders.delete_invalid_address(entry.address)
             return False
         return True
 

@@ -1,4 +1,4 @@
-"""The wording and identifiers of a dose's push. They equal those of the local notification."""
+"""The content of a dose's push. Its identifier and category equal the local notification's."""
 
 from doseleaf.reminders.push_sender import PushActions
 from doseleaf.reminders.schedule import Dose

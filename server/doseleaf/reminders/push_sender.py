@@ -24,7 +24,7 @@ class PushActions:
     expires_at: datetime
 
 
-class DeadAddressError(Exception):
+class InvalidAddressError(Exception):
     """The gateway will never deliver to this address again."""
 
 
@@ -46,6 +46,6 @@ class PushSender(Protocol):
     async def send(
         self, address: DeviceAddress, title: str, body: str, actions: PushActions
     ) -> None:
-        """Raises `DeadAddressError` or `PushFailedError` unless the push was accepted."""
+        """Raises `InvalidAddressError` or `PushFailedError` unless the push was accepted."""
 
     async def aclose(self) -> None: ...

@@ -22,12 +22,14 @@ class RegistrationRepository:
     def __init__(self, engine: Engine) -> None:
         self._sessions = sessionmaker(engine)
 
-    def save(self, secret_hash: str, registration: ReminderRegistration, now: datetime) -> None:
+    def save_registration(
+        self, secret_hash: str, registration: ReminderRegistration, now: datetime
+    ) -> None:
         try:
-            self._write(secret_hash, registration, now)
+            self._write_registration(secret_hash, registration, now)
         except IntegrityError:
             # A concurrent request inserted this secret or address; its row is visible now.
-            self._write(secret_hash, registration, now)
+            self._write_registration(secret_hash, registration, now)
 
     def delete_by_secret(self, secret_hash: str) -> DeviceAddress | None:
         """Returns the address of the deleted registration, if there was one."""
@@ -36,7 +38,7 @@ class RegistrationRepository:
     def delete_by_address(self, address: DeviceAddress) -> None:
         self._delete_matching(RegistrationRow.device_address == address.token)
 
-    def delete_empty(self, now: datetime) -> list[DeviceAddress]:
+    def delete_empty_registrations(self, now: datetime) -> list[DeviceAddress]:
         """Deletes registrations without entries whose address is no longer reserved."""
         statement = delete(RegistrationRow).where(
             RegistrationRow.updated_at <= now - ADDRESS_RESERVATION,
@@ -45,7 +47,9 @@ class RegistrationRepository:
         with self._sessions.begin() as session:
             return [row.address for row in session.scalars(statement.returning(RegistrationRow))]
 
-    def _write(self, secret_hash: str, registration: ReminderRegistration, now: datetime) -> None:
+    def _write_registration(
+        self, secret_hash: str, registration: ReminderRegistration, now: datetime
+    ) -> None:
         with self._sessions.begin() as session:
             _release_address(session, registration.device_address, secret_hash, now)
             row = _lock_registration(session, RegistrationRow.secret_hash == secret_hash)

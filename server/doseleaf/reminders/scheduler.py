@@ -24,7 +24,7 @@ async def run_reminder_jobs(
         second=f"*/{DISPATCH_INTERVAL_SECONDS}",
         next_run_time=datetime.now(UTC),
     )
-    scheduler.add_job(reminders.delete_empty_registrations, "cron", minute=7, second=32)
+    scheduler.add_job(reminders.delete_empty_registrations, "cron", minute=0)
     scheduler.start()
     try:
         yield

@@ -12,7 +12,7 @@ MIN_ASPECT_RATIO = 4
 MAX_ASPECT_RATIO = 10
 PREFIX_ASPECT_RATIO = 2
 MIN_DIGIT_COUNT = 8
-MIN_SETTLED_DIGIT_CONFIDENCE = 0.9
+MIN_ACCEPTED_DIGIT_CONFIDENCE = 0.9
 SECOND_READING_STRETCH = 1.5
 
 _CODE_PREFIX = re.compile(r"N[DO0]C|N?[0-9]{4}")
@@ -33,8 +33,8 @@ def is_code(text: str) -> bool:
 
 
 def improve_code_reading(recognizer: TextRecognizer, strip: MatLike, reading: Reading) -> Reading:
-    """Reads `strip` again if a digit is doubtful, and returns the more confident reading."""
-    if reading.digit_confidence >= MIN_SETTLED_DIGIT_CONFIDENCE:
+    """Reads `strip` again if a digit is uncertain, and returns the more confident reading."""
+    if reading.digit_confidence >= MIN_ACCEPTED_DIGIT_CONFIDENCE:
         return reading
     second_reading = recognizer.recognize_line(strip, SECOND_READING_STRETCH)
     is_better = second_reading.digit_confidence > reading.digit_confidence

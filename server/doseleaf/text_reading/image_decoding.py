@@ -1,6 +1,8 @@
 """Decodes an uploaded photo into an upright BGR array of bounded size."""
 
 import io
+import struct
+from contextlib import suppress
 
 import cv2
 import numpy as np
@@ -24,7 +26,7 @@ def decode_photo(photo: bytes) -> MatLike:
                 raise PhotoTooLargeError(TOO_LARGE_MESSAGE)
             image = _convert_to_resizable_mode(source)
             image.thumbnail((MAX_SIDE_LENGTH, MAX_SIDE_LENGTH), reducing_gap=1)
-            ImageOps.exif_transpose(image, in_place=True)
+            _apply_exif_rotation(image)
             return cv2.cvtColor(np.asarray(_convert_to_rgb(image)), cv2.COLOR_RGB2BGR)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(TOO_LARGE_MESSAGE) from error
@@ -37,6 +39,14 @@ def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
         return image.point(lambda value: value / 256).convert("L")
     # Pillow resizes these modes without filtering, which breaks up thin strokes.
     return image.convert("RGBA") if image.mode in ("1", "P") else image
+
+
+def _apply_exif_rotation(image: Image.Image) -> None:
+    """Ignores damaged EXIF data, since the reader also finds the text's direction itself."""
+    # Errors of the pixel data must not be suppressed.
+    image.load()
+    with suppress(AttributeError, SyntaxError, TypeError, ValueError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -83,7 +83,7 @@ class OnnxTextReader:
         region = find_text_region(boxes, overview.angle, image.shape[1], image.shape[0])
         detail_boxes = self._detect_in_region(image, region, DETAIL_PIXEL_COUNT)
         detail = ReadingPass(
-            self._recognizer, image, overview.exclude_settled_boxes(detail_boxes), DETAIL_STRETCH
+            self._recognizer, image, overview.exclude_recognized_boxes(detail_boxes), DETAIL_STRETCH
         )
         detail.read_lines(lambda lines: is_sufficient([*overview.lines, *lines]))
         return [*overview.lines, *detail.lines]
@@ -94,13 +94,19 @@ class OnnxTextReader:
 
 
 def create_text_reader(settings: TextReadingSettings) -> TextReader:
+    pool = WorkerPool(
+        worker_count=settings.ocr_worker_count, queue_length=settings.ocr_queue_length
+    )
+    # By default OpenCV starts one thread per core.
+    cv2.setNumThreads(settings.ocr_thread_count)
+
     def load_model(file_name: str) -> ImageModel:
         weights = read_model_file(settings.ocr_model_directory, file_name)
-        return ImageModel(weights, settings.ocr_thread_count)
+        return pool.run_setup(lambda: ImageModel(weights, settings.ocr_thread_count))
 
     character_list = read_model_file(settings.ocr_model_directory, CHARACTER_FILE).decode()
     return OnnxTextReader(
         TextDetector(load_model(DETECTOR_FILE)),
         TextRecognizer(load_model(RECOGNIZER_FILE), character_list),
-        WorkerPool(worker_count=settings.ocr_worker_count, queue_length=settings.ocr_queue_length),
+        pool,
     )

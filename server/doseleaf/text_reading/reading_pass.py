@@ -16,7 +16,7 @@ from doseleaf.text_reading.recognition import Reading, TextRecognizer
 from doseleaf.text_reading.text_box import TextBox, exclude_overlapping_boxes, rotate_point
 
 MIN_CONFIDENCE = 0.5
-MIN_SETTLED_CONFIDENCE = 0.9
+MIN_ACCEPTED_CONFIDENCE = 0.9
 # Recognition time is proportional to a line's aspect ratio, so budgets are sums of aspect ratios.
 MIN_DISPLAY_BUDGET = 32
 MAX_DISPLAY_BUDGET = 80
@@ -60,14 +60,14 @@ class ReadingPass:
             if starts_like_code(self._recognizer, box.crop_image(self._image)):
                 self._read_line(box)
 
-    def exclude_settled_boxes(self, boxes: Sequence[TextBox]) -> list[TextBox]:
+    def exclude_recognized_boxes(self, boxes: Sequence[TextBox]) -> list[TextBox]:
         """Returns the `boxes` whose text this pass has not already read with confidence."""
-        settled_boxes = [
+        recognized_boxes = [
             box
             for box, reading in self._readings.items()
-            if reading.confidence >= MIN_SETTLED_CONFIDENCE
+            if reading.confidence >= MIN_ACCEPTED_CONFIDENCE
         ]
-        return exclude_overlapping_boxes(boxes, settled_boxes)
+        return exclude_overlapping_boxes(boxes, recognized_boxes)
 
     def _read_display_lines(self) -> None:
         self._read_boxes(MIN_DISPLAY_BUDGET)
@@ -86,7 +86,7 @@ class ReadingPass:
         self._spent_budget += box.aspect_ratio
         reading = self._recognize_box(box)
         # Text across the main direction, as on a carton's side, can run either way.
-        if reading.confidence < MIN_SETTLED_CONFIDENCE and not box.is_parallel_to(self.angle):
+        if reading.confidence < MIN_ACCEPTED_CONFIDENCE and not box.is_parallel_to(self.angle):
             reversed_reading = self._recognize_box(box.reverse_direction())
             reading = max(reading, reversed_reading, key=lambda option: option.confidence)
         if is_code(reading.text):

@@ -1,6 +1,8 @@
-"""Runs CPU-bound jobs off the event loop, with a bounded queue."""
+"""Runs CPU-bound jobs off the event loop, at a low priority and with a bounded queue."""
 
 import asyncio
+import os
+import sys
 import threading
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
@@ -9,13 +11,16 @@ from typing import TypeVar
 from doseleaf.errors import ServerBusyError
 
 RETRY_AFTER_SECONDS = 2
+WORKER_NICENESS_INCREMENT = 10
 
 Result = TypeVar("Result")
 
 
 class WorkerPool:
     def __init__(self, *, worker_count: int, queue_length: int) -> None:
-        self._executor = ThreadPoolExecutor(worker_count, thread_name_prefix="text-reading")
+        self._executor = ThreadPoolExecutor(
+            worker_count, thread_name_prefix="text-reading", initializer=_lower_thread_priority
+        )
         self._slots = threading.BoundedSemaphore(worker_count + queue_length)
 
     async def run_job(self, job: Callable[[], Result]) -> Result:
@@ -28,3 +33,13 @@ class WorkerPool:
         # A running job cannot be cancelled, so it keeps its slot even if the caller is cancelled.
         future.add_done_callback(lambda _: self._slots.release())
         return await asyncio.wrap_future(future)
+
+    def run_setup(self, setup: Callable[[], Result]) -> Result:
+        """Blocks while a worker runs `setup`. Threads that it starts inherit the low priority."""
+        return self._executor.submit(setup).result()
+
+
+def _lower_thread_priority() -> None:
+    """Lets the event loop run first when all cores are busy. Only Linux has per-thread niceness."""
+    if sys.platform == "linux":
+        os.nice(WORKER_NICENESS_INCREMENT)

@@ -75,7 +75,7 @@ def _map_gtins_to_label_ids(records_directory: Path) -> dict[str, set[str]]:
 
 
 def _create_unknown_gtins(ids_by_gtin: dict[str, set[str]]) -> list[str]:
-    """Change one item digit of known codes, which gives plausible codes of the same makers."""
+    """Changes one item digit of known codes, which gives plausible codes of the same makers."""
     known_gtins = list(ids_by_gtin)[:: max(1, len(ids_by_gtin) // UNKNOWN_CODE_COUNT)]
     payloads = (f"{gtin[:8]}{(int(gtin[8]) + 5) % 10}{gtin[9:12]}" for gtin in known_gtins)
     gtins = (payload + compute_check_digit(payload) for payload in payloads)

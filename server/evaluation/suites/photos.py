@@ -6,16 +6,16 @@ from pathlib import Path
 
 from fastapi.testclient import TestClient
 
-from doseleaf.identification.photos.results import list_candidates
+from doseleaf.identification.candidates import list_candidates
 from doseleaf.identification.schemas import Identification
 from evaluation.photo_cases import TOP_COUNT, PhotoCase, describe_result, post_photo
 from evaluation.photo_records import open_photo_corpus
 from evaluation.photo_variants import (
     Alteration,
+    add_motion_blur,
     alter_photo,
     defocus_image,
-    imitate_casual_photo,
-    shake_image,
+    degrade_photo,
     tilt_image,
 )
 from evaluation.report import Figure, SuiteReport, format_ratio
@@ -26,12 +26,12 @@ READABLE_ALTERATIONS: dict[str, Alteration] = {
     "tilted 20 degrees": partial(tilt_image, degrees=20),
     "sideways": partial(tilt_image, degrees=90),
     "upside down": partial(tilt_image, degrees=180),
-    "small, dim and in perspective": imitate_casual_photo,
+    "small, dim and in perspective": degrade_photo,
 }
 BLURRING_ALTERATIONS: dict[str, Alteration] = {
     "Gaussian sigma 8": partial(defocus_image, sigma=8),
     "Gaussian sigma 16": partial(defocus_image, sigma=16),
-    "motion 51 px": partial(shake_image, length=51),
+    "motion 51 px": partial(add_motion_blur, length=51),
 }
 
 Outcome = tuple[PhotoCase, Identification]
@@ -83,7 +83,7 @@ def _report_originals(report: SuiteReport, outcomes: list[Outcome]) -> None:
 
     panels = [(case, result) for case, result in outcomes if case.label.view == "facts_panel"]
     passes = [
-        result.status == "unidentified" or _names_any(result, _list_ingredient_words(case))
+        result.status == "unidentified" or _mentions_any(result, _list_ingredient_words(case))
         for case, result in panels
     ]
     _add_figure(report, "Facts panels that list an ingredient or are not sure", panels, passes)
@@ -95,7 +95,7 @@ def _report_unmodified_records(
     with open_client(corpus_directory / "records") as client:
         outcomes = _identify_photos(client, fronts)
     tylenol = [(case, result) for case, result in outcomes if case.label.brand_name == "Tylenol"]
-    passes = [_names_any(result, ["tylenol"]) for _, result in tylenol]
+    passes = [_mentions_any(result, ["tylenol"]) for _, result in tylenol]
     _add_figure(report, "Unmodified records: Tylenol reaches a Tylenol label", tylenol, passes)
     passes = [not case.is_wrong_match(result) for case, result in outcomes]
     _add_figure(report, "Unmodified records: fronts without a wrong match", outcomes, passes)
@@ -116,7 +116,7 @@ def _list_ingredient_words(case: PhotoCase) -> list[str]:
     return " ".join(case.label.active_ingredients).lower().split()
 
 
-def _names_any(result: Identification, words: list[str]) -> bool:
+def _mentions_any(result: Identification, words: list[str]) -> bool:
     rows = list_candidates(result)[:TOP_COUNT]
     text = " ".join(f"{row.product_name} {row.generic_name}" for row in rows).lower()
     return any(word in text for word in words)

@@ -93,7 +93,7 @@ def _iterate_records(directory: Path) -> Iterator[tuple[str, Record]]:
 
 
 def _check_allergens(record: Record, label: Record) -> Iterator[tuple[str, str]]:
-    """Yield a figure's name and a failure text, empty on success, for each listed allergen."""
+    """Yields a figure's name and a failure text, empty on success, for each listed allergen."""
     listed_text = "\n".join(_list_ingredient_texts(record))
     api_fields = ("ingredients", "ingredientSynonyms", "ingredientStatements")
     api_text = "\n".join(_list_strings({field: label[field] for field in api_fields}))

@@ -10,7 +10,7 @@ from doseleaf.providers.quota import current_client_key
 def create_policy_app():
     """Builds the API with its policies and test routes. Keywords are `HttpSettings` fields."""
 
-    def create(**settings):
+    def create_with_options(**settings):
         app = create_api()
 
         @app.post("/echo")
@@ -24,4 +24,4 @@ def create_policy_app():
         add_http_policies(app, HttpSettings(**settings))
         return app
 
-    return create
+    return create_with_options

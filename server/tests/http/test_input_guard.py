@@ -14,11 +14,11 @@ PHOTO_PATH = "/v1/identifications/photo"
 
 @pytest.fixture
 def post_body(create_policy_app):
-    def post(content, **settings):
+    def post_content(content, **settings):
         client = create_asgi_client(create_policy_app(**settings))
         return client.post("/echo", content=content, headers=JSON_HEADERS)
 
-    return post
+    return post_content
 
 
 async def stream_chunks(chunks):

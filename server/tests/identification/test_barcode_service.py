@@ -42,7 +42,7 @@ def requested_paths():
 
 @pytest.fixture
 def create_services(tmp_path, requested_paths):
-    def create(drugs=(), products=(), supplements=(), failing_path=None):
+    def create_with_options(drugs=(), products=(), supplements=(), failing_path=None):
         write_records(tmp_path, "drug-labels", drugs)
         write_records(tmp_path, "drug-ndc", products)
         write_records(tmp_path, "dsld-labels", supplements)
@@ -60,7 +60,7 @@ def create_services(tmp_path, requested_paths):
         labels = LabelService(providers)
         return BarcodeService(providers, labels), labels
 
-    return create
+    return create_with_options
 
 
 @pytest.fixture

@@ -1,4 +1,5 @@
 import tempfile
+from dataclasses import replace
 
 import pytest
 
@@ -10,6 +11,11 @@ PATH = "/v1/identifications/photo"
 
 def post_photo(client, content):
     return client.post(PATH, files={"photo": ("label.jpg", content)})
+
+
+def limit_upload_memory(client, byte_count):
+    state = client.app.state
+    state.services = replace(state.services, photo_uploads=PhotoUploads(byte_count))
 
 
 def test_the_largest_photo_reaches_the_reader_without_a_temporary_file(create_client, monkeypatch):
@@ -48,7 +54,7 @@ def test_refuses_a_body_without_exactly_one_photo_file(client, request_options):
 
 
 def test_refuses_an_upload_beyond_the_memory_limit_with_a_retry_time(client):
-    client.app.state.services.photos.uploads = PhotoUploads(max_buffered_bytes=1000)
+    limit_upload_memory(client, 1000)
 
     response = post_photo(client, bytes(2000))
 
@@ -56,7 +62,7 @@ def test_refuses_an_upload_beyond_the_memory_limit_with_a_retry_time(client):
 
 
 def test_finished_and_refused_uploads_release_their_memory(client):
-    client.app.state.services.photos.uploads = PhotoUploads(max_buffered_bytes=1000)
+    limit_upload_memory(client, 1000)
 
     statuses = [post_photo(client, bytes(size)).status_code for size in (600, 2000, 600)]
 

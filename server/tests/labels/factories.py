@@ -53,7 +53,7 @@ def parse_supplement(**fields):
 
 
 def list_blocks(label, topic):
-    """Return (type, text or rows) for each block of the sections with `topic`."""
+    """Returns (type, text or rows) for each block of the sections with `topic`."""
     return [
         (block.type, block.rows if block.type == "table" else block.text)
         for section in label.sections

@@ -57,11 +57,11 @@ def create_stub_client(tmp_path):
     for dataset, records in RECORDS.items():
         write_records(tmp_path, dataset, records)
 
-    def create(**settings):
+    def create_with_options(**settings):
         stub_settings = ProviderStubSettings(records_directory=tmp_path, **settings)
         return TestClient(create_provider_stub(stub_settings))
 
-    return create
+    return create_with_options
 
 
 @pytest.fixture

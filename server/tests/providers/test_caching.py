@@ -49,7 +49,7 @@ async def test_an_expired_entry_is_fetched_again():
 
 
 async def test_the_oldest_entry_is_evicted_at_the_byte_limit():
-    response = create_page_response({"text": "x" * 60_000})
+    response = create_page_response({"set_id": "a", "text": "x" * 60_000})
     provider = FakeProvider(response, provider_cache_bytes=100_000)
     for search in ("a", "b", "b", "a"):
         await provider.search(search)

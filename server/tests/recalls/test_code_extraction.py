@@ -9,7 +9,7 @@ from doseleaf.recalls.code_keys import create_label_keys
 seeded = settings(derandomize=True, deadline=None, database=None)
 
 
-def names_code(text, code):
+def mentions_code(text, code):
     return not create_label_keys([code]).keys.isdisjoint(extract_recall_keys(text).keys)
 
 
@@ -50,7 +50,7 @@ prose = st.text("abcxyz ,;:()#/", max_size=40)
     ],
 )
 def test_ndc_is_found_in_each_spelling(text, ndc):
-    assert names_code(text, ndc)
+    assert mentions_code(text, ndc)
 
 
 @pytest.mark.parametrize(
@@ -71,11 +71,11 @@ def test_ndc_is_found_in_each_spelling(text, ndc):
     ],
 )
 def test_upc_is_found_in_each_spelling(text):
-    assert names_code(text, "0036000291452")
+    assert mentions_code(text, "0036000291452")
 
 
 def test_upc_e_is_expanded():
-    assert names_code("UPC 0 425261 4", "0042100005264")
+    assert mentions_code("UPC 0 425261 4", "0042100005264")
 
 
 @pytest.mark.parametrize(
@@ -90,7 +90,7 @@ def test_upc_e_is_expanded():
     ],
 )
 def test_similar_number_is_not_the_code(text, code):
-    assert not names_code(text, code)
+    assert not mentions_code(text, code)
 
 
 @pytest.mark.parametrize(
@@ -117,7 +117,7 @@ def test_other_numbers_do_not_count_as_a_named_code(text):
 def test_any_ndc_is_found_in_any_spelling(ndc, is_billing_form, separator, before, after):
     spelling = (convert_to_billing_ndc(ndc) if is_billing_form else ndc).replace("-", separator)
 
-    assert names_code(f"{before} NDC {spelling} {after}", ndc)
+    assert mentions_code(f"{before} NDC {spelling} {after}", ndc)
 
 
 @seeded
@@ -127,7 +127,7 @@ def test_any_upc_is_found_in_any_grouping(upc, boundaries, separator, before, af
         separator + digit if index in boundaries else digit for index, digit in enumerate(upc)
     )
 
-    assert names_code(f"{before} UPC {spelling} {after}", upc.zfill(13))
+    assert mentions_code(f"{before} UPC {spelling} {after}", upc.zfill(13))
 
 
 @seeded

@@ -60,13 +60,13 @@ def stub(tmp_path):
 
 @pytest.fixture
 def create_service(tmp_path, stub):
-    def create(recalls=(), labels=None, intercept=None, **options):
+    def create_with_options(recalls=(), labels=None, intercept=None, **options):
         write_records(tmp_path, "drug-enforcement", recalls)
         transport = InterceptingTransport(stub, intercept or fail_requests(lambda url: False))
         providers = create_providers(ProviderSettings(), transport)
         return RecallService(providers, FakeLabelService(labels or [create_label()]), **options)
 
-    return create
+    return create_with_options
 
 
 async def check_ids(service, label_ids):

@@ -1,7 +1,7 @@
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from doseleaf.recalls.words import contains_words, join_characters, split_words
+from doseleaf.recalls.words import contains_words, join_characters, split_recall_words
 
 seeded = settings(derandomize=True, deadline=None, database=None)
 words = st.lists(st.text("abcs", min_size=1, max_size=5), min_size=1, max_size=5, unique=True)
@@ -12,7 +12,7 @@ words = st.lists(st.text("abcs", min_size=1, max_size=5), min_size=1, max_size=5
 def test_substring_test_never_rejects_a_word_of_the_text(parts):
     text = " ".join(parts)
 
-    assert all(word in join_characters(text) for word in split_words(text))
+    assert all(word in join_characters(text) for word in split_recall_words(text))
 
 
 @seeded

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from doseleaf.reminders.errors import AddressInUseError
-from doseleaf.reminders.push_sender import DeadAddressError
+from doseleaf.reminders.push_sender import InvalidAddressError
 from tests.reminders.registrations import DEVICE_ADDRESS, OTHER_ENTRY_ID, create_entry
 from tests.reminders.reminder_server import OTHER_SECRET_HASH, SECRET_HASH
 
@@ -89,9 +89,9 @@ async def test_concurrent_first_registrations_of_one_secret_all_succeed(server):
     assert [len(registration.items) for registration in server.list_registrations()] == [1]
 
 
-async def test_dead_address_is_deleted(server):
+async def test_invalid_address_is_deleted(server):
     await server.register(items=[create_entry(), create_entry(entryId=OTHER_ENTRY_ID)])
-    server.sender.errors_by_token[DEVICE_ADDRESS] = DeadAddressError()
+    server.sender.errors_by_token[DEVICE_ADDRESS] = InvalidAddressError()
     await server.dispatch_at("2027-06-07T08:00")
     assert server.list_registrations() == []
 
@@ -99,7 +99,7 @@ async def test_dead_address_is_deleted(server):
 async def test_dose_goes_to_an_address_that_replaced_the_dead_one(server, monkeypatch):
     async def replace_address_and_fail(*_):
         await server.register(deviceAddress="renewed")
-        raise DeadAddressError
+        raise InvalidAddressError
 
     await server.register()
     with monkeypatch.context() as patch:

@@ -47,6 +47,19 @@ def test_applies_exif_rotation(image_format):
     assert decode_photo(encode_rotated_image(image_format)).shape == (40, 20, 3)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("field_type", range(1, 13))
+def test_ignores_an_exif_field_of_the_wrong_type(image_format, field_type):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.XResolution] = 72.0
+    damaged_exif = exif.tobytes().replace(b"\x01\x1a\0\x05", b"\x01\x1a\0" + bytes([field_type]))
+
+    photo = encode_image(RED_IMAGE, image_format, exif=damaged_exif)
+
+    assert decode_photo(photo).shape == (40, 20, 3)
+
+
 def test_scales_a_large_photo_down():
     image = decode_photo(encode_image(Image.new("RGB", (4032, 3024))))
 

@@ -1,4 +1,6 @@
 import asyncio
+import os
+import sys
 import threading
 
 import pytest
@@ -58,3 +60,12 @@ async def test_a_running_job_keeps_its_slot_when_its_caller_is_cancelled(release
 
     with pytest.raises(ServerBusyError):
         await pool.run_job(int)
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux has per-thread niceness")
+async def test_only_the_worker_has_a_lower_priority():
+    niceness = os.nice(0)
+
+    worker_niceness = await WorkerPool(worker_count=1, queue_length=0).run_job(lambda: os.nice(0))
+
+    assert (os.nice(0), worker_niceness) == (niceness, min(niceness + 10, 19))

@@ -28,12 +28,17 @@ class Amount:
 
 
 def find_amounts(text: str) -> list[Amount]:
-    """Return each amount in `text`. "49/51 mg" holds two; "160 mg/5 mL" holds 160 mg."""
+    """Returns each amount in `text`. "49/51 mg" holds two; "160 mg/5 mL" holds 160 mg."""
     return [amount for match in _AMOUNT.finditer(fold_text(text)) for amount in _parse_match(match)]
 
 
+def find_strengths(text: str) -> list[Amount]:
+    """Returns each amount in `text`, and each concentration also as a percentage."""
+    return [*find_amounts(text), *find_percentages(text)]
+
+
 def find_percentages(text: str) -> list[Amount]:
-    """Return each mass concentration in `text` as a percentage."""
+    """Returns each mass concentration in `text` as a percentage."""
     percentages = []
     for match in _AMOUNT.finditer(fold_text(text)):
         is_concentration = match.end() > match.end("unit") and match["unit"] in _MILLIGRAMS_BY_UNIT

@@ -39,14 +39,14 @@ class EntryCollector:
         self.is_truncated = False
 
     async def collect_first_keyword(self) -> None:
-        """Search for one word, so that typing further words needs no further request.
+        """Searches for one word, so that typing further words needs no further request.
 
         The other words are sent only to narrow a result that is too large to read whole.
         """
         await asyncio.gather(self._collect_drugs(), self._collect_supplements())
 
     async def collect_further_keywords(self, keywords: list[str]) -> None:
-        """Search for `keywords` separately, after no entry has matched the whole query."""
+        """Searches for `keywords` separately, after no entry has matched the whole query."""
         words = [word for word in keywords if len(word) >= MIN_PREFIX_LENGTH]
         requests = [self._collect_unnamed_labels()]
         for word in words[:_MAX_FALLBACK_WORD_COUNT]:
@@ -85,7 +85,9 @@ class EntryCollector:
             # DSLD orders by relevance, so nothing is lost once its last hits no longer fit.
             tail = result.entries[-_SUPPLEMENT_TAIL_LENGTH:]
             ranked_tail = rank_entries(self._query, tail, self._vocabulary)
-            self.is_truncated |= any(not item.missing_keywords for item in ranked_tail)
+            self.is_truncated |= any(
+                not ranked_entry.missing_keywords for ranked_entry in ranked_tail
+            )
 
     async def _collect_unnamed_labels(self) -> EntrySet:
         groups = tuple(

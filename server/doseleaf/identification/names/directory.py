@@ -37,7 +37,7 @@ class ProductDirectory:
         )
 
     async def search_supplements(self, tokens: tuple[str, ...]) -> EntrySet:
-        """Return DSLD's most relevant labels. A label needs to contain only one of `tokens`."""
+        """Returns DSLD's most relevant labels. A label needs to contain only one of `tokens`."""
         return await self._cache.get(
             ("supplements", tokens), lambda: self._fetch_supplement_entries(tokens)
         )

@@ -65,7 +65,7 @@ async def fetch_drug_entries(openfda: OpenFdaClient, groups: PatternGroups) -> E
 
 
 async def fetch_unnamed_label_entries(openfda: OpenFdaClient, groups: PatternGroups) -> EntrySet:
-    """Search the labels with an empty `openfda`, which are mostly of discontinued products."""
+    """Searches the labels with an empty `openfda`, which are mostly of discontinued products."""
     search = join_and(
         [_build_search(("spl_product_data_elements",), groups), "_missing_:openfda.spl_set_id"]
     )
@@ -77,7 +77,7 @@ async def fetch_unnamed_label_entries(openfda: OpenFdaClient, groups: PatternGro
 
 
 async def _fetch_labels(openfda: OpenFdaClient, set_ids: list[str], label_search: str) -> EntrySet:
-    """Read the labels with `set_ids`; if they are too many, some of them and all OTC labels."""
+    """Reads the labels with `set_ids`; if they are too many, some of them and all OTC labels."""
     if not set_ids:
         return EntrySet([], is_complete=True)
     id_search = match_any_phrase("set_id", set_ids[:_MAX_LABEL_COUNT])
@@ -92,7 +92,7 @@ async def _fetch_labels(openfda: OpenFdaClient, set_ids: list[str], label_search
 async def _fetch_pages(
     openfda: OpenFdaClient, endpoint: OpenFdaEndpoint, search: str
 ) -> tuple[list[JsonObject], bool]:
-    """Return all records and True, or the first page and False if there are too many pages."""
+    """Returns all records and True, or the first page and False if there are too many pages."""
     first_page = await openfda.search(endpoint, search, limit=MAX_LIMIT)
     if first_page.total > MAX_LIMIT * _MAX_PAGE_COUNT:
         return first_page.records, False

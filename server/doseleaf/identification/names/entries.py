@@ -1,19 +1,18 @@
 """Candidates together with the words and amounts that they are ranked by."""
 
 import re
-from collections.abc import Hashable, Iterable, Mapping
+from collections.abc import Hashable, Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
-from doseleaf.identification.barcode_candidates import (
+from doseleaf.identification.candidates import (
     build_drug_label_candidate,
     build_dsld_candidate,
     build_ndc_candidate,
 )
 from doseleaf.identification.names.amounts import (
     Amount,
-    find_amounts,
-    find_percentages,
+    find_strengths,
     remove_amounts,
 )
 from doseleaf.identification.names.word_classes import (
@@ -21,8 +20,9 @@ from doseleaf.identification.names.word_classes import (
     RELEASE_WORD_BY_ABBREVIATION,
     STOP_WORDS,
 )
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_name_words
 from doseleaf.identification.schemas import Candidate
+from doseleaf.labels.drugs.fields import get_openfda_values
 from doseleaf.providers.dsld import DsldHit
 from doseleaf.providers.json_client import JsonObject
 
@@ -66,7 +66,7 @@ class EntrySet:
 
 
 def create_ndc_entry(record: JsonObject) -> Entry | None:
-    """Return None if the NDC Directory `record` links to no label."""
+    """Returns None if the NDC Directory `record` links to no label."""
     candidate = build_ndc_candidate(record)
     if candidate is None:
         return None
@@ -79,9 +79,8 @@ def create_ndc_entry(record: JsonObject) -> Entry | None:
 
 
 def create_label_entry(record: JsonObject) -> Entry:
-    openfda = record.get("openfda") or {}
     elements = " ".join(record.get("spl_product_data_elements") or []).split()
-    other_names = [*openfda.get("brand_name", []), *openfda.get("substance_name", [])]
+    other_names = get_openfda_values(record, "brand_name", "substance_name")
     return _create_entry(
         build_drug_label_candidate(record),
         other_names=other_names or elements[:_UNNAMED_LABEL_WORD_COUNT],
@@ -89,16 +88,18 @@ def create_label_entry(record: JsonObject) -> Entry:
             " ".join(record.get(section) or [])[:_MAX_SECTION_LENGTH]
             for section in _STRENGTH_SECTIONS
         ),
-        is_off_market=not openfda,
-        package_detail=_format_ndcs(openfda.get("product_ndc", [])),
+        is_off_market=not record.get("openfda"),
+        package_detail=_format_ndcs(get_openfda_values(record, "product_ndc")),
     )
 
 
 def create_supplement_entry(hit: DsldHit) -> Entry:
     candidate = build_dsld_candidate(hit)
-    contents = ", ".join(item.get("display") or "" for item in hit.source.get("netContents") or [])
-    ingredients = tuple(item.get("name") for item in hit.source.get("allIngredients") or [])
-    entry_year = (hit.source.get("entryDate") or "")[:4]
+    contents = ", ".join(hit.package_sizes)
+    ingredients = tuple(
+        ingredient.get("name") for ingredient in hit.source.get("allIngredients") or []
+    )
+    entry_year = hit.entry_date[:4]
     entry = _create_entry(
         candidate,
         is_off_market=hit.is_off_market,
@@ -121,12 +122,14 @@ def _create_entry(
     name_words = _split_name(remove_amounts(candidate.product_name))
     maker_words = _split_name(candidate.maker or "")
     strength = f"{candidate.product_name} ; {candidate.strength or strength_text}"
-    form_words = split_words(f"{candidate.form or strength_text} {candidate.product_name}")
+    form_words = split_name_words(f"{candidate.form or strength_text} {candidate.product_name}")
     joined_words = _join_words(maker_words) | _join_words(name_words)
     other_words = [
-        *split_words(" ".join([candidate.generic_name or "", *other_names, candidate.form or ""])),
-        *filter(_NUMBER.fullmatch, split_words(strength)),
-        *set(RELEASE_WORD_BY_ABBREVIATION.values()).intersection(split_words(strength_text)),
+        *split_name_words(
+            " ".join([candidate.generic_name or "", *other_names, candidate.form or ""])
+        ),
+        *filter(_NUMBER.fullmatch, split_name_words(strength)),
+        *set(RELEASE_WORD_BY_ABBREVIATION.values()).intersection(split_name_words(strength_text)),
         *maker_words,
         *joined_words,
     ]
@@ -138,7 +141,7 @@ def _create_entry(
         word_weights=dict.fromkeys(other_words, _OTHER_FIELD_WEIGHT)
         | dict.fromkeys(name_words, _NAME_WEIGHT),
         joined_words=joined_words,
-        amounts=frozenset([*find_amounts(strength), *find_percentages(strength)]),
+        amounts=frozenset(find_strengths(strength)),
         forms=frozenset(FORM_BY_WORD[word] for word in form_words if word in FORM_BY_WORD),
         is_off_market=is_off_market,
         package_detail=package_detail or None,
@@ -146,12 +149,12 @@ def _create_entry(
     )
 
 
-def _format_ndcs(product_ndcs: list[str | None]) -> str | None:
+def _format_ndcs(product_ndcs: Sequence[str | None]) -> str | None:
     return ", ".join(f"NDC {ndc}" for ndc in product_ndcs[:_MAX_DETAIL_NDC_COUNT] if ndc) or None
 
 
 def _split_name(name: str) -> tuple[str, ...]:
-    return tuple(dict.fromkeys(word for word in split_words(name) if word not in STOP_WORDS))
+    return tuple(dict.fromkeys(word for word in split_name_words(name) if word not in STOP_WORDS))
 
 
 def _join_words(words: tuple[str, ...]) -> dict[str, tuple[str, ...]]:

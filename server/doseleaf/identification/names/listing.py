@@ -37,12 +37,13 @@ def create_page(
     )
 
 
-def _list_unmatched_words(query: NameQuery, item: RankedEntry) -> list[str]:
+def _list_unmatched_words(query: NameQuery, ranked_entry: RankedEntry) -> list[str]:
     """A number can be what tells products apart: Tylenol 3 contains codeine."""
     return [
         term.word
         for term in query.terms
-        if term.role in (TermRole.KEYWORD, TermRole.NUMBER) and term not in item.word_matches
+        if term.role in (TermRole.KEYWORD, TermRole.NUMBER)
+        and term not in ranked_entry.word_matches
     ]
 
 
@@ -57,23 +58,27 @@ def _apply_corrections(text: str, corrections: dict[str, str]) -> str:
 
 
 def _list_candidates(ranked: Iterable[RankedEntry]) -> list[Candidate]:
-    """Return one row per identity.
+    """Returns one row per identity.
 
     Two labels whose rows read the same can differ in inactive ingredients and product codes, so
     both stay. They get a `package_detail`, and the repeats follow the rows that fit equally well.
     """
     unique: dict[Hashable, RankedEntry] = {}
-    for item in ranked:
-        unique.setdefault(item.entry.identity, item)
-    text_counts = Counter(_get_row_text(item.entry.candidate) for item in unique.values())
+    for ranked_entry in ranked:
+        unique.setdefault(ranked_entry.entry.identity, ranked_entry)
+    text_counts = Counter(
+        _get_row_text(ranked_entry.entry.candidate) for ranked_entry in unique.values()
+    )
     seen_counts: Counter[Hashable] = Counter()
     rows = []
-    for item in unique.values():
-        candidate = item.entry.candidate
+    for ranked_entry in unique.values():
+        candidate = ranked_entry.entry.candidate
         text = _get_row_text(candidate)
         if text_counts[text] > 1:
-            candidate = candidate.model_copy(update={"package_detail": item.entry.package_detail})
-        rows.append(((*item.precedence, seen_counts[text]), candidate))
+            candidate = candidate.model_copy(
+                update={"package_detail": ranked_entry.entry.package_detail}
+            )
+        rows.append(((*ranked_entry.precedence, seen_counts[text]), candidate))
         seen_counts[text] += 1
     return [candidate for _, candidate in sorted(rows, key=itemgetter(0))]
 
@@ -93,7 +98,7 @@ def _filter_candidates(candidates: list[Candidate], filters: CandidateFilters) -
 def _count_filter_options(
     candidates: list[Candidate], filters: CandidateFilters
 ) -> AvailableFilters:
-    """Count each field's values among the candidates that pass the other fields' filters."""
+    """Counts each field's values among the candidates that pass the other fields' filters."""
     options = {}
     for field in CandidateFilters.model_fields:
         remaining = _filter_candidates(candidates, filters.model_copy(update={field: None}))
@@ -117,5 +122,5 @@ def _count_values(values: Iterable[str | None]) -> list[FilterOption]:
 
 
 def _get_filter_key(value: str) -> str:
-    """Equate "Perrigo, Inc." with "PERRIGO INC" while keeping the point in "2.5 mg"."""
+    """Equates "Perrigo, Inc." with "PERRIGO INC" while keeping the point in "2.5 mg"."""
     return " ".join(word.rstrip(".,") for word in value.casefold().split())

@@ -12,7 +12,7 @@ from doseleaf.identification.names.word_classes import (
     MODIFIER_WORDS,
     STOP_WORDS,
 )
-from doseleaf.identification.names.words import fold_text, split_provider_tokens, split_words
+from doseleaf.identification.names.words import fold_text, split_name_words, split_provider_tokens
 
 MAX_TERM_COUNT = 20
 MIN_PREFIX_LENGTH = 3
@@ -58,7 +58,7 @@ class NameQuery:
 
 
 def parse_product_code(text: str) -> str | None:
-    """Return the digits and hyphens of a typed NDC or UPC, or None if `text` is a name."""
+    """Returns the digits and hyphens of a typed NDC or UPC, or None if `text` is a name."""
     match = _PRODUCT_CODE.fullmatch(_DASHES.sub("-", fold_text(text)))
     if match is None or sum(map(str.isdigit, match[1])) < _MIN_CODE_DIGIT_COUNT:
         return None
@@ -66,12 +66,12 @@ def parse_product_code(text: str) -> str | None:
 
 
 def parse_query(text: str) -> NameQuery:
-    """Raise InvalidRequestError if `text` has no Latin letter or digit."""
-    if not split_words(text):
+    """Raises InvalidRequestError if `text` has no Latin letter or digit."""
+    if not split_name_words(text):
         raise InvalidRequestError("query must contain a Latin letter or a digit.")
     name = _PHARMACY_WORDING.sub(" ", remove_amounts(text))
-    words = [word for word in split_words(name) if word not in STOP_WORDS]
-    words = list(dict.fromkeys(words or split_words(text)))[:MAX_TERM_COUNT]
+    words = [word for word in split_name_words(name) if word not in STOP_WORDS]
+    words = list(dict.fromkeys(words or split_name_words(text)))[:MAX_TERM_COUNT]
     terms = [Term(word, _classify_word(word)) for word in words]
     if all(term.role is not TermRole.KEYWORD for term in terms):
         # "Extra Strength Pain Relief" is a whole product name.

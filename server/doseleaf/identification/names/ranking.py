@@ -52,7 +52,7 @@ class RankedEntry:
         return -self.score, self.entry.is_off_market, self.entry.candidate.is_repackager
 
     @property
-    def doubtful_keywords(self) -> list[str]:
+    def unconfirmed_keywords(self) -> list[str]:
         """The keywords that are missing, then those that only start a word of the entry."""
         return self.missing_keywords + [
             term.word
@@ -72,16 +72,17 @@ class RankedEntry:
 def rank_entries(
     query: NameQuery, entries: Collection[Entry], vocabulary: Vocabulary
 ) -> list[RankedEntry]:
-    """Return the entries that match every keyword or, if none does, the best partial matches."""
+    """Returns the entries that match every keyword or, if none does, the best partial matches."""
     similarities = match_terms(query, entries, vocabulary)
     scored = [_score_entry(entry, query, similarities) for entry in entries]
     ranked = sorted(filter(_is_relevant, scored), key=_get_sort_key)
-    if complete := [item for item in ranked if not item.missing_keywords]:
+    if complete := [ranked_entry for ranked_entry in ranked if not ranked_entry.missing_keywords]:
         return complete
     return [
-        item
-        for index, item in enumerate(ranked)
-        if index < _MIN_PARTIAL_RESULT_COUNT or item.missing_keywords == ranked[0].missing_keywords
+        ranked_entry
+        for index, ranked_entry in enumerate(ranked)
+        if index < _MIN_PARTIAL_RESULT_COUNT
+        or ranked_entry.missing_keywords == ranked[0].missing_keywords
     ]
 
 
@@ -143,21 +144,24 @@ def _compute_coverage(name_words: tuple[str, ...], matched_words: frozenset[str]
     return sum(word in matched_words for word in words) / max(len(words), 1)
 
 
-def _is_relevant(item: RankedEntry) -> bool:
+def _is_relevant(ranked_entry: RankedEntry) -> bool:
     """A partial match needs more than a maker, a salt or a stray letter."""
-    return not item.missing_keywords or any(
+    return not ranked_entry.missing_keywords or any(
         term.role is TermRole.KEYWORD
         and len(term.word) >= MIN_PREFIX_LENGTH
-        and (match.word in item.entry.name_words or match.word not in item.entry.maker_words)
-        and (match.word not in SALT_WORDS or item.entry.name_words[:1] == (match.word,))
-        for term, match in item.word_matches.items()
+        and (
+            match.word in ranked_entry.entry.name_words
+            or match.word not in ranked_entry.entry.maker_words
+        )
+        and (match.word not in SALT_WORDS or ranked_entry.entry.name_words[:1] == (match.word,))
+        for term, match in ranked_entry.word_matches.items()
     )
 
 
-def _get_sort_key(item: RankedEntry) -> tuple[object, ...]:
-    entry, candidate = item.entry, item.entry.candidate
+def _get_sort_key(ranked_entry: RankedEntry) -> tuple[object, ...]:
+    entry, candidate = ranked_entry.entry, ranked_entry.entry.candidate
     return (
-        *item.precedence,
+        *ranked_entry.precedence,
         (candidate.maker or "").casefold(),
         candidate.product_name.casefold(),
         sorted((amount.unit, amount.value) for amount in entry.amounts),

@@ -20,25 +20,25 @@ _MAX_RECORD_COUNT_GROWTH = 1.3
 
 
 def list_openfda_patterns(word: str, query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
-    """Return patterns that cover `word`, its completions and its known corrections."""
+    """Returns patterns that cover `word`, its completions and its known corrections."""
     if len(word) < MIN_PREFIX_LENGTH or not word.isalpha():
         return (word, *_list_short_compounds(word, query))
     words = [word, *_list_corrections(word, vocabulary)]
     patterns = set()
-    for item in words:
-        prefix = _choose_prefix(item, vocabulary)
+    for variant in words:
+        prefix = _choose_prefix(variant, vocabulary)
         patterns.add(f"{prefix}*")
         # "mens*" does not find "men's", and "colde*" does not find "cold-eeze".
         patterns |= {
             quote_phrase(spelling)
-            for spelling in vocabulary.get_spellings(item)
+            for spelling in vocabulary.get_spellings(variant)
             if not spelling.startswith(prefix)
         }
     return tuple(sorted(patterns))
 
 
 def list_typo_patterns(word: str) -> tuple[str, ...]:
-    """Return patterns that cover every word one edit away from `word`, known or not."""
+    """Returns patterns that cover every word one edit away from `word`, known or not."""
     if not _MIN_TYPO_PATTERN_LENGTH <= len(word) <= _MAX_TYPO_PATTERN_LENGTH or not word.isalpha():
         return ()
     inner_edits = [f"{word[:index]}*{word[index + 2 :]}" for index in range(1, len(word) - 1)]
@@ -48,13 +48,13 @@ def list_typo_patterns(word: str) -> tuple[str, ...]:
 
 
 def list_dsld_tokens(word: str, query: NameQuery, vocabulary: Vocabulary) -> tuple[str, ...]:
-    """Return whole tokens for `word`, because DSLD documents no prefix or fuzzy search."""
+    """Returns whole tokens for `word`, because DSLD documents no prefix or fuzzy search."""
     words = [word, *_list_corrections(word, vocabulary)]
     if word not in vocabulary and len(word) >= MIN_PREFIX_LENGTH:
         completions = vocabulary.find_completions(word)[:_MAX_ALTERNATIVE_COUNT]
         is_unfinished = bool(completions) and word == query.terms[-1].word
         words = completions if is_unfinished else [*words, *completions]
-    tokens = {token for item in words for token in vocabulary.get_spellings(item)}
+    tokens = {token for variant in words for token in vocabulary.get_spellings(variant)}
     return tuple(sorted({*tokens, *_list_short_compounds(word, query)}))
 
 
@@ -67,7 +67,7 @@ def list_dsld_query_tokens(query: NameQuery, vocabulary: Vocabulary) -> tuple[st
 
 
 def _list_short_compounds(word: str, query: NameQuery) -> list[str]:
-    """Return `word` joined to the number after it, as the providers index "B12" and "CoQ10"."""
+    """Returns `word` joined to the number after it, as the providers index "B12" and "CoQ10"."""
     return [
         word + second.word
         for first, second in pairwise(query.terms)
@@ -88,7 +88,7 @@ def _list_corrections(word: str, vocabulary: Vocabulary) -> list[str]:
 
 
 def _choose_prefix(word: str, vocabulary: Vocabulary) -> str:
-    """Return the shortest prefix of `word` that matches few more records than `word` does."""
+    """Returns the shortest prefix of `word` that matches few more records than `word` does."""
     max_record_count = max(
         _SMALL_RECORD_COUNT, _MAX_RECORD_COUNT_GROWTH * _estimate_record_count(word, vocabulary)
     )

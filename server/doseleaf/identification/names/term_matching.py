@@ -71,7 +71,7 @@ def _find_typos(word: str, record_words: Collection[str]) -> WordSimilarities:
 
 
 def _list_inflections(word: str) -> list[str]:
-    """Return the singular or plural of `word`."""
+    """Returns the singular or plural of `word`."""
     if len(word) < MIN_PREFIX_LENGTH:
         return []
     return [word.removesuffix("s"), f"{word}s"]

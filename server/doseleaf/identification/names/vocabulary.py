@@ -8,7 +8,7 @@ from collections.abc import Iterable, Mapping
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from doseleaf.identification.names.words import fold_text, split_provider_tokens, split_words
+from doseleaf.identification.names.words import fold_text, split_name_words, split_provider_tokens
 
 _MIN_CORRECTABLE_LENGTH = 4
 _MIN_TWO_EDIT_LENGTH = 9
@@ -20,14 +20,14 @@ _HYPHENATED_WORD = re.compile(r"\b[a-z]+(?:-[a-z]+)+")
 
 
 def get_max_edit_count(word: str) -> int:
-    """Return how many typos `word` may hold and still be recognized."""
+    """Returns how many typos `word` may hold and still be recognized."""
     if len(word) < _MIN_CORRECTABLE_LENGTH:
         return 0
     return 2 if len(word) >= _MIN_TWO_EDIT_LENGTH else 1
 
 
 class Vocabulary:
-    """Every `word` parameter is one alphabetic item of `words.split_words`.
+    """Every `word` parameter is one alphabetic item of `words.split_name_words`.
 
     The providers list only their most frequent names, so an absent word may be a real one.
     """
@@ -45,28 +45,28 @@ class Vocabulary:
         return word in self._record_counts
 
     def is_product_word(self, word: str) -> bool:
-        """Return whether `word` occurs in a brand, generic, supplement or ingredient name."""
+        """Returns whether `word` occurs in a brand, generic, supplement or ingredient name."""
         return word in self._product_words
 
     def is_maker_word(self, word: str) -> bool:
-        """Return whether `word` occurs in a maker's name. Many of those are also surnames."""
+        """Returns whether `word` occurs in a maker's name. Many of those are also surnames."""
         return word in self._maker_words
 
     def get_record_count(self, word: str) -> int:
         return self._record_counts[word]
 
     def get_spellings(self, word: str) -> set[str]:
-        """Return `word` and the providers' spellings of it, such as "men's" or "cold-eeze"."""
+        """Returns `word` and the providers' spellings of it, such as "men's" or "cold-eeze"."""
         return {word, *self._spellings.get(word, ())}
 
     def find_completions(self, prefix: str) -> list[str]:
-        """Return the words that start with `prefix`, most frequent first."""
+        """Returns the words that start with `prefix`, most frequent first."""
         start = bisect_left(self._sorted_words, prefix)
         end = bisect_left(self._sorted_words, prefix + "{")  # "{" follows "z".
         return sorted(self._sorted_words[start:end], key=self.get_record_count, reverse=True)
 
     def find_corrections(self, word: str) -> list[str]:
-        """Return the words at the least edit distance from `word`, most frequent first."""
+        """Returns the words at the least edit distance from `word`, most frequent first."""
         neighbors = process.extract(
             word,
             self._sorted_words,
@@ -78,7 +78,7 @@ class Vocabulary:
         return sorted(nearest, key=self.get_record_count, reverse=True)
 
     def find_common_spellings(self, word: str) -> list[str]:
-        """Return the words one edit away that far more records have. Labels have typos too."""
+        """Returns the words one edit away that far more records have. Labels have typos too."""
         if len(word) < _MIN_MISSPELLED_RECORD_WORD_LENGTH:
             return []
         min_record_count = _COMMON_SPELLING_FACTOR * max(1, self.get_record_count(word))
@@ -88,11 +88,11 @@ class Vocabulary:
         return [item for item, _, _ in neighbors if self.get_record_count(item) >= min_record_count]
 
     def correct_word(self, word: str) -> str | None:
-        """Return `word` if it is known, else its best correction, else None."""
+        """Returns `word` if it is known, else its best correction, else None."""
         return next(iter(self.find_corrections(word)), None)
 
     def split_joined_words(self, text: str) -> list[str] | None:
-        """Return the fewest known words that concatenate to `text`, or None if none do."""
+        """Returns the fewest known words that concatenate to `text`, or None if none do."""
         splits: dict[int, list[str]] = {0: []}
         for end in range(_MIN_PART_LENGTH, len(text) + 1):
             options = [
@@ -108,7 +108,7 @@ class Vocabulary:
 def _count_words(name_counts: Iterable[tuple[str, int]]) -> Counter[str]:
     word_counts: Counter[str] = Counter()
     for name, record_count in name_counts:
-        for word in set(split_words(name)):
+        for word in set(split_name_words(name)):
             if word.isalpha():
                 word_counts[word] += record_count
     return word_counts
@@ -118,7 +118,7 @@ def _collect_spellings(names: Iterable[str]) -> dict[str, set[str]]:
     text = " ".join(names)
     spellings = defaultdict(set)
     for token in set(split_provider_tokens(text)):
-        first_word = split_words(token)[0]
+        first_word = split_name_words(token)[0]
         if first_word != token and first_word.isalpha() and len(first_word) >= _MIN_PART_LENGTH:
             spellings[first_word].add(token)
     for compound in set(_HYPHENATED_WORD.findall(fold_text(text))):

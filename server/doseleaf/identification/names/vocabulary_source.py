@@ -53,15 +53,23 @@ class VocabularySource:
         self._latest_vocabulary: Vocabulary | None = None
 
     async def get_vocabulary(self) -> Vocabulary:
-        """Only the first load is waited for. Raise ProviderUnavailableError if it gets nothing."""
+        """Only the first load is waited for. Raises ProviderUnavailableError if it gets nothing."""
         if self._latest_vocabulary is None:
+            # Counts against the caller's quota share, since each call repeats a failed load.
             return await self._vocabulary_cache.get("vocabulary", self._build_vocabulary)
-        self._vocabulary_cache.prefetch("vocabulary", self._build_vocabulary)
+        self.prefetch_vocabulary()
         return self._latest_vocabulary
 
-    async def _build_vocabulary(self) -> Vocabulary:
+    def prefetch_vocabulary(self) -> None:
+        """Starts a load in the background, unless the vocabulary is current."""
+        self._vocabulary_cache.prefetch("vocabulary", self._build_shared_vocabulary)
+
+    async def _build_shared_vocabulary(self) -> Vocabulary:
         # This runs in a task of its own, and serves every client.
         current_client_key.set(None)
+        return await self._build_vocabulary()
+
+    async def _build_vocabulary(self) -> Vocabulary:
         results = await asyncio.gather(
             self._names_cache.get("drugs", self._fetch_drug_names),
             self._names_cache.get("supplements", self._fetch_supplement_names),
@@ -111,7 +119,7 @@ class VocabularySource:
             names.products[source.get("fullName") or ""] += 1
             for ingredient in source.get("allIngredients") or []:
                 # Ingredients add words, but are not searched and so add no records.
-                names.products[ingredient.get("name") or ""] += 0
+                names.products.setdefault(ingredient.get("name") or "", 0)
         return names
 
 

@@ -1,7 +1,8 @@
 """Reduces names to the words that queries and records are compared by."""
 
 import re
-import unicodedata
+
+from doseleaf.text import remove_accents
 
 # NFKD would turn ™ into the letters TM, and ´ into a space and an accent.
 _CHARACTER_REPLACEMENTS = str.maketrans(
@@ -22,21 +23,14 @@ _STANDARD_WORDS = {
 
 
 def fold_text(text: str) -> str:
-    """Return `text` in lower case without accents, trademark signs or thousands separators."""
-    text = text.translate(_CHARACTER_REPLACEMENTS)
-    if not text.isascii():
-        # Mn holds the accents; Cf holds soft hyphens and zero-width characters.
-        text = "".join(
-            character
-            for character in unicodedata.normalize("NFKD", text)
-            if unicodedata.category(character) not in {"Mn", "Cf"}
-        )
+    """Returns `text` in lower case without accents, trademark signs or thousands separators."""
+    text = remove_accents(text.translate(_CHARACTER_REPLACEMENTS))
     text = _THOUSANDS_SEPARATOR.sub("", " ".join(text.casefold().split()))
     return _DECIMAL_COMMA.sub(".", text)
 
 
-def split_words(text: str) -> list[str]:
-    """Return the letter runs and numbers of `text`: "Men's B12" gives mens, b and 12."""
+def split_name_words(text: str) -> list[str]:
+    """Returns the letter runs and numbers of `text`: "Men's B12" gives mens, b and 12."""
     return [
         _STANDARD_WORDS.get(word, word) if word.isalpha() else _normalize_number(word)
         for word in _WORD.findall(fold_text(text).replace("'", ""))
@@ -44,7 +38,7 @@ def split_words(text: str) -> list[str]:
 
 
 def split_provider_tokens(text: str) -> list[str]:
-    """Return the tokens that the providers index: "Men's B12" gives men's and b12."""
+    """Returns the tokens that the providers index: "Men's B12" gives men's and b12."""
     return _PROVIDER_TOKEN.findall(fold_text(text))
 
 

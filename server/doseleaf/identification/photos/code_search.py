@@ -5,17 +5,17 @@ from collections import Counter
 from dataclasses import dataclass
 
 from doseleaf.identification.barcode_service import BarcodeService
+from doseleaf.identification.candidates import (
+    convert_to_candidate,
+    list_candidates,
+    merge_candidates,
+)
 from doseleaf.identification.photos.evidence import Evidence
 from doseleaf.identification.photos.package_words import VARIANT_WORDS
 from doseleaf.identification.photos.printed_codes import (
     find_barcode_digits,
     find_ndcs,
     has_unreadable_ndc,
-)
-from doseleaf.identification.photos.results import (
-    convert_to_candidate,
-    list_candidates,
-    merge_candidates,
 )
 from doseleaf.identification.photos.scoring import compare_strength, score_candidate
 from doseleaf.identification.schemas import Candidate, Identification

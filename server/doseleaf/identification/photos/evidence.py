@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache, partial
 
 from doseleaf.identification.names.vocabulary import Vocabulary
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_name_words
 from doseleaf.identification.photos.comparisons import remove_comparisons
 from doseleaf.identification.photos.facts_panels import (
     has_facts_panel,
@@ -57,7 +57,7 @@ class Evidence:
 
     def list_other_names(self, product_text: str) -> list[str]:
         """Returns the keywords that open a short title and are absent from `product_text`."""
-        letters = "".join(split_words(product_text))
+        letters = "".join(split_name_words(product_text))
         return [
             line.words[0]
             for line in self.title_lines

@@ -9,7 +9,17 @@ from doseleaf.identification.photos.line_parsing import ParsedLine
 
 HEADING_PHRASES = ("drugfacts", "supplementfacts", "nutritionfacts")
 SUPPLEMENT_PHRASES = ("supplementfacts", "amountperserving", "servingsize", "dailyvalue")
-PANEL_PHRASES = frozenset({*HEADING_PHRASES, *SUPPLEMENT_PHRASES, "askadoctor"})
+# On a round bottle, a photo often shows a part of the panel without its heading.
+BODY_PHRASES = (
+    "askadoctor",
+    "doctororpharmacist",
+    "donotusewith",
+    "otherinformation",
+    "stopuseand",
+)
+PANEL_PHRASES = frozenset({*HEADING_PHRASES, *SUPPLEMENT_PHRASES, *BODY_PHRASES})
+# Matched exactly, since "active ingredient" is nearly the same and is printed on fronts.
+INGREDIENT_LIST_HEADINGS = ("inactiveingredient", "otheringredient")
 # Body text is not taller than this multiple of the panel's median line.
 MAX_BODY_HEIGHT_RATIO = 1.4
 # A panel with more amounts than this does not say which ingredient names the product.
@@ -20,7 +30,9 @@ NUTRITION_WORDS = frozenset({"carbohydrate", "cholesterol", "fat", "fiber", "pro
 
 
 def has_facts_panel(lines: Sequence[ParsedLine]) -> bool:
-    return _has_any_phrase(lines, PANEL_PHRASES)
+    return _has_any_phrase(lines, PANEL_PHRASES) or any(
+        line.letters.startswith(INGREDIENT_LIST_HEADINGS) for line in lines
+    )
 
 
 def select_display_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:

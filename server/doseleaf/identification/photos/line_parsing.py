@@ -8,8 +8,9 @@ from rapidfuzz import fuzz
 
 from doseleaf.identification.names.amounts import Amount, find_amounts, remove_amounts
 from doseleaf.identification.names.vocabulary import Vocabulary
-from doseleaf.identification.names.words import split_words
-from doseleaf.identification.photos.package_words import COMMON_WORDS, SENTENCE_WORDS
+from doseleaf.identification.names.words import split_name_words
+from doseleaf.identification.photos.package_words import COMMON_WORDS, NEGATIONS, SENTENCE_WORDS
+from doseleaf.identification.photos.personal_details import is_address, remove_person_names
 from doseleaf.identification.photos.word_recovery import repair_text, resolve_token
 from doseleaf.text_reading.reader import TextLine
 
@@ -61,7 +62,8 @@ class ParsedLine:
 
 def parse_line(line: TextLine, vocabulary: Vocabulary) -> ParsedLine:
     text = repair_text(line.text, vocabulary)
-    tokens = split_words(remove_amounts(text))
+    tokens = [] if is_address(text) else split_name_words(remove_amounts(text))
+    tokens = remove_person_names(tokens, vocabulary, has_comma="," in text)
     words: list[str] = []
     unknown_tokens = []
     for token in tokens:
@@ -74,14 +76,19 @@ def parse_line(line: TextLine, vocabulary: Vocabulary) -> ParsedLine:
             words.append(token)
     return ParsedLine(
         line=line,
-        letters="".join(split_words(text)),
+        letters="".join(split_name_words(text)),
         tokens=tuple(tokens),
-        words=tuple(words),
+        words=_remove_negated_words(words),
         unknown_tokens=tuple(unknown_tokens),
         may_be_person_name=bool(_PERSON_NAME.fullmatch(text))
         and (bool(unknown_tokens) or _has_name_and_surname(words, vocabulary)),
         amounts=tuple(filter(_is_strength, find_amounts(text))),
     )
+
+
+def _remove_negated_words(words: list[str]) -> tuple[str, ...]:
+    """The name "Non-Aspirin" is printed on acetaminophen, and must not lead to aspirin."""
+    return tuple(word for previous, word in pairwise(["", *words]) if previous not in NEGATIONS)
 
 
 def _has_name_and_surname(words: list[str], vocabulary: Vocabulary) -> bool:

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Iterable
 
+from doseleaf.identification.candidates import list_candidates, merge_candidates
 from doseleaf.identification.name_service import NameService
 from doseleaf.identification.names.listing import PAGE_SIZE
 from doseleaf.identification.photos.evidence import Evidence
@@ -12,9 +13,10 @@ from doseleaf.identification.photos.queries import (
     build_keyword_query,
     build_title_query,
 )
-from doseleaf.identification.photos.results import list_candidates, merge_candidates
 from doseleaf.identification.photos.scoring import ScoredCandidate, score_candidate
 from doseleaf.identification.schemas import Candidate, Identification, NameRequest
+
+MAX_SEARCHED_KEYWORD_COUNT = 3
 
 
 class PhotoNameSearch:
@@ -33,9 +35,7 @@ class PhotoNameSearch:
         if title_query is None:
             return Identification(status="unidentified", reason="noProductName")
         await self._search_name(title_query)
-        for keyword in list(self._evidence.keywords)[:1]:
-            await self._search_name(build_keyword_query(keyword, self._evidence))
-        ranked = await self._rank_results()
+        ranked = await self._search_keywords()
         if not ranked:
             return Identification(status="unidentified", reason="noNameMatch")
 
@@ -60,14 +60,24 @@ class PhotoNameSearch:
             is_truncated=page.is_truncated,
         )
 
+    async def _search_keywords(self) -> list[ScoredCandidate]:
+        """Continues past the largest keyword if it finds nothing, as background text can."""
+        for keyword in list(self._evidence.keywords)[:MAX_SEARCHED_KEYWORD_COUNT]:
+            await self._search_name(build_keyword_query(keyword, self._evidence))
+            if ranked := await self._rank_results():
+                return ranked
+        return await self._rank_results()
+
     async def _search_other_product(self, best: Candidate) -> list[Candidate]:
         """Searches for a large name that `best` does not account for."""
         text = " ".join(filter(None, [best.product_name, best.generic_name, best.maker]))
-        for keyword in self._evidence.list_other_names(text)[:1]:
-            result = await self._search_name(build_keyword_query(keyword, self._evidence))
-            ranked = await asyncio.to_thread(self._rank_candidates, list_candidates(result))
-            return [item.candidate for item in ranked if item.printed_name_words[:1] == [keyword]]
-        return []
+        other_names = self._evidence.list_other_names(text)
+        if not other_names:
+            return []
+        keyword = other_names[0]
+        result = await self._search_name(build_keyword_query(keyword, self._evidence))
+        ranked = await asyncio.to_thread(self._rank_candidates, list_candidates(result))
+        return [scored.candidate for scored in ranked if scored.printed_name_words[:1] == [keyword]]
 
     async def _search_name(self, query: str) -> Identification:
         if query not in self._results:
@@ -81,16 +91,18 @@ class PhotoNameSearch:
 
     def _rank_candidates(self, candidates: Iterable[Candidate]) -> list[ScoredCandidate]:
         scored = (score_candidate(candidate, self._evidence) for candidate in candidates)
-        return sorted((item for item in scored if item.is_plausible), key=lambda item: -item.score)
+        return sorted(
+            (scored for scored in scored if scored.is_plausible), key=lambda scored: -scored.score
+        )
 
 
 def _list_related_candidates(ranked: list[ScoredCandidate]) -> list[Candidate]:
     """Drops the candidates that only a stray word connects with the photo."""
     best_words = {*ranked[0].printed_name_words, *ranked[0].printed_generic_words} - COMMON_WORDS
     return [
-        item.candidate
-        for item in ranked
-        if item is ranked[0]
-        or item.is_name_complete
-        or not best_words.isdisjoint([*item.printed_name_words, *item.printed_generic_words])
+        scored.candidate
+        for scored in ranked
+        if scored is ranked[0]
+        or scored.is_name_complete
+        or not best_words.isdisjoint([*scored.printed_name_words, *scored.printed_generic_words])
     ]

@@ -13,7 +13,7 @@ carbohydrate carton certified cfu cholesterol clinically container contains dire
 distributed doctor dosage dose drowsy drug each easy established every exp expiration facts faster
 fat flavored fluid free from gluten gmo guaranteed guide help helps herbal inactive indoor
 information ingredient ingredients keep large less lot manufactured mcg medication medium million
-net non only open organisms other ounce ounces outdoor pack package per percent pharmacist pharmacy
+net only open organisms other ounce ounces outdoor pack package per percent pharmacist pharmacy
 pocket prescription promotes proven provides purpose quality read recommended relieves safety
 sealed see serving servings size small standardized sterile store sugar sugars supports two uses
 usual value values verified vial warning warnings weight works
@@ -33,10 +33,11 @@ plus premium pure rinse root runny severe sinus skin sleep sore stomach support 
 throat total triple ultra upset vanilla whole women womens
 """
 
+NEGATIONS = frozenset({"no", "non", "without"})
 # A line with one of these is prose, in which a product word is seldom the product's name.
 SENTENCE_WORDS = frozenset(_SENTENCE_TEXT.split())
 # Instructions, claims and units. They are never searched.
-PACKAGING_WORDS = STOP_WORDS.union(_PACKAGING_TEXT.split(), SENTENCE_WORDS)
+PACKAGING_WORDS = STOP_WORDS.union(_PACKAGING_TEXT.split(), SENTENCE_WORDS, NEGATIONS)
 # These include what a product treats, whom it is for and how it tastes, which refine a search.
 COMMON_WORDS = PACKAGING_WORDS.union(
     _DESCRIPTIVE_TEXT.split(), MODIFIER_WORDS, CORPORATE_WORDS, FORM_BY_WORD

@@ -6,14 +6,18 @@ The vocabulary cannot do this alone: Allegra, Camila and Ginger are product word
 import re
 from collections.abc import Sequence
 
-from doseleaf.identification.names.word_classes import FORM_BY_WORD, SALT_WORDS
+from doseleaf.identification.names.word_classes import (
+    FORM_BY_WORD,
+    RELEASE_WORD_BY_ABBREVIATION,
+    SALT_WORDS,
+)
 from doseleaf.identification.photos.layout import is_next_line, is_same_row
 from doseleaf.identification.photos.line_parsing import ParsedLine
 from doseleaf.identification.photos.package_words import COMMON_WORDS
 
 # No product word that is also a person's name is this long.
 MIN_GENERIC_NAME_LENGTH = 12
-DRUG_NAME_SUFFIXES = COMMON_WORDS.union(SALT_WORDS, ["hcl", "hbr", "dr", "er", "sr", "xl", "xr"])
+DRUG_NAME_SUFFIXES = COMMON_WORDS.union(SALT_WORDS, RELEASE_WORD_BY_ABBREVIATION)
 
 _PHARMACY_PHRASE = re.compile(
     r"rx(?:no|number)?\d{4}|refills|norefill|refill(?:by|before|until|\d)|qty|quantity\d|bymouth"
@@ -51,7 +55,7 @@ def select_medicine_lines(lines: Sequence[ParsedLine]) -> list[ParsedLine]:
         for line in lines
         if len(line.tokens) == 1
         and line.words == line.tokens
-        and len(line.letters) >= MIN_GENERIC_NAME_LENGTH
+        and len(line.tokens[0]) >= MIN_GENERIC_NAME_LENGTH
     ]
     return list(dict.fromkeys([*medicine_lines, *name_lines, *generic_name_lines]))
 

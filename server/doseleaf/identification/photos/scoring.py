@@ -3,9 +3,7 @@
 from dataclasses import dataclass
 
 from doseleaf.identification.names.amounts import (
-    Amount,
-    find_amounts,
-    find_percentages,
+    find_strengths,
     remove_amounts,
 )
 from doseleaf.identification.names.word_classes import (
@@ -14,7 +12,7 @@ from doseleaf.identification.names.word_classes import (
     SALT_WORDS,
     STOP_WORDS,
 )
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_name_words
 from doseleaf.identification.photos.evidence import Evidence
 from doseleaf.identification.photos.package_words import COMMON_WORDS, VARIANT_WORDS
 from doseleaf.identification.schemas import Candidate
@@ -85,14 +83,9 @@ def score_candidate(candidate: Candidate, evidence: Evidence) -> ScoredCandidate
     )
 
 
-def list_strengths(candidate: Candidate) -> list[Amount]:
-    text = f"{candidate.product_name} ; {candidate.strength or ''}"
-    return [*find_amounts(text), *find_percentages(text)]
-
-
 def compare_strength(candidate: Candidate, evidence: Evidence) -> int:
     """Returns 1 if the photo shows the candidate's strength, -1 if only others, else 0."""
-    strengths = list_strengths(candidate)
+    strengths = find_strengths(f"{candidate.product_name} ; {candidate.strength or ''}")
     units = {strength.unit for strength in strengths}
     printed = {amount for line in evidence.lines for amount in line.amounts if amount.unit in units}
     if not printed:
@@ -101,7 +94,7 @@ def compare_strength(candidate: Candidate, evidence: Evidence) -> int:
 
 
 def _compare_form(candidate: Candidate, evidence: Evidence) -> int:
-    forms = {FORM_BY_WORD.get(word) for word in split_words(candidate.form or "")} - {None}
+    forms = {FORM_BY_WORD.get(word) for word in split_name_words(candidate.form or "")} - {None}
     printed = {FORM_BY_WORD.get(word) for line in evidence.lines for word in line.words} - {None}
     if not forms or not printed:
         return 0
@@ -109,7 +102,7 @@ def _compare_form(candidate: Candidate, evidence: Evidence) -> int:
 
 
 def _measure_words(text: str, evidence: Evidence) -> dict[str, float]:
-    words = (word for word in split_words(text) if word not in STOP_WORDS)
+    words = (word for word in split_name_words(text) if word not in STOP_WORDS)
     return {word: evidence.get_prominence(word) for word in words}
 
 

@@ -5,7 +5,7 @@ from doseleaf.providers.json_client import JsonObject
 
 
 def get_texts(record: JsonObject, *fields: str) -> list[str]:
-    """Return the distinct non-empty strings of `fields`; a kit has one per component."""
+    """Returns the distinct non-empty strings of `fields`; a kit has one per component."""
     texts = (normalize_whitespace(text) for field in fields for text in record.get(field) or [])
     return list(dict.fromkeys(text for text in texts if text))
 

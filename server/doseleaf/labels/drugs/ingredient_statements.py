@@ -55,7 +55,7 @@ _NOTICE_FIELDS = (
 
 
 def list_description_statements(record: JsonObject) -> list[str]:
-    """Return the description's sentences on composition, without those on chemistry.
+    """Returns the description's sentences on composition, without those on chemistry.
 
     "Soluble in alcohol" or "an analog of ampicillin" names no ingredient.
     """
@@ -80,7 +80,7 @@ def list_description_statements(record: JsonObject) -> list[str]:
 
 
 def list_notice_statements(record: JsonObject) -> list[str]:
-    """Return notices such as "The needle cover contains dry natural rubber"."""
+    """Returns notices such as "The needle cover contains dry natural rubber"."""
     return [
         sentence
         for text in get_texts(record, *_NOTICE_FIELDS.split())
@@ -91,7 +91,7 @@ def list_notice_statements(record: JsonObject) -> list[str]:
 
 
 def list_product_data_statements(record: JsonObject) -> list[str]:
-    """Return `spl_product_data_elements`, an undelimited run of product and ingredient names.
+    """Returns `spl_product_data_elements`, an undelimited run of product and ingredient names.
 
     The run has no sentence end, so a negation in a product name ("No Drip", "Dye Free") would
     extend over the ingredients. The run is therefore cut at such names and words.

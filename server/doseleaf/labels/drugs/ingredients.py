@@ -105,7 +105,7 @@ def _is_prose(text: str) -> bool:
 
 
 def _split_list(text: str) -> list[str]:
-    """Split at separators outside brackets. The comma of "1,2-hexanediol" is no separator."""
+    """Splits at separators outside brackets. The comma of "1,2-hexanediol" is no separator."""
     boundaries = []
     depth = 0
     for match in _LIST_PUNCTUATION.finditer(text):

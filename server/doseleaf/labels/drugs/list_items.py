@@ -11,7 +11,7 @@ from doseleaf.labels.text.sentences import split_at
 
 
 def _compile_alternatives(alternatives: str) -> re.Pattern[str]:
-    """Compile `alternatives`, ignoring case and the line breaks that precede a "|"."""
+    """Compiles `alternatives`, ignoring case and the line breaks that precede a "|"."""
     return re.compile(re.sub(r"\n *", "", alternatives), re.IGNORECASE)
 
 

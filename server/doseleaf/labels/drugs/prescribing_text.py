@@ -26,7 +26,7 @@ _BOXED_WARNING_TITLE = re.compile(r"(?<!\S)WARNINGS? ?:(?: (?:[^a-z\s•]+|and)(
 def parse_prescribing_text(
     text: str, section_number: str | None, product_words: frozenset[str]
 ) -> list[TextBlock]:
-    """Split `text` at subsection titles such as "5.1 Risk of Bleeding".
+    """Splits `text` at subsection titles such as "5.1 Risk of Bleeding".
 
     `product_words` are the lowercase words of the product's names.
     """
@@ -48,7 +48,7 @@ def parse_prescribing_text(
 
 
 def parse_boxed_warning(text: str) -> list[TextBlock]:
-    """Split `text` at its uppercase titles; the summary of the warning repeats the title."""
+    """Splits `text` at its uppercase titles; the summary of the warning repeats the title."""
     blocks = []
     for part in split_at(text, [match.start() for match in _BOXED_WARNING_TITLE.finditer(text)]):
         title_match = _BOXED_WARNING_TITLE.match(part)
@@ -72,7 +72,7 @@ def _split_summary_points(text: str, section_number: str | None) -> list[str]:
 
 
 def _find_title_length(text: str, product_words: frozenset[str]) -> int:
-    """Return 0 if unknown. No punctuation separates a title from its first sentence."""
+    """Returns 0 if unknown. No punctuation separates a title from its first sentence."""
     words = text.split(" ", MAX_TITLE_WORD_COUNT)
     title_case_words = list(takewhile(_is_title_word, words[:MAX_TITLE_WORD_COUNT]))
     if len(title_case_words) == len(words) <= MAX_TITLE_WORD_COUNT:
@@ -86,7 +86,7 @@ def _is_title_word(word: str) -> bool:
 
 
 def _find_sentence_start(words: list[str], product_words: frozenset[str]) -> int:
-    """Return the index at which a sentence starts in `words`, a title and what follows it."""
+    """Returns the index at which a sentence starts in `words`, a title and what follows it."""
     for index, word in enumerate(words[2:], start=2):
         follows_connector = _TITLE_CONNECTOR.fullmatch(words[index - 1])
         if word[0] in "•—" or (_SENTENCE_OPENER.fullmatch(word) and not follows_connector):

@@ -34,7 +34,7 @@ def read_listed_name(record: JsonObject) -> str:
 
 
 def read_active_names(record: JsonObject) -> list[str]:
-    """Return the active ingredients that the product data confirms, which can be none."""
+    """Returns the active ingredients that the product data confirms, which can be none."""
     data_words = _list_full_words(_get_product_data(record))
     if active_text := " ".join(get_texts(record, "active_ingredient")):
         names = [_find_final_name(part, data_words) for part in _AMOUNT.split(active_text)[:-1]]

@@ -99,7 +99,7 @@ SECTION_DEFINITIONS = (
 
 
 def strip_heading(definition: SectionDefinition, text: str) -> str:
-    """Remove the heading from the start of `text`, where some labels print it twice."""
+    """Removes the heading from the start of `text`, where some labels print it twice."""
     for _ in range(2):
         if heading := definition.heading_pattern.match(text):
             text = text[heading.end() :]

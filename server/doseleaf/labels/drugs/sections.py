@@ -16,7 +16,7 @@ from doseleaf.labels.drugs.section_definitions import (
 from doseleaf.labels.schemas import LabelSection, TextBlock
 from doseleaf.labels.text.blocks import Block, remove_contained_texts, split_blocks
 from doseleaf.labels.text.sentences import list_words
-from doseleaf.labels.text.table_placement import place_tables
+from doseleaf.labels.text.table_insertion import insert_tables
 from doseleaf.labels.text.tables import parse_table
 from doseleaf.providers.json_client import JsonObject
 
@@ -45,7 +45,7 @@ def _build_section(record: JsonObject, definition: SectionDefinition) -> LabelSe
 
     blocks: list[Block] = []
     for text in remove_contained_texts(texts):
-        for index, part in enumerate(place_tables(text, tables)):
+        for index, part in enumerate(insert_tables(text, tables)):
             if isinstance(part, str):
                 blocks += parse_text(strip_heading(definition, part) if index == 0 else part)
             else:
@@ -71,7 +71,7 @@ def _select_text_parser(
 
 
 def _remove_repeats(blocks: list[Block]) -> list[Block]:
-    """Drop a paragraph that directly follows its own copy, as overlapping fields produce."""
+    """Drops a paragraph that directly follows its own copy, as overlapping fields produce."""
     return [
         block
         for previous, block in zip([None, *blocks], blocks, strict=False)

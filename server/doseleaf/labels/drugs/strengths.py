@@ -25,13 +25,15 @@ def list_active_ingredients(record: JsonObject) -> list[ActiveIngredient]:
     text = " ".join(get_texts(record, "active_ingredient"))
     first_words = ["".join(list_words(name)[:1]) for name in names]
     strengths = [_find_strength(word, text) for word in first_words]
-    is_settled = (
+    is_unambiguous = (
         len(get_openfda_values(record, "product_ndc")) == 1
         and len(set(first_words)) == len(names)
         and all(strengths)
     )
     ingredients = [
-        ActiveIngredient(name=format_display_name(name), strength=strength if is_settled else None)
+        ActiveIngredient(
+            name=format_display_name(name), strength=strength if is_unambiguous else None
+        )
         for name, strength in zip(names, strengths, strict=True)
     ]
     # `substance_name` is unordered, and a combined strength must follow the printed order.

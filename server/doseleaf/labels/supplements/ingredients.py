@@ -35,7 +35,7 @@ def collect_supplement_ingredients(record: JsonObject) -> IngredientList:
 
 
 def get_other_ingredients_text(record: JsonObject) -> str:
-    """Return the unstructured list of other ingredients; the field often holds only a heading."""
+    """Returns the unstructured list of other ingredients; the field often holds only a heading."""
     text = normalize_whitespace((record.get("otheringredients") or {}).get("text") or "")
     return text if set(list_words(text)) - {"other", "ingredients"} else ""
 

@@ -47,6 +47,6 @@ def parse_supplement_label(record: JsonObject, fetched_at: datetime) -> LabelRec
 
 
 def list_supplement_codes(record: JsonObject) -> list[str]:
-    """Return `upcSku` as a GTIN-13, unless it is a stock number or has a wrong check digit."""
+    """Returns `upcSku` as a GTIN-13, unless it is a stock number or has a wrong check digit."""
     digits = re.sub(r"[\s-]", "", record.get("upcSku") or "")
     return [gtin for gtin in list_gtin13_readings(digits) if not is_placeholder_gtin(gtin)]

@@ -19,7 +19,7 @@ _UNSTATED_UNITS = (None, "NP", "Not Present")
 
 
 def iterate_rows(rows: list[JsonObject] | None) -> Iterator[JsonObject]:
-    """Yield each of `rows`, followed by its nested rows."""
+    """Yields each of `rows`, followed by its nested rows."""
     for row in rows or []:
         yield row
         yield from iterate_rows(row.get("nestedRows"))
@@ -38,7 +38,7 @@ def is_nutrition_line(row: JsonObject) -> bool:
 
 
 def format_entry(entry: JsonObject) -> str:
-    """Return the name with its forms, such as "Vitamin D (as Cholecalciferol)"."""
+    """Returns the name with its forms, such as "Vitamin D (as Cholecalciferol)"."""
     forms = ", ".join(
         normalize_whitespace(f"{form.get('prefix') or ''} {format_entry(form)}")
         for form in entry.get("forms") or []

@@ -47,7 +47,7 @@ def _list_other_ingredients(record: JsonObject) -> list[Block]:
 
 
 def _build_facts_tables(record: JsonObject) -> list[Block]:
-    """Return one table per serving size, since a label can have several."""
+    """Returns one table per serving size, since a label can have several."""
     rows = list(iterate_rows(record.get("ingredientRows")))
     blocks: list[Block] = []
     for serving in (record.get("servingSizes") or [{}]) if rows else []:

@@ -24,7 +24,7 @@ _EXCLUSION = re.compile(rf"{NEGATION.pattern}|\bexclud", re.IGNORECASE)
 
 
 def get_statements(record: JsonObject, *type_prefixes: str) -> list[str]:
-    """Return the text of the statements whose type starts with one of `type_prefixes`."""
+    """Returns the text of the statements whose type starts with one of `type_prefixes`."""
     return [
         statement["notes"]
         for statement in record.get("statements") or []
@@ -33,7 +33,7 @@ def get_statements(record: JsonObject, *type_prefixes: str) -> list[str]:
 
 
 def split_lines(statement: str) -> list[str]:
-    """Split at line breaks, except those that only wrap a sentence."""
+    """Splits at line breaks, except those that only wrap a sentence."""
     lines: list[list[str]] = []
     for line in filter(None, map(normalize_whitespace, statement.splitlines())):
         if lines and (line[0].islower() or lines[-1][-1].endswith((",", " and", " or"))):
@@ -44,7 +44,7 @@ def split_lines(statement: str) -> list[str]:
 
 
 def list_ingredient_statements(record: JsonObject) -> list[str]:
-    """Return the allergy precautions, and the sentences of any type that declare a presence."""
+    """Returns the allergy precautions, and the sentences of any type that declare a presence."""
     formula_sentences = _list_sentences(get_statements(record, "Formula re: Contains"))
     return [
         *_list_sentences(get_statements(record, "Precautions re: Allergies")),
@@ -75,7 +75,7 @@ def _list_sentences(statements: list[str]) -> list[str]:
 
 
 def _join_introduced_lists(lines: list[str]) -> list[str]:
-    """Keep a line such as "Contains:" or "Free of:" with the lines that it introduces."""
+    """Keeps a line such as "Contains:" or "Free of:" with the lines that it introduces."""
     passages: list[list[str]] = []
     is_list_open = False
     for line in lines:

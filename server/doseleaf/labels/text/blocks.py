@@ -21,7 +21,7 @@ BULLET_MARKER = re.compile(
 
 
 def split_paragraphs(text: str) -> list[TextBlock]:
-    """Group whole sentences into paragraphs of about TARGET_PARAGRAPH_LENGTH characters."""
+    """Groups whole sentences into paragraphs of about TARGET_PARAGRAPH_LENGTH characters."""
     paragraphs: list[str] = []
     for sentence in split_sentences(text):
         if paragraphs and len(paragraphs[-1]) + len(sentence) <= TARGET_PARAGRAPH_LENGTH:
@@ -40,7 +40,7 @@ def create_bullet(text: str) -> list[TextBlock]:
 
 
 def split_blocks(text: str) -> list[TextBlock]:
-    """Split `text` at its bullet characters, and long passages into paragraphs."""
+    """Splits `text` at its bullet characters, and long passages into paragraphs."""
     introduction, *items = BULLET_MARKER.split(text)
     return split_paragraphs(introduction) + [
         block for item in items for block in create_bullet(item)
@@ -48,7 +48,7 @@ def split_blocks(text: str) -> list[TextBlock]:
 
 
 def remove_contained_texts(texts: list[str]) -> list[str]:
-    """Drop each text whose words occur, in sequence, in a text that is kept."""
+    """Drops each text whose words occur, in sequence, in a text that is kept."""
     if len(texts) < 2:
         return texts
     texts_by_key: dict[str, str] = {}
@@ -62,7 +62,7 @@ def remove_contained_texts(texts: list[str]) -> list[str]:
 
 
 def format_topic_text(sections: list[LabelSection], *topics: SectionTopic) -> str | None:
-    """Return the plain text of the `sections` with one of `topics`, one block per line."""
+    """Returns the plain text of the `sections` with one of `topics`, one block per line."""
     lines = (
         format_block(block)
         for section in sections

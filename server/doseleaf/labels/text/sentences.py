@@ -21,7 +21,7 @@ def normalize_whitespace(text: str) -> str:
 
 
 def split_sentences(text: str) -> list[str]:
-    """Split `text`, whose whitespace is normalized, without changing any character."""
+    """Splits `text`, whose whitespace is normalized, without changing any character."""
     boundaries = [
         match.end()
         for match in _SENTENCE_END.finditer(text)
@@ -33,7 +33,7 @@ def split_sentences(text: str) -> list[str]:
 
 
 def split_at(text: str, boundaries: list[int]) -> list[str]:
-    """Return the stripped, non-empty parts of `text` between the ascending `boundaries`."""
+    """Returns the stripped, non-empty parts of `text` between the ascending `boundaries`."""
     spans = zip([0, *boundaries], [*boundaries, len(text)], strict=True)
     return [part for start, end in spans if (part := text[start:end].strip())]
 

@@ -34,7 +34,7 @@ class _Row:
 
 
 def parse_table(markup: str) -> ParsedTable | None:
-    """Return None for markup that is not one well-formed table, whose flattened text then stays."""
+    """Returns None for markup that is not one well-formed table, whose flattened text stays."""
     # Requiring the root tag first rules out a DOCTYPE and its entities.
     if not markup.startswith("<table"):
         return None
@@ -55,7 +55,7 @@ def parse_table(markup: str) -> ParsedTable | None:
 
 
 def _mark_up_text(table: Element) -> None:
-    """Write spaces, line breaks, bullets and superscripts into the elements' text."""
+    """Writes spaces, line breaks, bullets and superscripts into the elements' text."""
     for element in table.iter():
         text, tail = element.text or "", element.tail or ""
         # openFDA trims the text around an element, which would join two words or numbers.
@@ -80,7 +80,7 @@ def _remove_bullet_caption(item: Element) -> None:
 
 
 def _extract_footnotes(table: Element) -> list[str]:
-    """Replace each footnote and each reference to it with a symbol, and return the footnotes."""
+    """Replaces each footnote and each reference to it with a symbol. Returns the footnotes."""
     footnotes = []
     symbols_by_id = {}
     for index, footnote in enumerate(list(table.iter("footnote"))):

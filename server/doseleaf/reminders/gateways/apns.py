@@ -11,7 +11,7 @@ from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, ValidationError
 
 from doseleaf.reminders.gateways.settings import PushSettings
-from doseleaf.reminders.push_sender import DeadAddressError, PushActions, PushFailedError
+from doseleaf.reminders.push_sender import InvalidAddressError, PushActions, PushFailedError
 
 # APNs rejects a provider token that is older than 60 minutes or replaced within 20.
 PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60
@@ -62,7 +62,7 @@ class ApnsGateway:
             return
         reason = _read_reason(response)
         if reason in DEAD_ADDRESS_REASONS:
-            raise DeadAddressError
+            raise InvalidAddressError
         raise PushFailedError(
             f"APNs answered {response.status_code} {reason}",
             retry_after=SERVER_ERROR_DELAY if response.is_server_error else timedelta(0),

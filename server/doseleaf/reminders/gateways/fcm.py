@@ -8,8 +8,9 @@ from http import HTTPStatus
 import httpx
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
+from doseleaf.http.retry_after import parse_retry_after
 from doseleaf.reminders.gateways.google_oauth import AccessTokenSource, ServiceAccount
-from doseleaf.reminders.push_sender import DeadAddressError, PushActions, PushFailedError
+from doseleaf.reminders.push_sender import InvalidAddressError, PushActions, PushFailedError
 from doseleaf.schemas import ApiModel
 
 # FCM asks for this delay after a 429 without Retry-After.
@@ -61,8 +62,8 @@ class FcmGateway:
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             self._access_tokens.discard_token()
         details = _read_error_details(response)
-        if _is_dead_address(details):
-            raise DeadAddressError
+        if _is_invalid_address(details):
+            raise InvalidAddressError
         error_codes = [detail.error_code for detail in details if detail.error_code]
         raise PushFailedError(
             " ".join([f"FCM answered {response.status_code}", *error_codes]),
@@ -77,18 +78,18 @@ def _read_error_details(response: httpx.Response) -> list[_ErrorDetail]:
         return []
 
 
-def _is_dead_address(details: list[_ErrorDetail]) -> bool:
+def _is_invalid_address(details: list[_ErrorDetail]) -> bool:
     error_codes = {detail.error_code for detail in details}
     invalid_fields = {item.field for detail in details for item in detail.field_violations}
     # INVALID_ARGUMENT that names another field is a fault of the payload, not of the address.
+    # FCM can report a malformed token without any field violation.
     return "UNREGISTERED" in error_codes or (
         "INVALID_ARGUMENT" in error_codes and invalid_fields <= {"message.token"}
     )
 
 
 def _read_retry_after(response: httpx.Response) -> timedelta:
-    seconds = response.headers.get("Retry-After", "")
-    if seconds.isdecimal():
-        return timedelta(seconds=int(seconds))
+    if (seconds := parse_retry_after(response)) is not None:
+        return timedelta(seconds=seconds)
     is_over_quota = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
     return DEFAULT_QUOTA_DELAY if is_over_quota else timedelta(0)

@@ -1,28 +1,13 @@
 from dataclasses import dataclass
 
-import httpx
 import pytest
 from fastapi.testclient import TestClient
 
 from dev.main import StubbedProviderSettings
-from dev.provider_stub.app import create_provider_stub
 from dev.provider_stub.record_files import read_records, write_records
-from dev.provider_stub.settings import ProviderStubSettings
 from dev.synthetic_drugs import write_drugs
 from doseleaf.providers.clients import create_providers
-
-
-class RecordingTransport(httpx.ASGITransport):
-    def __init__(self, app):
-        super().__init__(app)
-        self.urls = []
-        self.failing_host = None
-
-    async def handle_async_request(self, request):
-        self.urls.append(request.url)
-        if request.url.host == self.failing_host:
-            return httpx.Response(503)
-        return await super().handle_async_request(request)
+from tests.identification.recording_transport import RecordingTransport
 
 
 @dataclass
@@ -44,15 +29,16 @@ class NameServer:
 
 @pytest.fixture
 def start_server(create_client, tmp_path):
-    def start(drugs=(), supplements=(), *, raw_labels=(), raw_ndcs=(), has_ndc_records=True):
+    def start_with_records(
+        drugs=(), supplements=(), *, raw_labels=(), raw_ndcs=(), has_ndc_records=True
+    ):
         write_drugs(tmp_path, drugs, has_ndc_records=has_ndc_records)
         for dataset, records in (("drug-labels", raw_labels), ("drug-ndc", raw_ndcs)):
             if records:
                 write_records(tmp_path, dataset, [*read_records(tmp_path, dataset), *records])
         write_records(tmp_path, "dsld-labels", supplements)
-        stub = create_provider_stub(ProviderStubSettings(records_directory=tmp_path))
-        transport = RecordingTransport(stub)
+        transport = RecordingTransport(tmp_path)
         providers = create_providers(StubbedProviderSettings(), transport)
         return NameServer(create_client(providers=providers), transport)
 
-    return start
+    return start_with_records

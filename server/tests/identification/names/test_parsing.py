@@ -8,7 +8,7 @@ from doseleaf.identification.names.amounts import Amount, find_amounts, find_per
 from doseleaf.identification.names.query import parse_product_code, parse_query
 from doseleaf.identification.names.search_terms import list_openfda_patterns
 from doseleaf.identification.names.vocabulary import Vocabulary
-from doseleaf.identification.names.words import split_words
+from doseleaf.identification.names.words import split_name_words
 from doseleaf.providers.openfda_query import sanitize_phrase
 
 VOCABULARY = Vocabulary({"Calmol Extra Strength": 3, "Calmal": 1}, {"Elmwood Inc.": 2})
@@ -23,7 +23,7 @@ VOCABULARY = Vocabulary({"Calmol Extra Strength": 3, "Calmal": 1}, {"Elmwood Inc
     ],
 )
 def test_split_words(text, expected_words):
-    assert split_words(text) == expected_words
+    assert split_name_words(text) == expected_words
 
 
 @pytest.mark.parametrize(

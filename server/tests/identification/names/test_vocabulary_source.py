@@ -4,9 +4,11 @@ import pytest
 from dev.provider_stub.app import create_provider_stub
 from dev.provider_stub.settings import ProviderStubSettings
 from dev.synthetic_drugs import create_drug, create_maker_name, write_drugs
+from doseleaf.errors import ProviderUnavailableError
 from doseleaf.identification.names import vocabulary_source
 from doseleaf.identification.names.vocabulary_source import VocabularySource
 from doseleaf.providers.clients import create_providers
+from doseleaf.providers.quota import current_client_key
 from doseleaf.providers.settings import ProviderSettings
 from tests.providers.fake_provider import FakeProvider
 
@@ -39,3 +41,15 @@ async def test_retry_of_a_failed_provider_is_not_waited_for(monkeypatch):
     assert await source.get_vocabulary() is first_vocabulary
     await provider.wait_for_requests(request_count + 1)
     await provider.providers.aclose()
+
+
+async def test_retries_of_a_failed_first_load_count_against_the_client():
+    provider = FakeProvider(httpx.Response(500), openfda_requests_per_minute=40)
+    source = VocabularySource(provider.providers)
+    current_client_key.set("client")
+
+    for _ in range(10):
+        with pytest.raises(ProviderUnavailableError):
+            await source.get_vocabulary()
+
+    assert sum(request.url.host == "api.fda.gov" for request in provider.requests) == 16

@@ -4,14 +4,12 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.main import StubbedProviderSettings
-from dev.provider_stub.app import create_provider_stub
 from dev.provider_stub.record_files import write_records
-from dev.provider_stub.settings import ProviderStubSettings
 from dev.synthetic_drugs import write_drugs
 from doseleaf.providers.clients import create_providers
 from doseleaf.text_reading.reader import PhotoText
-from tests.identification.names.conftest import RecordingTransport
 from tests.identification.photos.products import DRUGS, SUPPLEMENTS, stack_lines
+from tests.identification.recording_transport import RecordingTransport
 from tests.text_reading.fake_reader import FakeTextReader
 
 
@@ -39,17 +37,16 @@ class PhotoServer:
 
 @pytest.fixture
 def start_server(create_client, tmp_path):
-    def start(drugs):
+    def start_with_records(drugs):
         write_drugs(tmp_path, drugs, has_ndc_records=True)
         write_records(tmp_path, "dsld-labels", SUPPLEMENTS)
-        stub = create_provider_stub(ProviderStubSettings(records_directory=tmp_path))
-        transport, reader = RecordingTransport(stub), FakeTextReader()
+        transport, reader = RecordingTransport(tmp_path), FakeTextReader()
         providers = create_providers(StubbedProviderSettings(), transport)
         return PhotoServer(
             create_client(providers=providers, text_reader=reader), reader, transport
         )
 
-    return start
+    return start_with_records
 
 
 @pytest.fixture

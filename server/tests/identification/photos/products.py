@@ -31,6 +31,8 @@ SUPPLEMENTS = [
     create_supplement(103, "Fernway", "Vitamin B-12"),
     create_supplement(104, "Fernway", "Vitamin B6"),
     create_supplement(105, "Fernway", "Ginger Root"),
+    create_supplement(106, "Fernway", "Rose Hips"),
+    create_supplement(107, "Fernway", "White Willow"),
 ]
 
 

@@ -70,7 +70,7 @@ def test_a_similar_drug_name_does_not_confirm_an_ndc(server):
     "lines",
     [
         pytest.param([f"NDC {CALMOL_NDC}"], id="no name"),
-        pytest.param([(f"NDC {CALMOL_NDC}", 30, 0.5), CALMOL_TITLE], id="doubtful digit"),
+        pytest.param([(f"NDC {CALMOL_NDC}", 30, 0.5), CALMOL_TITLE], id="uncertain digit"),
         pytest.param([f"NDC {CALMOL_PM_NDC}", CALMOL_TITLE], id="variant not printed"),
         pytest.param([f"NDC {CALMOL_NDC}", CALMOL_TITLE, ("PM", 60)], id="other variant printed"),
         pytest.param([f"NDC {METFORMIN_850_NDC}", METFORMIN_TITLE, "500 mg"], id="other strength"),

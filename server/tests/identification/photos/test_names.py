@@ -86,6 +86,16 @@ def test_a_panel_of_many_ingredients_names_no_product(server):
     assert (result["status"], result["reason"]) == ("unidentified", "noProductName")
 
 
+@pytest.mark.parametrize("heading", ["Inactive ingredients", "Do not use with any drug containing"])
+def test_a_part_of_a_panel_without_its_title_names_no_product(server, heading):
+    assert server.identify_lines(heading, "turmeric")["reason"] == "noProductName"
+
+
+@pytest.mark.parametrize("claim", ["NON-IBUPROFEN", "NONIBUPROFEN", "Contains no ibuprofen"])
+def test_a_negated_ingredient_is_not_searched(server, claim):
+    assert "Flexava" not in server.list_values((claim, 90), "Acetaminophen 500 mg")
+
+
 def test_an_absence_claim_is_not_a_name(server):
     assert server.list_values(("Turmeric free", 90)) == []
 

@@ -13,7 +13,7 @@ from pydantic import ValidationError
 from doseleaf.reminders.errors import PushUnavailableError
 from doseleaf.reminders.gateways.sender import GatewayPushSender
 from doseleaf.reminders.gateways.settings import PushSettings
-from doseleaf.reminders.push_sender import DeadAddressError, DeviceAddress, PushFailedError
+from doseleaf.reminders.push_sender import DeviceAddress, InvalidAddressError, PushFailedError
 from tests.reminders.gateways.http2_server import serve_http2
 from tests.reminders.gateways.private_keys import encode_private_key
 
@@ -119,9 +119,9 @@ async def test_whole_batch_is_sent_concurrently(apns, send_push):
 @pytest.mark.parametrize(
     ("status", "reason"), [(400, "BadDeviceToken"), (410, "ExpiredToken"), (410, "Unregistered")]
 )
-async def test_rejected_device_token_is_a_dead_address(apns, send_push, status, reason):
+async def test_rejected_device_token_is_an_invalid_address(apns, send_push, status, reason):
     apns.response = httpx.Response(status, json={"reason": reason})
-    with pytest.raises(DeadAddressError):
+    with pytest.raises(InvalidAddressError):
         await send_push()
 
 

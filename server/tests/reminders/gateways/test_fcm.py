@@ -10,7 +10,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 
 from doseleaf.reminders.gateways.sender import GatewayPushSender
 from doseleaf.reminders.gateways.settings import PushSettings
-from doseleaf.reminders.push_sender import DeadAddressError, DeviceAddress, PushFailedError
+from doseleaf.reminders.push_sender import DeviceAddress, InvalidAddressError, PushFailedError
 from tests.reminders.gateways.http2_server import serve_http2
 from tests.reminders.gateways.private_keys import encode_private_key
 
@@ -156,9 +156,9 @@ async def test_failing_token_endpoint_is_asked_once_per_batch(google, send_push)
         (400, "INVALID_ARGUMENT", "message.token"),
     ],
 )
-async def test_rejected_token_is_a_dead_address(google, send_push, status, error_code, field):
+async def test_rejected_token_is_an_invalid_address(google, send_push, status, error_code, field):
     google.set_error(status, error_code, field=field)
-    with pytest.raises(DeadAddressError):
+    with pytest.raises(InvalidAddressError):
         await send_push()
 
 

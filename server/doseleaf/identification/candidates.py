@@ -1,8 +1,10 @@
-"""Builds candidates from provider records."""
+"""Builds candidates from provider records and lookup results, and merges lists of them."""
 
+from collections.abc import Iterable
 from dataclasses import asdict
 
-from doseleaf.identification.schemas import Candidate
+from doseleaf.identification.schemas import Candidate, Identification
+from doseleaf.labels.schemas import LabelRecord
 from doseleaf.labels.summaries import (
     summarize_drug_label,
     summarize_ndc_record,
@@ -23,7 +25,7 @@ def build_drug_label_candidate(record: JsonObject) -> Candidate:
 
 
 def build_ndc_candidate(record: JsonObject) -> Candidate | None:
-    """Return None if the NDC Directory `record` links to no label."""
+    """Returns None if the NDC Directory `record` links to no label."""
     set_ids = (record.get("openfda") or {}).get("spl_set_id")
     if not set_ids:
         return None
@@ -43,6 +45,24 @@ def build_dsld_candidate(hit: DsldHit) -> Candidate:
         kind="supplement",
         **asdict(summarize_supplement(hit.source)),
     )
+
+
+def convert_to_candidate(label: LabelRecord) -> Candidate:
+    return Candidate(**label.model_dump(include=set(Candidate.model_fields)))
+
+
+def list_candidates(result: Identification) -> list[Candidate]:
+    """Returns the candidates of `result`, or its matched label as the only one."""
+    return [convert_to_candidate(result.label)] if result.label else result.candidates
+
+
+def merge_candidates(*groups: Iterable[Candidate]) -> list[Candidate]:
+    """Returns the first row for each label and strength."""
+    rows: dict[tuple[str | None, ...], Candidate] = {}
+    for group in groups:
+        for row in group:
+            rows.setdefault((row.source, row.id, row.product_name, row.strength, row.form), row)
+    return list(rows.values())
 
 
 def _is_repackager(record: JsonObject) -> bool:

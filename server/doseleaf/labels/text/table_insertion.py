@@ -6,8 +6,8 @@ from itertools import accumulate
 from doseleaf.labels.text.tables import ParsedTable
 
 
-def place_tables(text: str, tables: list[ParsedTable]) -> list[str | ParsedTable]:
-    """Return `text` and the `tables` that occur in it, in reading order.
+def insert_tables(text: str, tables: list[ParsedTable]) -> list[str | ParsedTable]:
+    """Returns `text` and the `tables` that occur in it, in reading order.
 
     The flattened copy has other spacing than the markup, so spaces are not compared.
     """
