@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
+import { abbreviateList } from '@/domain/abbreviateList';
 import {
   type AllergyFinding,
   type AllergyMatch,
@@ -29,6 +30,8 @@ import {
   PHARMACIST_NOTE,
   UNCHECKED_ALLERGY_REASONS,
 } from './findingWording';
+
+const MAX_LISTED_NAME_COUNT = 6;
 
 interface AllergyFindingCardProps {
   label: LabelSummary | null;
@@ -68,7 +71,7 @@ function describeAbsence(
   if (finding.status === 'notChecked') {
     return `Not checked for ${profileName}. ${UNCHECKED_ALLERGY_REASONS[finding.reason]} Check with your pharmacist.`;
   }
-  return `Compared by name with ${profileName}’s allergies: ${allergyNames.join(', ')}. Related medicines and foods are not compared. Check with your pharmacist.`;
+  return `Compared by name with ${profileName}’s allergies: ${abbreviateList(allergyNames, MAX_LISTED_NAME_COUNT)}. Related medicines and foods are not compared. Check with your pharmacist.`;
 }
 
 function Finding({

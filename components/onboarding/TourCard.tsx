@@ -12,7 +12,7 @@ const MAX_PICTURE_SIZE = 220;
 
 export function TourCard({ card, height }: { card: TourCardContent; height: number }) {
   const styles = useStyles();
-  const pictureSize = Math.min(MAX_PICTURE_SIZE, height * (useIsCompact() ? 0.28 : 0.42));
+  const pictureSize = Math.min(MAX_PICTURE_SIZE, height * (useIsCompact() ? 0.2 : 0.42));
   return (
     <View style={[styles.card, { height }]}>
       <ScrollView contentContainerStyle={styles.scrollContent}>

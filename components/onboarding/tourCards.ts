@@ -19,7 +19,7 @@ export const TOUR_CARDS = [
     picture: 'privacy',
     title: 'Private, and not a doctor',
     message:
-      'Your list and allergies stay on this phone. Doseleaf is educational, not a medical device. Ask a pharmacist or doctor what is right for you.',
+      'Your list and allergies stay on this phone. Doseleaf is educational, not a medical device. When in doubt, ask a pharmacist.',
   },
 ] as const;
 

@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { isDrugClass } from '@/domain/allergies/entrySuggestions';
+import type { AllergyEntry } from '@/hooks/profiles/useAllergyEntry';
 import { useAction } from '@/hooks/useAction';
-import type { AllergyEntry } from '@/hooks/useAllergyEntry';
 
 interface AllergyEditorProps {
   names: string[];

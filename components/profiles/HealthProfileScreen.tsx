@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
@@ -9,93 +7,25 @@ import { QueryView } from '@/components/ui/QueryView';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
-import { createProfileDetailsSchema, type Profile, type ProfileDetails } from '@/domain/profile';
-import { useAction } from '@/hooks/useAction';
-import { useAllergyEntry } from '@/hooks/useAllergyEntry';
-import { useAllergyNames } from '@/hooks/useAllergyNames';
+import type { Profile } from '@/domain/profile';
+import { useHealthProfileForm } from '@/hooks/profiles/useHealthProfileForm';
 import { useProfiles } from '@/hooks/useProfiles';
-import { useServices } from '@/hooks/useServices';
-import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
-import { addAllergies, removeAllergy } from '@/services/profiles/allergies';
-import { deleteProfile, saveProfileDetails } from '@/services/profiles/profiles';
-import { askConfirmation, showToast } from '@/stores/overlayStore';
-import { clearRecentSearches } from '@/stores/recentSearchesStore';
 
 import { AllergyEditor } from './AllergyEditor';
 
 export function HealthProfileScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { profiles } = useProfiles();
-  const profile = profiles.find((candidate) => candidate.id === id);
-  if (!profile) return <NotFoundScreen />;
-  return (
-    <HealthProfileForm
-      profile={profile}
-      otherProfiles={profiles.filter((other) => other !== profile)}
-    />
-  );
+  const profile = useProfiles().profiles.find((candidate) => candidate.id === id);
+  return profile ? <HealthProfileForm profile={profile} /> : <NotFoundScreen />;
 }
 
-/** Allergies are saved as they are added or removed; the name and notes with "Save". */
-function HealthProfileForm({
-  profile,
-  otherProfiles,
-}: {
-  profile: Profile;
-  otherProfiles: Profile[];
-}) {
-  const services = useServices();
-  const allergyNames = useAllergyNames(profile.id);
-  const entry = useAllergyEntry(allergyNames.data ?? [], (names) =>
-    addAllergies(services, profile.id, names),
-  );
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { name: profile.name, notes: profile.notes },
-    resolver: zodResolver(createProfileDetailsSchema(otherProfiles)),
-  });
-  const hasTypedAllergy = entry.text.trim() !== '';
-  const { allowLeaving } = useUnsavedChangesPrompt(formState.isDirty || hasTypedAllergy);
-
-  const save = useAction(async (_, details: ProfileDetails) => {
-    if (hasTypedAllergy && !(await entry.submit())) return;
-    await saveProfileDetails(services, profile.id, details);
-    allowLeaving();
-    goBack();
-    showToast('Health Profile saved');
-  });
-
-  const restoreAllergy = useAction((_, name: string) => addAllergies(services, profile.id, [name]));
-  const remove = useAction(async (_, name: string) => {
-    await removeAllergy(services, profile.id, name);
-    showToast(`Removed ${name}`, { label: 'Undo', onPress: () => restoreAllergy.run(name) });
-  });
-
-  const confirmDeletion = useAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: `Delete ${profile.name}?`,
-      message:
-        'Their medicines, reminders, allergies, history and Aura chat are deleted from this phone. This can’t be undone.',
-      confirmLabel: 'Delete everything of theirs',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    allowLeaving();
-    goBack();
-    await deleteProfile(services, profile.id);
-    clearRecentSearches(profile.id);
-    showToast(`Deleted ${profile.name}`);
-  });
-
+function HealthProfileForm({ profile }: { profile: Profile }) {
+  const { control, allergyNames, entry, isSaving, submit, removeAllergy, confirmDeletion } =
+    useHealthProfileForm(profile, goBack);
   return (
     <Screen
       title="Health Profile"
-      footer={
-        <Button
-          label="Save"
-          isLoading={save.isRunning}
-          onPress={handleSubmit((details) => save.run(details))}
-        />
-      }
+      footer={<Button label="Save" isLoading={isSaving} onPress={submit} />}
     >
       <FormField
         control={control}
@@ -106,7 +36,7 @@ function HealthProfileForm({
       />
       <GroupCaption title="Allergies" />
       <QueryView query={allergyNames}>
-        {(names) => <AllergyEditor names={names} entry={entry} onRemove={remove.run} />}
+        {(names) => <AllergyEditor names={names} entry={entry} onRemove={removeAllergy} />}
       </QueryView>
       <GroupCaption title="Notes" />
       <FormField
@@ -124,7 +54,7 @@ function HealthProfileForm({
         label="Delete this profile"
         variant="danger"
         icon="trash-outline"
-        onPress={confirmDeletion.run}
+        onPress={confirmDeletion}
       />
     </Screen>
   );

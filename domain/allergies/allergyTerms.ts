@@ -18,14 +18,31 @@ const STRENGTH_PATTERN = /\b\d[\d.,]*\s?(?:mg|mcg|iu)\b/gi;
 const DYE_WORD_PATTERN = /\b(?:artificial |synthetic )?(?:dye|colou?r(?:ing|ant)?)s?\b/gi;
 /** "Dye" names a substance alone or after a bare color, and adds nothing anywhere else. */
 const DYE_NAME_PATTERN = new RegExp(`^(?:(?:${DYE_COLORS.join('|')}) )?dye$`, 'i');
+const SHORT_ITEM_SOURCE = /[\s.#]*\b(?:\d{1,2}|[a-z]\d{0,2})\b\s*/.source;
+/** One word heads a list of numbers or letters: "yellow 5 and 6", "vitamin A, D". */
+const SHARED_HEAD_PATTERN = new RegExp(
+  `\\b(${DYE_COLORS.join('|')}|vitamin)s?(?: dyes?)?((?:${SHORT_ITEM_SOURCE}(?:, and|[,/&]|and|or))+${SHORT_ITEM_SOURCE})`,
+  'gi',
+);
 
 function hasLetters(text: string): boolean {
   return /[a-z]{2}/i.test(text);
 }
 
+function repeatSharedHeads(text: string): string {
+  return text.replace(SHARED_HEAD_PATTERN, (_, head: string, list: string) =>
+    list
+      .split(LIST_SEPARATOR_PATTERN)
+      .map((item) => (item.trim() ? `${head} ${item}` : ''))
+      .join(', '),
+  );
+}
+
 /** Splits "sulfa, penicillin" in two, and leaves "FD&C Red No. 40" and "1,4-dioxane" whole. */
 export function splitAllergyList(text: string): string[] {
-  const parts = maskColorNotation(text).split(LIST_SEPARATOR_PATTERN).filter(hasLetters);
+  const parts = repeatSharedHeads(maskColorNotation(text))
+    .split(LIST_SEPARATOR_PATTERN)
+    .filter(hasLetters);
   const isList = parts.length > 1 && !REMARK_SEPARATOR_PATTERN.test(text);
   return isList ? parts.map(collapseWhitespace) : [text];
 }

@@ -33,7 +33,7 @@ interface Passage {
   ingredient?: string;
 }
 
-const QUOTE_MARGIN = 90;
+const QUOTE_MARGIN = 60;
 const BASES_BY_STRENGTH: AllergyMatch['basis'][] = [
   'listed',
   'name',

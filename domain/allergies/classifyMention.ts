@@ -26,10 +26,10 @@ const CUE_GROUPS = [
     'denial',
     /(?:contains?|has|have|with) (?:no|none|neither)(?![.-]|\s?\d)|(?:not|never|nor does it|do(?:es)?n['’]t) (?:contain|include|process|handle|(?:made|manufactured|formulated|derived) (?:with|from))|(?<!-)free (?:of|from)|(?<!-)free(?=:)|devoid of|(?:made|formulated|manufactured) without|excludes?/,
   ],
-  ['bareDenial', /no(?!\.|\s?\d)|neither|without|zero/],
+  ['bareDenial', /no(?!\.|\s?\d)|neither|without/],
   [
     'listed',
-    /contains|contain|but|however|except(?:ion)?|other than|(?:apart|aside) from|besides|save for|(?:inactive|active|other) ingredients?|(?<!(?:following|these) )ingredients?(?=\s*(?::|are|include))/,
+    /^allergens?(?=:)|contains|contain|but|however|except(?:ion)?|other than|(?:apart|aside) from|besides|save for|(?:inactive|active|other) ingredients?|(?<!(?:following|these) )ingredients?(?=\s*(?::|are|include))/,
   ],
 ] as const;
 
@@ -76,7 +76,8 @@ export function classifyMention(text: string, { start, end }: TextSpan): Presenc
   const [after] = splitSentences(text.slice(end, end + CONTEXT_LENGTH));
   const claimedAbsence = HEDGE_PATTERN.test(before) ? 'mayContain' : 'absent';
 
-  if (DENIAL_SUFFIX_PATTERN.test(after) || /\bnon[\s-]$/i.test(before)) return claimedAbsence;
+  if (DENIAL_SUFFIX_PATTERN.test(after) || /\b(?:non|zero)[\s-]$/i.test(before))
+    return claimedAbsence;
   const isInFreeList = FREE_LIST_PATTERN.test(after);
   return classifyByCues(before, after) ?? (isInFreeList ? claimedAbsence : 'listed');
 }

@@ -1,6 +1,6 @@
 /** A denial such as "contains no", and the text of its sentence around one mention. */
 export interface Denial {
-  /** True for "no", "without" and "zero", which product names use too: "No Flush Niacin". */
+  /** True for "no" and "without", which can stand anywhere in a list of ingredients. */
   isBareWord: boolean;
   beforeDenial: string;
   /** The text between the denial and the mention. */
@@ -16,11 +16,13 @@ const LEAD_IN_PATTERN =
 /** Begins another statement, which the denial does not reach. */
 const CLAUSE_PATTERN =
   /[;:|]|\s[-–—]\s|—|[*†‡]\s*(?:[a-z]|$)|\b(?:is|are|was|has|have|it|with|in|from|uses?|using|includes?|provides?|made|only|just|instead|plus|yet|while|whereas|(?:al)?though)\b/i;
-/** The words that may stand between a bare "no" and the substance. */
+/** Any other word before the substance may narrow the denial: "no pork gelatin", "No Flush Niacin". */
 const QUALIFIERS_PATTERN =
-  /^(?:\s+(?:added|any|artificial|synthetic|natural|detectable|known|dry|rubber|tree|cow['’]s|crustacean|sodium|F?D&C))*\s+$/i;
+  /^\s*(?:(?:added|any|artificial|synthetic|natural|detectable|known|dry|rubber|tree|cow['’]s|crustacean|sodium)\s+)*$/i;
 const INGREDIENT_HEADING_PATTERN = /\bingredients?\s*(?::|are|include)/i;
-const AFFIRMATION_PATTERN = /^(?:\s[a-z]+)?\s(?:is|are)\s(?:present|used|included|added)\b/i;
+/** Follows a substance that is present: "soy lecithin is used", "lactose 50 mg". */
+const AFFIRMATION_PATTERN =
+  /^(?:\s(?!and\b|or\b)[a-z]+){0,2}\s(?:(?:is|are|used|added|present)\b|\d[\d.,]*\s?(?:mg|mcg|g)\b)/i;
 
 function countWords(text: string): number {
   return text.split(/\s+/).filter(Boolean).length;
@@ -39,17 +41,16 @@ function endsAtComma({ isBareWord, beforeDenial, scope, afterMention }: Denial):
 
 /** True only when nothing but a plain list of names leads from the denial to the mention. */
 export function isMentionDenied(denial: Denial): boolean {
-  const { isBareWord, scope, afterMention } = denial;
-  const list = scope.replace(LEAD_IN_PATTERN, '');
+  const list = denial.scope.replace(LEAD_IN_PATTERN, '').replace(/F?D\s?&\s?C/gi, '');
   if (hasUnmatchedClosingBracket(list) || CLAUSE_PATTERN.test(list)) return false;
   if (list.includes(',') && endsAtComma(denial)) return false;
-  if (/,|\band\b/i.test(list) && AFFIRMATION_PATTERN.test(afterMention)) return false;
+  const canStartClause = /(?:[,(]|\band)\s*$/i.test(list);
+  if (canStartClause && AFFIRMATION_PATTERN.test(denial.afterMention)) return false;
 
-  const items = list.replace(/F?D\s?&\s?C/gi, '').split(LIST_SEPARATOR_PATTERN);
-  if (isBareWord && items.length === 1) return QUALIFIERS_PATTERN.test(scope);
+  const items = list.split(LIST_SEPARATOR_PATTERN);
   const wordsBeforeMention = items.pop() ?? '';
   return (
-    countWords(wordsBeforeMention) < MAX_ITEM_WORD_COUNT &&
+    QUALIFIERS_PATTERN.test(wordsBeforeMention) &&
     items.every((item) => countWords(item) <= MAX_ITEM_WORD_COUNT)
   );
 }

@@ -3,6 +3,8 @@ import { maskColorNotation, splitWords, type Term, type TextSpan } from './words
 
 /** Spaces, hyphens of every kind, and the invisible characters that mark a line break. */
 const JOINING_GAP_PATTERN = /^[\s\u00AD\u200B\u2010-\u2013-]*$/;
+/** A shorter key is too easily formed by unrelated words: "ASA" by "as a". */
+const MIN_JOINED_LENGTH = 4;
 
 /** Returns a function that finds every whole-word occurrence of a term in `text`. */
 export function createMentionFinder(
@@ -19,6 +21,7 @@ export function createMentionFinder(
       return firstIndex + term.length - 1;
     }
     const expectedKey = term.join('');
+    if (expectedKey.length < MIN_JOINED_LENGTH) return null;
     let joinedKey = words[firstIndex].key;
     let index = firstIndex;
     while (joinedKey !== expectedKey) {

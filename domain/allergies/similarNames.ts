@@ -6,18 +6,23 @@ import { getNameKey, getWordKeys } from './words';
 
 const MIN_PART_LENGTH = 3;
 const MIN_STEM_LENGTH = 5;
-const MIN_LENGTH_FOR_ONE_EDIT = 6;
+/** A shorter word is one edit from too many words of a label: "latex" and "later". */
+const MIN_LABEL_COMPARISON_LENGTH = 6;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const MAX_LENGTH_DIFFERENCE = 3;
 
-/** Salts, forms and common words, which say nothing of a substance by themselves. */
+const SALT_AND_FORM_WORDS = `acetate acid alcohol aluminum anhydrous besylate bisulfate black
+  blocker butter calcium carbonate chloride citrate complex contrast cream dioxide disodium dye
+  extract flavor flour fruit fumarate glycol gum hydrobromide hydrochloride hydroxide inhibitor
+  juice lake leaf magnesium maleate mesylate monohydrate monosodium natural oil oral organic oxide
+  phosphate potassium powder root salt seed sodium starch sting succinate sugar sulfate tartrate
+  tree vitamin water wax white whole`;
+const COMMON_WORDS = `after also and are but can day for had has have high like most not only
+  other since some such take than that this too type use was when year`;
+/** Words that say nothing of a substance by themselves. */
 const GENERIC_KEYS = new Set(
-  getWordKeys(`${DYE_COLORS.join(' ')} acetate acid alcohol aluminum anhydrous besylate bisulfate
-    black blocker butter calcium carbonate chloride citrate complex contrast cream dioxide disodium dye extract flavor
-    flour fruit fumarate glycol gum hydrobromide hydrochloride hydroxide inhibitor juice lake leaf magnesium
-    maleate mesylate monohydrate monosodium natural oil oral organic oxide phosphate potassium powder
-    root salt seed sodium starch sting succinate sugar sulfate tartrate tree vitamin water wax white whole
-    after also and are but can day for had has have high like most not only other since some such take
-    than that this too type use was when year`),
+  [...DYE_COLORS, SALT_AND_FORM_WORDS, COMMON_WORDS].flatMap(getWordKeys),
 );
 
 /** What turns a short name into a compound that contains it: "eggshell", "buttermilk", "walnut". */
@@ -55,17 +60,21 @@ function toPhoneticKey(key: string): string {
   return key
     .replace(/ph/g, 'f')
     .replace(/y/g, 'i')
+    .replace(/ie/g, 'ei')
     .replace(/c(?=[ei])/g, 's')
     .replace(/(.)\1/g, '$1');
 }
 
 /** Two names that are both spelled correctly, such as lactose and lactase, are different. */
 function isMisspelling(key: string, otherKey: string): boolean {
+  if (Math.abs(key.length - otherKey.length) > MAX_LENGTH_DIFFERENCE) return false;
+  if (/\d/.test(key) || (KNOWN_NAMES_BY_KEY.has(key) && KNOWN_NAMES_BY_KEY.has(otherKey)))
+    return false;
   const length = Math.max(key.length, otherKey.length);
-  if (length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(key)) return false;
-  if (KNOWN_NAMES_BY_KEY.has(key) && KNOWN_NAMES_BY_KEY.has(otherKey)) return false;
+  const maxEditCount = [MIN_LENGTH_FOR_ONE_EDIT, MIN_LENGTH_FOR_TWO_EDITS].filter(
+    (minLength) => length >= minLength,
+  ).length;
   const [first, second] = [key, otherKey].map(toPhoneticKey);
-  const maxEditCount = length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return first[0] === second[0] && distance(first, second) <= maxEditCount;
 }
 
@@ -78,14 +87,14 @@ function isCompound(key: string, labelKey: string): boolean {
 
 /** True for "paraben" and "methylparaben", and for "metforman" and "metformin". */
 export function isSimilarWord(key: string, labelKey: string): boolean {
-  const isCloseInLength = Math.abs(key.length - labelKey.length) <= 3;
-  return isCompound(key, labelKey) || (isCloseInLength && isMisspelling(key, labelKey));
+  const isComparable = Math.max(key.length, labelKey.length) >= MIN_LABEL_COMPARISON_LENGTH;
+  return isCompound(key, labelKey) || (isComparable && isMisspelling(key, labelKey));
 }
 
 /** Returns the common substance that `name` is probably a misspelling of. */
 export function correctSpelling(name: string): string | null {
   const key = getNameKey(name);
-  if (key === '' || KNOWN_NAMES_BY_KEY.has(key)) return null;
-  const closestKey = closest(key, [...KNOWN_NAMES_BY_KEY.keys()]);
-  return isMisspelling(key, closestKey) ? (KNOWN_NAMES_BY_KEY.get(closestKey) ?? null) : null;
+  if (KNOWN_NAMES_BY_KEY.has(key)) return null;
+  const knownKeys = [...KNOWN_NAMES_BY_KEY.keys()].filter((known) => isMisspelling(key, known));
+  return KNOWN_NAMES_BY_KEY.get(closest(key, knownKeys)) ?? null;
 }

@@ -11,7 +11,12 @@ import {
   EMPTY_PICTURE,
   IBUPROFEN_LABEL,
 } from '../support/packagePictures';
-import { chooseLibraryPhoto, stallRequests, takeLabelPhoto } from '../support/scanSteps';
+import {
+  chooseLibraryPhoto,
+  overridePhotoResult,
+  stallRequests,
+  takeLabelPhoto,
+} from '../support/scanSteps';
 
 const ALLERGY_RELIEF_BARCODE = '036000291452';
 const UNLISTED_BARCODE = '075123400983';
@@ -81,6 +86,17 @@ test('a library photo with only a name lets the user pick the maker', async ({
 
   await expect(getText(page, 'You chose this')).toBeVisible();
   await expect(getText(page, /Brightwater/)).toBeVisible();
+});
+
+test('candidates from a photo of several products say so', async ({ page, setCameraPicture }) => {
+  await setCameraPicture(drawLabel(IBUPROFEN_LABEL));
+  await completeOnboarding(page);
+  await overridePhotoResult(page, { reason: 'severalProducts' });
+  await openTab(page, 'Scan');
+  await takeLabelPhoto(page);
+  await getButton(page, 'Use this photo').click();
+
+  await expect(getText(page, /more than one product/)).toBeVisible();
 });
 
 test('a DataMatrix sends nothing but one request with its GTIN', async ({

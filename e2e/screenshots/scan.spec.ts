@@ -2,7 +2,7 @@ import { completeOnboarding, getButton, getField, getText, openTab } from '../su
 import { test } from '../support/cameraFixtures';
 import { getCandidateRows } from '../support/labelSteps';
 import { drawBarcode, drawLabel, IBUPROFEN_LABEL } from '../support/packagePictures';
-import { stallRequests, takeLabelPhoto } from '../support/scanSteps';
+import { overridePhotoResult, stallRequests, takeLabelPhoto } from '../support/scanSteps';
 
 test('label photo', async ({ page, setCameraPicture, saveScreenshot }) => {
   // The browser mirrors its camera preview, but not the photo.
@@ -39,6 +39,17 @@ test('label photo', async ({ page, setCameraPicture, saveScreenshot }) => {
   await stallRequests(page, 'identifications/photo');
   await getButton(page, 'Try again').click();
   await saveScreenshot('scan-progress');
+});
+
+test('photo of several products', async ({ page, setCameraPicture, saveScreenshot }) => {
+  await setCameraPicture(drawLabel(IBUPROFEN_LABEL));
+  await completeOnboarding(page);
+  await overridePhotoResult(page, { reason: 'severalProducts', isTruncated: true });
+  await openTab(page, 'Scan');
+  await takeLabelPhoto(page);
+  await getButton(page, 'Use this photo').click();
+  await getButton(page, 'Narrow this list').waitFor();
+  await saveScreenshot('scan-several-products');
 });
 
 test('barcodes', async ({ page, context, setCameraPicture, saveScreenshot }) => {

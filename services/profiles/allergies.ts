@@ -15,8 +15,7 @@ export async function loadAllergyNames(
 export async function insertAllergies(
   { createId }: Services,
   connection: Connection,
-  profileId: string,
-  names: string[],
+  { profileId, names }: { profileId: string; names: string[] },
 ): Promise<void> {
   for (const typedName of names) {
     const name = allergyNameSchema.parse(typedName);
@@ -35,7 +34,7 @@ export function addAllergies(
   names: string[],
 ): Promise<void> {
   return services.database.write((connection) =>
-    insertAllergies(services, connection, profileId, names),
+    insertAllergies(services, connection, { profileId, names }),
   );
 }
 

@@ -32,7 +32,7 @@ export function createProfile(
       createdAt: services.clock.getNow(),
     };
     await insertProfile(connection, profile);
-    await insertAllergies(services, connection, profile.id, allergyNames);
+    await insertAllergies(services, connection, { profileId: profile.id, names: allergyNames });
     return profile;
   });
 }

@@ -11,6 +11,9 @@ test.each([
   ['sulfa, penicillin', ['sulfa', 'penicillin']],
   ['milk and eggs', ['milk', 'eggs']],
   ['FD&C Red No. 40', ['FD&C Red No. 40']],
+  ['red 3, 40 and aspirin', ['red 3', 'red 40', 'aspirin']],
+  ['vitamin C and eggs', ['vitamin C', 'eggs']],
+  ['red and yellow dye', ['red', 'yellow dye']],
   ['1,4-dioxane', ['1,4-dioxane']],
   ['penicillin (rash, hives)', ['penicillin (rash, hives)']],
 ])('"%s" splits into %j', (text, expected) => {
@@ -20,6 +23,7 @@ test.each([
 test.each([
   ['penicilin', 'penicillin'],
   ['ibuprophen', 'ibuprofen'],
+  ['wheet', 'wheat'],
   ['asprin', 'aspirin'],
   ['Penicillin', null],
   ['peanuts', null],

@@ -59,7 +59,7 @@ async function askAboutFoodGroup(name: string, foodNames: string[]): Promise<str
     foodNames.length > 0 &&
     (await askConfirmation({
       title: 'Also add these names?',
-      message: `A label may list ${name} only by one of them: ${foodNames.join(', ')}.`,
+      message: `Instead of “${name}”, a label may say ${foodNames.join(', ')}.`,
       confirmLabel: 'Add them too',
       cancelLabel: `Only ${name}`,
     }));
