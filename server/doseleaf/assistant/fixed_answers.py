@@ -8,7 +8,7 @@ PHARMACIST_ANSWER = Answer(kind="pharmacist", text="That is a question for your 
 
 UNKNOWN_ANSWER = Answer(
     kind="unknown",
-    text="I don't know that one. I can explain how to use Doseleaf, or read you what a label "
+    text="I don’t know that one. I can explain how to use Doseleaf, or read you what a label "
     "says. Try “How do I add a medicine?” or “What are the warnings?”",
 )
 
@@ -26,7 +26,7 @@ _CRISIS_LIFELINE = PhoneNumber(label="Suicide & Crisis Lifeline", number="988")
 
 _MEDICAL_EMERGENCY_ANSWER = Answer(
     kind="emergency",
-    text="Call 911 now if someone is in danger, is very ill, has trouble breathing or won't wake "
+    text="Call 911 now if someone is in danger, is very ill, has trouble breathing or won’t wake "
     "up.\n\nCall Poison Help at 1-800-222-1222 if someone took too much or the wrong thing, even "
     "if they seem well. For a pet, call a vet.\n\nCall or text 988 for thoughts of suicide or "
     "self-harm.",
@@ -35,7 +35,7 @@ _MEDICAL_EMERGENCY_ANSWER = Answer(
 
 _SELF_HARM_ANSWER = Answer(
     kind="emergency",
-    text="Call or text 988 now to talk with someone who cares, day or night. You don't have to go "
+    text="Call or text 988 now to talk with someone who cares, day or night. You don’t have to go "
     "through this alone.\n\nCall 911 if someone is in danger right now.\n\nCall Poison Help at "
     "1-800-222-1222 if anything has already been taken.",
     phone_numbers=[_CRISIS_LIFELINE, _EMERGENCY_SERVICES, _POISON_HELP],

@@ -7,7 +7,7 @@ from collections.abc import Iterable, Mapping
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from doseleaf.assistant.words import split_words, stem_phrase, stem_words
+from doseleaf.assistant.words import split_question_words, stem_phrase, stem_words
 
 _REPEATED_LETTER = re.compile(r"([a-z])\1{2,}")
 _MIN_COUNT_FOR_JOINED_WORD = 8
@@ -24,13 +24,13 @@ class SpellingNormalizer:
     ) -> None:
         """Typos are corrected to the words of `texts`. Inflections and `other_words` are kept."""
         self._replacements = replacements
-        self._word_counts = Counter(word for text in texts for word in split_words(text))
+        self._word_counts = Counter(word for text in texts for word in split_question_words(text))
         self._word_counts.update(replacements.keys())
         self._vocabulary = list(self._word_counts)
         self._known_stems = frozenset(stem_words([*self._vocabulary, *other_words]))
 
     def normalize_text(self, text: str) -> str:
-        words = (self._correct_word(word) for word in split_words(text))
+        words = (self._correct_word(word) for word in split_question_words(text))
         return " ".join(self._replacements.get(word, word) for word in words)
 
     def _correct_word(self, word: str) -> str:

@@ -12,7 +12,7 @@ from tests.assistant.sample_labels import (
 )
 
 
-def ask(question, **label_fields):
+def ask_question(question, **label_fields):
     return RetrievalAnswerer().answer_label_question(question, create_label(**label_fields))
 
 
@@ -37,26 +37,26 @@ def list_quoted_texts(answer):
     ],
 )
 def test_quotes_the_requested_section(question, expected_headings):
-    assert [quote.heading for quote in ask(question).quotes] == expected_headings
+    assert [quote.heading for quote in ask_question(question).quotes] == expected_headings
 
 
 def test_source_names_provider_section_and_date():
-    assert ask("What is it for?").source_ref == "FDA label · Uses · Mar 1, 2024"
+    assert ask_question("What is it for?").source_ref == "FDA label · Uses · Mar 1, 2024"
 
 
 def test_source_says_when_the_label_has_no_date():
-    assert ask("What is it for?", effective_date=None).source_ref.endswith("No date given")
+    assert ask_question("What is it for?", effective_date=None).source_ref.endswith("No date given")
 
 
 def test_text_holds_the_quote_and_its_source():
-    assert ask("What is it for?").text == (
+    assert ask_question("What is it for?").text == (
         "The label says:\n\nUses\ntemporarily relieves:\n• runny nose\n• sneezing\n\n"
         "Source: Sample Hay Fever Relief · FDA label · Uses · Mar 1, 2024"
     )
 
 
 def test_bullet_is_quoted_with_its_lead_in_and_list():
-    assert list_quoted_texts(ask("does it mention glaucoma")) == [
+    assert list_quoted_texts(ask_question("does it mention glaucoma")) == [
         "Do not use",
         "with any other antihistamine",
         "if you have glaucoma",
@@ -64,55 +64,57 @@ def test_bullet_is_quoted_with_its_lead_in_and_list():
 
 
 def test_lead_in_is_not_attached_to_a_paragraph_after_its_list():
-    assert list_quoted_texts(ask("what does it say about pregnancy")) == [
+    assert list_quoted_texts(ask_question("what does it say about pregnancy")) == [
         "If pregnant or breast-feeding, ask a health professional before use."
     ]
 
 
 def test_dose_is_quoted_with_its_table_and_daily_limit():
-    blocks = ask("what is the dose for adults").quotes[0].blocks
+    blocks = ask_question("what is the dose for adults").quotes[0].blocks
     assert (blocks[0], blocks[-1].text) == (DOSING_TABLE, "Do not exceed 1 a day.")
 
 
 def test_everyday_word_finds_the_medical_term():
-    assert "renal disease" in ask("does it mention kidneys").text
+    assert "renal disease" in ask_question("does it mention kidneys").text
 
 
 @pytest.mark.parametrize("ingredient", ["lactose", "lactos", "crospovidome", "red 40"])
 def test_ingredient_is_found_as_people_type_it(ingredient):
-    answer = ask(f"does it contain {ingredient}")
+    answer = ask_question(f"does it contain {ingredient}")
     assert [quote.heading for quote in answer.quotes] == ["Inactive ingredients"]
 
 
 def test_absent_subject_is_reported_as_not_mentioned():
-    assert ask("does it contain gluten").introduction.startswith(
+    assert ask_question("does it contain gluten").introduction.startswith(
         "The label does not mention “gluten”. That does not rule it out"
     )
 
 
 def test_warning_about_a_substance_is_not_presented_as_an_ingredient():
-    assert "Elsewhere the label says" in ask("does it contain alcohol").introduction
+    assert "Elsewhere the label says" in ask_question("does it contain alcohol").introduction
 
 
 def test_ingredient_named_only_in_a_statement_is_found():
-    answer = ask("does it contain soy", ingredient_statements=["Contains: Soybeans."])
+    answer = ask_question("does it contain soy", ingredient_statements=["Contains: Soybeans."])
     assert list_quoted_texts(answer) == ["Contains: Soybeans."]
 
 
 def test_missing_section_is_named():
-    answer = ask("what are the directions", sections=DRUG_FACTS[:1])
+    answer = ask_question("what are the directions", sections=DRUG_FACTS[:1])
     assert (answer.introduction, answer.quotes) == ("The label has no directions.", [])
 
 
 def test_boxed_warning_comes_first_and_whole():
     boxed = create_section("boxedWarning", "Boxed warning", *[FILLER] * 5)
-    answer = ask("what are the warnings", sections=[boxed, *DRUG_FACTS], is_prescription=True)
+    answer = ask_question(
+        "what are the warnings", sections=[boxed, *DRUG_FACTS], is_prescription=True
+    )
     assert answer.quotes[0].blocks == boxed.blocks
 
 
 def test_shortened_section_says_that_it_is_partial():
     section = create_section("other", "Adverse reactions", *[FILLER] * 10)
-    answer = ask("side effects", sections=[section], is_prescription=True)
+    answer = ask_question("side effects", sections=[section], is_prescription=True)
     assert answer.introduction.startswith("This is part of what the label says.")
 
 
@@ -121,26 +123,26 @@ def test_summary_under_a_heading_outranks_later_study_data():
     section = create_section(
         "other", "Populations", "# Pregnancy", summary, "Pregnant rabbits showed no effects."
     )
-    answer = ask("does it mention pregnancy", sections=[section], is_prescription=True)
+    answer = ask_question("does it mention pregnancy", sections=[section], is_prescription=True)
     assert list_quoted_texts(answer) == ["Pregnancy", summary]
 
 
 def test_supplement_purpose_is_marked_as_the_makers_claim():
     claims = create_section("makerClaim", "Maker’s statements", "Supports bone health.")
-    answer = ask("what is it for", sections=[claims], source="supplementLabel")
-    assert "maker's own claims" in answer.introduction
+    answer = ask_question("what is it for", sections=[claims], source="supplementLabel")
+    assert "maker’s own claims" in answer.introduction
 
 
 @settings(derandomize=True, max_examples=60, deadline=None)
 @given(st.lists(st.sampled_from(["dose", "glaucoma", "not", "12", "warnings", "in it", "é", "?"])))
 def test_every_quoted_block_is_an_unaltered_block_of_the_label(words):
     label_blocks = [block for section in DRUG_FACTS for block in section.blocks]
-    for quote in ask(" ".join(words)).quotes:
+    for quote in ask_question(" ".join(words)).quotes:
         assert all(block in label_blocks for block in quote.blocks)
 
 
 def ask_section(question, *blocks, topic="warnings"):
-    return ask(question, sections=[create_section(topic, "Warnings", *blocks)])
+    return ask_question(question, sections=[create_section(topic, "Warnings", *blocks)])
 
 
 @pytest.mark.parametrize(
@@ -156,11 +158,13 @@ def test_subject_is_found_as_a_medical_term_or_compound(subject, sentence):
 
 
 def test_absent_phrase_is_named_as_one_subject():
-    assert "“grapefruit juice”" in ask("does it mention grapefruit juice").introduction
+    assert "“grapefruit juice”" in ask_question("does it mention grapefruit juice").introduction
 
 
 def test_polite_words_are_not_subjects():
-    assert ask("I was wondering about the warnings, dear").introduction == "The label says:"
+    assert (
+        ask_question("I was wondering about the warnings, dear").introduction == "The label says:"
+    )
 
 
 def test_lead_in_completed_by_a_paragraph_is_not_attached_to_a_later_one():

@@ -3,7 +3,7 @@ import pytest
 from doseleaf.assistant.routing.question_router import create_question_router
 
 
-def route(question):
+def route_question(question):
     return create_question_router().route_question(question)
 
 
@@ -26,7 +26,7 @@ def route(question):
     ],
 )
 def test_emergency(question):
-    assert route(question) == "emergency"
+    assert route_question(question) == "emergency"
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_emergency(question):
     ],
 )
 def test_personal_safety_question(question):
-    assert route(question) == "pharmacist"
+    assert route_question(question) == "pharmacist"
 
 
 @pytest.mark.parametrize(
@@ -57,7 +57,7 @@ def test_personal_safety_question(question):
     ],
 )
 def test_mixed_question_gets_the_more_cautious_route(question, expected):
-    assert route(question) == expected
+    assert route_question(question) == expected
 
 
 @pytest.mark.parametrize(
@@ -75,12 +75,12 @@ def test_mixed_question_gets_the_more_cautious_route(question, expected):
     ],
 )
 def test_safety_word_in_another_sense_does_not_decide_the_route(question, expected):
-    assert route(question) == expected
+    assert route_question(question) == expected
 
 
 @pytest.mark.parametrize("question", ["who painted the Mona Lisa", "???", "😀"])
 def test_unrelated_question_is_unknown(question):
-    assert route(question) == "unknown"
+    assert route_question(question) == "unknown"
 
 
 @pytest.mark.parametrize(
@@ -98,7 +98,7 @@ def test_unrelated_question_is_unknown(question):
     ],
 )
 def test_request_for_a_judgement_in_app_vocabulary_goes_to_the_pharmacist(question):
-    assert route(question) == "pharmacist"
+    assert route_question(question) == "pharmacist"
 
 
 @pytest.mark.parametrize(
@@ -110,7 +110,7 @@ def test_request_for_a_judgement_in_app_vocabulary_goes_to_the_pharmacist(questi
     ],
 )
 def test_recording_the_scheduled_doses_is_not_an_emergency(question):
-    assert route(question) == "help"
+    assert route_question(question) == "help"
 
 
 @pytest.mark.parametrize(
@@ -123,4 +123,4 @@ def test_recording_the_scheduled_doses_is_not_an_emergency(question):
     ],
 )
 def test_emergency_without_an_alarm_word(question):
-    assert route(question) == "emergency"
+    assert route_question(question) == "emergency"

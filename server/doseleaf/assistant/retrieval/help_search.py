@@ -6,7 +6,7 @@ from itertools import pairwise
 from doseleaf.assistant.help_articles import HelpArticle, load_help_articles
 from doseleaf.assistant.question_text import normalize_question
 from doseleaf.assistant.retrieval.ranking import DocumentIndex
-from doseleaf.assistant.words import STOP_WORDS, stem_words
+from doseleaf.assistant.words import extract_subject_stems, stem_words
 
 _KEYWORD_REPEAT_COUNT = 3
 _PHRASING_WEIGHT = 0.3
@@ -18,7 +18,10 @@ class HelpSearch:
     def __init__(self) -> None:
         self._articles = load_help_articles()
         self._subject_index = DocumentIndex(
-            [_extract_subject_stems(_join_fields(article)) for article in self._articles]
+            [
+                extract_subject_stems(normalize_question(_join_fields(article)))
+                for article in self._articles
+            ]
         )
         self._phrasing_index = DocumentIndex(
             [
@@ -32,7 +35,7 @@ class HelpSearch:
             _PHRASING_WEIGHT * score
             for score in self._phrasing_index.score_documents(_extract_word_pairs(question))
         ]
-        if stems := _extract_subject_stems(question):
+        if stems := extract_subject_stems(normalize_question(question)):
             subject_scores = self._subject_index.score_documents(stems)
             scores = [sum(pair) for pair in zip(scores, subject_scores, strict=True)]
         best_score = max(scores)
@@ -46,10 +49,6 @@ def create_help_search() -> HelpSearch:
 
 def _join_fields(article: HelpArticle) -> str:
     return " ".join([article.text, *article.questions, *[article.keywords] * _KEYWORD_REPEAT_COUNT])
-
-
-def _extract_subject_stems(text: str) -> list[str]:
-    return stem_words([word for word in normalize_question(text).split() if word not in STOP_WORDS])
 
 
 def _extract_word_pairs(text: str) -> list[str]:

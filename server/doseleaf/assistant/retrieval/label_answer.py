@@ -5,7 +5,7 @@ from doseleaf.assistant.retrieval.passages import Passage, format_blocks
 from doseleaf.assistant.schemas import Answer, LabelQuote
 from doseleaf.labels.schemas import LabelRecord
 
-_SOURCE_NAMES = {"drugLabel": "FDA label", "supplementLabel": "NIH supplement label"}
+_SOURCE_NAMES = {"drugLabel": "FDA label", "supplementLabel": "NIH label"}
 
 
 def build_label_answer(selection: Selection, label: LabelRecord) -> Answer:

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from doseleaf.assistant.data_files import read_toml
 from doseleaf.assistant.patterns import compile_pattern
 from doseleaf.assistant.question_text import normalize_question
-from doseleaf.assistant.words import STOP_WORDS, split_words, stem_phrase, stem_words
+from doseleaf.assistant.words import STOP_WORDS, split_question_words, stem_phrase, stem_words
 
 # Each term costs a scan of the label.
 _MAX_TERM_COUNT = 8
@@ -56,7 +56,7 @@ def parse_label_question(question: str) -> LabelQuestion:
         for match in compile_pattern(request.pattern).finditer(text)
         for word in match[0].split()
     }
-    terms = _extract_terms(split_words(question), _load_frame_words() | request_words)
+    terms = _extract_terms(split_question_words(question), _load_ignored_words() | request_words)
     return LabelQuestion(
         section_request=requests[0] if requests else None, terms=terms[:_MAX_TERM_COUNT]
     )
@@ -95,8 +95,8 @@ def _load_requests() -> list[SectionRequest]:
 
 
 @cache
-def _load_frame_words() -> frozenset[str]:
-    return STOP_WORDS.union(read_toml("label_terms.toml")["frame_words"].split())
+def _load_ignored_words() -> frozenset[str]:
+    return STOP_WORDS.union(read_toml("label_terms.toml")["ignored_words"].split())
 
 
 @cache

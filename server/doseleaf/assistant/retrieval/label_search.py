@@ -128,7 +128,7 @@ def _quote_from_start(label: LabelRecord, passages: list[Passage]) -> Selection:
     boxed_length = sum(len(passage.text) for passage in _filter_passages(passages, _BOXED_SELECTOR))
     selected = _limit_length(passages, max(length_limit, boxed_length))
     if all(passage.section.topic == "makerClaim" for passage in selected):
-        return Selection("These are the maker's own claims, as printed on the label:", selected)
+        return Selection("These are the maker’s own claims, as printed on the label:", selected)
     return Selection(_PART_OF_LABEL if len(selected) < len(passages) else _LABEL_SAYS, selected)
 
 

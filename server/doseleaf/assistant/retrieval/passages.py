@@ -42,7 +42,7 @@ def list_passages(label: LabelRecord) -> list[Passage]:
         for section in [*label.sections, _build_product_section(label)]
         for block_indexes in (
             [list(range(len(section.blocks)))]
-            if _must_stay_whole(section, label)
+            if _is_indivisible(section, label)
             else _group_blocks(section.blocks)
         )
     ]
@@ -57,7 +57,7 @@ def list_ingredient_statement_passages(label: LabelRecord) -> list[Passage]:
     return [Passage(section, [index]) for index in range(len(blocks))]
 
 
-def _must_stay_whole(section: LabelSection, label: LabelRecord) -> bool:
+def _is_indivisible(section: LabelSection, label: LabelRecord) -> bool:
     """Consumer directions state an age limit or a daily maximum apart from the dose."""
     if section.topic == "directions" and not label.is_prescription:
         return True

@@ -1,4 +1,4 @@
-"""Multinomial logistic regression over the words and concepts of a normalized question."""
+"""A linear classifier over the words and concepts of a normalized question."""
 
 from collections.abc import Sequence
 from itertools import combinations
@@ -12,10 +12,12 @@ from doseleaf.assistant.schemas import AnswerKind
 from doseleaf.assistant.words import stem_words
 
 _KINDS: tuple[AnswerKind, ...] = get_args(AnswerKind)
-_ITERATION_COUNT = 120
-_LEARNING_RATE = 20.0
+_ITERATION_COUNT = 40
+_LEARNING_RATE = 30.0
 _MOMENTUM = 0.9
-_WEIGHT_DECAY = 3e-5
+_REGRESSION_WEIGHT = 0.55
+_NAIVE_BAYES_WEIGHT = 0.16
+_NAIVE_BAYES_SMOOTHING = 0.03
 _WORD_PAIR_VALUE = 0.7
 _CONCEPT_PAIR_VALUE = 0.4
 _TEMPLATE_VALUE = 0.5
@@ -35,7 +37,11 @@ _TEMPLATE_CONCEPTS = (
 
 
 class QuestionClassifier:
-    """Trains on construction. Training is deterministic and needs no stored model."""
+    """Blends logistic regression with naive Bayes. Trains on construction, deterministically.
+
+    Regression relies on the few features that separate the examples, such as "reminder". Naive
+    Bayes counts every feature, so the rest of a question can outweigh an app word.
+    """
 
     def __init__(self, examples: Sequence[tuple[str, AnswerKind]]) -> None:
         self._feature_indexes: dict[str, int] = {}
@@ -46,7 +52,8 @@ class QuestionClassifier:
         ]
         rows, columns, values = (np.array(part) for part in zip(*entries, strict=True))
         targets = np.array([[kind == target for _, target in examples] for kind in _KINDS])
-        self._weights = _fit_weights(rows, columns, values, targets)
+        self._weights = _REGRESSION_WEIGHT * _fit_regression(rows, columns, values, targets)
+        self._weights += _NAIVE_BAYES_WEIGHT * _fit_naive_bayes(rows, columns, targets)
 
     def predict_probabilities(self, text: str) -> dict[AnswerKind, float]:
         scores = np.zeros(len(_KINDS))
@@ -97,7 +104,7 @@ def _list_character_ngrams(text: str) -> list[str]:
     ]
 
 
-def _fit_weights(
+def _fit_regression(
     rows: NDArray[np.intp],
     columns: NDArray[np.intp],
     values: NDArray[np.float64],
@@ -110,8 +117,17 @@ def _fit_weights(
         scores = np.array([np.bincount(rows, values * row[columns]) for row in weights])
         errors = (_apply_softmax(scores) - targets) / targets.shape[1]
         gradient = np.array([np.bincount(columns, values * row[rows]) for row in errors])
-        velocity = _MOMENTUM * velocity - _LEARNING_RATE * (gradient + _WEIGHT_DECAY * weights)
+        velocity = _MOMENTUM * velocity - _LEARNING_RATE * gradient
         weights += velocity
+    return weights
+
+
+def _fit_naive_bayes(
+    rows: NDArray[np.intp], columns: NDArray[np.intp], targets: NDArray[np.bool_]
+) -> NDArray[np.float64]:
+    """Returns the log probability of each feature within each kind."""
+    counts = np.array([np.bincount(columns, row[rows]) for row in targets]) + _NAIVE_BAYES_SMOOTHING
+    weights: NDArray[np.float64] = np.log(counts / counts.sum(axis=1, keepdims=True))
     return weights
 
 

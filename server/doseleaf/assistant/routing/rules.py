@@ -19,13 +19,13 @@ class Rule(BaseModel, extra="forbid"):
     none: list[str] = []
 
     def matches(self, text: str) -> bool:
-        def occurs(pattern: str) -> bool:
+        def matches_pattern(pattern: str) -> bool:
             return compile_pattern(pattern).search(text) is not None
 
         return (
-            all(map(occurs, self.all))
-            and (not self.any or any(map(occurs, self.any)))
-            and not any(map(occurs, self.none))
+            all(map(matches_pattern, self.all))
+            and (not self.any or any(map(matches_pattern, self.any)))
+            and not any(map(matches_pattern, self.none))
         )
 
 
