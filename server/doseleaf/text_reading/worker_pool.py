@@ -11,7 +11,7 @@ from typing import TypeVar
 from doseleaf.errors import ServerBusyError
 
 RETRY_AFTER_SECONDS = 2
-WORKER_NICENESS_INCREMENT = 10
+WORKER_NICENESS_INCREMENT = 5
 
 Result = TypeVar("Result")
 

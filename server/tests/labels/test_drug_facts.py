@@ -115,3 +115,28 @@ def test_a_subsection_that_the_warnings_lack_is_quoted():
 def test_each_component_of_a_kit_keeps_its_directions():
     label = parse_otc(dosage_and_administration=["Directions Take by day", "Directions At night"])
     assert label.directions == "Take by day\nAt night"
+
+
+def list_other_sections(label):
+    return [
+        (section.heading, [block.text for block in section.blocks])
+        for section in label.sections
+        if section.topic == "other"
+    ]
+
+
+def test_quotes_unclassified_text_without_the_panel_title():
+    label = parse_otc(
+        spl_unclassified_section=["Drug Facts", "Other information Each tablet has sodium 20 mg."]
+    )
+
+    assert list_other_sections(label) == [("Other information", ["Each tablet has sodium 20 mg."])]
+
+
+def test_unclassified_text_continues_a_section_with_the_same_heading():
+    label = parse_otc(
+        storage_and_handling="Other information Avoid heat.",
+        spl_unclassified_section="Made in Ohio.",
+    )
+
+    assert list_other_sections(label) == [("Other information", ["Avoid heat.", "Made in Ohio."])]

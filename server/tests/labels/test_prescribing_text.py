@@ -40,7 +40,7 @@ def test_a_dose_is_not_taken_for_a_subsection_number():
 
 def test_summary_points_end_at_their_references():
     label = parse_prescription(warnings="5 WARNINGS Check blood ( 5.1 ) Avoid sun ( 5.2 , 7 )")
-    assert label.warnings == "Check blood ( 5.1 )\nAvoid sun ( 5.2 , 7 )"
+    assert label.warnings == "Check blood (5.1)\nAvoid sun (5.2, 7)"
 
 
 def test_a_long_section_is_split_between_sentences():

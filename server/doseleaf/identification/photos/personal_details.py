@@ -40,9 +40,10 @@ salmon silver snow stone strong sweet waters wells west white winter wolf wood w
 GIVEN_NAMES = frozenset(_GIVEN_NAME_TEXT.split())
 _SURNAMES = GIVEN_NAMES.union(_PRODUCT_WORD_SURNAME_TEXT.split())
 
+# "300 mg St. John's Wort" and "81 mg St. Joseph" are products.
 _STREET = re.compile(
     r"\d{1,6} ?(?:[a-z.]{1,20} ){1,3}"
-    r"(?:ave|avenue|blvd|circle|court|drive|hwy|lane|ln|rd|road|st|street|terrace)\b",
+    r"(?:ave|avenue|blvd|circle|court|drive|hwy|lane|ln|rd|road|st(?!\.? ?jo)|street|terrace)\b",
     re.IGNORECASE,
 )
 _STATE_AND_ZIP_CODE = re.compile(r"[A-Za-z][, ]{1,2}[A-Z]{2} ?\d{5}(?:-\d{4})?$")

@@ -37,6 +37,12 @@ INACTIVE_INGREDIENTS = _define_section(
     r"(?:inactive|other) ingredient(?:s|\(s\))?",
 )
 DESCRIPTION = _define_section("ingredients", "Description", "description")
+OTHER_INFORMATION = _define_section(
+    "other",
+    "Other information",
+    "other_safety_information spl_unclassified_section",
+    "other safety information",
+)
 
 SECTION_DEFINITIONS = (
     _define_section("boxedWarning", "Boxed warning", "boxed_warning"),
@@ -77,9 +83,7 @@ SECTION_DEFINITIONS = (
         "storage_and_handling",
         r"other information|storage & handling|storage(?=:)",
     ),
-    _define_section(
-        "other", "Other information", "other_safety_information", "other safety information"
-    ),
+    OTHER_INFORMATION,
     _define_section(
         "other", "How supplied", "how_supplied", r"how supplied ?/ ?storage and handling"
     ),

@@ -9,6 +9,7 @@ from doseleaf.labels.drugs.ingredient_statements import list_description_stateme
 from doseleaf.labels.drugs.prescribing_text import parse_boxed_warning, parse_prescribing_text
 from doseleaf.labels.drugs.section_definitions import (
     DESCRIPTION,
+    OTHER_INFORMATION,
     SECTION_DEFINITIONS,
     SectionDefinition,
     strip_heading,
@@ -20,6 +21,8 @@ from doseleaf.labels.text.table_insertion import insert_tables
 from doseleaf.labels.text.tables import parse_table
 from doseleaf.providers.json_client import JsonObject
 
+PANEL_TITLE_WORDS = frozenset({"drug", "facts", "continued"})
+
 
 def build_drug_sections(record: JsonObject) -> list[LabelSection]:
     sections: list[LabelSection] = []
@@ -28,18 +31,24 @@ def build_drug_sections(record: JsonObject) -> list[LabelSection]:
         is_repeat = any(
             (other.topic, other.blocks) == (section.topic, section.blocks) for other in sections
         )
-        if section.blocks and not is_repeat:
+        if not section.blocks or is_repeat:
+            continue
+        if definition is OTHER_INFORMATION and sections and sections[-1].heading == section.heading:
+            sections[-1].blocks += section.blocks
+        else:
             sections.append(section)
     return sections
 
 
 def _build_section(record: JsonObject, definition: SectionDefinition) -> LabelSection:
-    texts = get_texts(record, *definition.fields)
+    texts = _get_section_texts(record, definition)
     heading_match = definition.heading_pattern.match(texts[0]) if texts else None
     heading = heading_match["heading"].capitalize() if heading_match else definition.default_heading
     if definition is DESCRIPTION:
         texts = [" ".join(list_description_statements(record))]
-    markups = [markup for field in definition.fields for markup in record.get(f"{field}_table", [])]
+    markups = [
+        markup for field in definition.fields for markup in record.get(f"{field}_table") or []
+    ]
     tables = [table for markup in markups if (table := parse_table(markup))]
     parse_text = _select_text_parser(record, definition, heading_match and heading_match["number"])
 
@@ -51,6 +60,16 @@ def _build_section(record: JsonObject, definition: SectionDefinition) -> LabelSe
             else:
                 blocks += part.blocks
     return LabelSection(topic=definition.topic, heading=heading, blocks=_remove_repeats(blocks))
+
+
+def _get_section_texts(record: JsonObject, definition: SectionDefinition) -> list[str]:
+    """Drug Facts often files its storage advice and its sodium content as unclassified text."""
+    if definition is not OTHER_INFORMATION:
+        return get_texts(record, *definition.fields)
+    if is_prescription_label(record):
+        return get_texts(record, "other_safety_information")
+    texts = get_texts(record, *definition.fields)
+    return [text for text in texts if not PANEL_TITLE_WORDS.issuperset(list_words(text))]
 
 
 def _select_text_parser(

@@ -18,12 +18,18 @@ BULLET_MARKER = re.compile(
     )""",
     re.VERBOSE,
 )
+# openFDA puts spaces where the markup had a link: "( 2.2 , 7 )".
+_SPACE_AROUND_LINK = re.compile(r"(?<=[(\[]) | (?=[)\]]|, )")
+# A hyphen marks items only in a list that starts with one: "due to: -flu -headache".
+_HYPHEN_LIST_START = re.compile(r": -[A-Za-z]")
+_HYPHEN_MARKER = re.compile(r" -(?=[A-Za-z])")
+_DISCLAIMER_START = re.compile(r" (?=\*{0,2}(?:These statements|This statement|Claims based) )")
 
 
 def split_paragraphs(text: str) -> list[TextBlock]:
     """Groups whole sentences into paragraphs of about TARGET_PARAGRAPH_LENGTH characters."""
     paragraphs: list[str] = []
-    for sentence in split_sentences(text):
+    for sentence in split_sentences(_SPACE_AROUND_LINK.sub("", text)):
         if paragraphs and len(paragraphs[-1]) + len(sentence) <= TARGET_PARAGRAPH_LENGTH:
             paragraphs[-1] += f" {sentence}"
         else:
@@ -33,7 +39,7 @@ def split_paragraphs(text: str) -> list[TextBlock]:
 
 def create_bullet(text: str) -> list[TextBlock]:
     """Nothing marks the end of a list, so the rest of a long item becomes paragraphs."""
-    blocks = split_paragraphs(text)
+    blocks = [block for part in _DISCLAIMER_START.split(text) for block in split_paragraphs(part)]
     if blocks:
         blocks[0].type = "bullet"
     return blocks
@@ -43,8 +49,15 @@ def split_blocks(text: str) -> list[TextBlock]:
     """Splits `text` at its bullet characters, and long passages into paragraphs."""
     introduction, *items = BULLET_MARKER.split(text)
     return split_paragraphs(introduction) + [
-        block for item in items for block in create_bullet(item)
+        block
+        for item in items
+        for subitem in _split_hyphen_list(item)
+        for block in create_bullet(subitem)
     ]
+
+
+def _split_hyphen_list(text: str) -> list[str]:
+    return _HYPHEN_MARKER.split(text) if _HYPHEN_LIST_START.search(text) else [text]
 
 
 def remove_contained_texts(texts: list[str]) -> list[str]:

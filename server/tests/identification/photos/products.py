@@ -33,6 +33,7 @@ SUPPLEMENTS = [
     create_supplement(105, "Fernway", "Ginger Root"),
     create_supplement(106, "Fernway", "Rose Hips"),
     create_supplement(107, "Fernway", "White Willow"),
+    create_supplement(108, "Fernway", "St. John's Wort"),
 ]
 
 

@@ -72,6 +72,10 @@ def test_a_store_brand_is_not_taken_for_the_brand_it_compares_to(server, compari
     assert "calmol" not in result["query"]
 
 
+def test_searches_past_a_larger_word_that_names_no_product(server):
+    assert server.list_values(("Hips", 90), ("Metformin", 30))[0] == "Metformin"
+
+
 def test_lists_both_of_two_products(server):
     assert {"Calmol", "Flexava"} <= {*server.list_values(("Calmol", 90), ("Flexava", 60))}
 

@@ -70,6 +70,7 @@ def test_an_address_is_not_searched(server, address):
         ("Fernway Ginger", "Ginger Root"),
         ("Rose Hips", "Rose Hips"),
         ("White Willow", "White Willow"),
+        ("300 mg St. John's Wort", "St. John's Wort"),
         ("Camila norethindrome", "Camila"),
     ],
 )
