@@ -73,7 +73,7 @@ test('a full journey sends and leaves nothing personal', async ({
     await openTab(page, 'Scan');
     await getButton(page, 'Add to Cabinet').click();
     await getField(page, 'Notes').fill(PRIVATE.itemNote);
-    await saveEditor(page, { dose: PRIVATE.dose, hasServerBackup: true });
+    await saveEditor(page, { dose: PRIVATE.dose, hasServerReminders: true });
     await getText(page, /^Safety check$/).click();
     await expect(getButton(page, 'Check again')).toBeVisible();
     await getButton(page, 'Back').click();

@@ -14,14 +14,14 @@ async function isRegistered(page: Page, itemName: string): Promise<boolean> {
 }
 
 /** Returns the name of an item with reminders. It is unique because flows share one server. */
-async function openReminderSettings(page: Page, hasServerBackup: boolean): Promise<string> {
+async function openReminderSettings(page: Page, hasServerReminders: boolean): Promise<string> {
   const name = `Item ${randomUUID().slice(0, 8)}`;
   await completeOnboarding(page);
-  await addItem(page, { name, hasServerBackup });
+  await addItem(page, { name, hasServerReminders });
   await getButton(page, 'Settings').last().click();
   await getButton(page, /^Reminders/).click();
   await expect(
-    getText(page, hasServerBackup ? 'Up to date' : 'Nothing is on the server'),
+    getText(page, hasServerReminders ? 'Up to date' : 'Nothing is on the server'),
   ).toBeVisible();
   return name;
 }

@@ -7,7 +7,7 @@ test('server states', async ({ page, context, saveScreenshot, hasLargestText }) 
   const options = { height: hasLargestText ? 1500 : 950 };
   const serverSwitch = page.getByRole('switch', { name: /^Server reminders/ });
   await completeOnboarding(page);
-  await addItem(page, { name: 'Metformin', hasServerBackup: true });
+  await addItem(page, { name: 'Metformin', hasServerReminders: true });
   await page.goto('/settings/reminders');
   await getText(page, 'Up to date').waitFor();
   await saveScreenshot('reminders-synced', options);

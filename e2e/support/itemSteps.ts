@@ -15,7 +15,7 @@ export interface ItemEntry {
   isAsNeeded?: boolean;
   supplyCount?: number;
   /** The answer to the first-reminder question. It defaults to false: only on this phone. */
-  hasServerBackup?: boolean;
+  hasServerReminders?: boolean;
 }
 
 export function getRadio(page: Page, name: string) {
@@ -69,8 +69,11 @@ export async function fillEditor(page: Page, entry: ItemEntry) {
 }
 
 /** Answers the first-reminder question if it comes, and dismisses the toast that follows a save. */
-export async function finishSaving(page: Page, { hasServerBackup }: ItemEntry = {}) {
-  const answer = getButton(page, hasServerBackup ? 'Use phone and server' : 'Only on this phone');
+export async function finishSaving(page: Page, { hasServerReminders }: ItemEntry = {}) {
+  const answer = getButton(
+    page,
+    hasServerReminders ? 'Use phone and server' : 'Only on this phone',
+  );
   const toast = getToast(page, /^(Added|Saved) /);
   await expect(answer.or(toast)).toBeVisible();
   if (await answer.isVisible()) {

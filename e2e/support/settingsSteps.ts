@@ -56,7 +56,7 @@ export async function eraseEverything(page: Page) {
 /** Opens a fresh install, registers `itemName` with the server, and ends on Settings. */
 export async function openSettingsWithRegistration(page: Page, itemName: string) {
   await completeOnboarding(page);
-  await addItem(page, { name: itemName, hasServerBackup: true });
+  await addItem(page, { name: itemName, hasServerReminders: true });
   await openSettings(page);
   await expect(getText(page, /^On$/)).toBeVisible();
 }
