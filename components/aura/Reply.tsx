@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
 import type { AnswerDetails, ChatLabel, ChatMessage } from '@/domain/aura/chatMessage';
+import { getStoredLabelHref } from '@/hooks/label/labelRoute';
 
 import { ReplyBubble } from './ChatBubbles';
 import { PhoneNumberRows } from './PhoneNumberRows';
@@ -47,14 +48,14 @@ interface QuotedLabelProps {
   sourceRef: string;
 }
 
-function QuotedLabel({ label: { source, id }, quotes, sourceRef }: QuotedLabelProps) {
+function QuotedLabel({ label, quotes, sourceRef }: QuotedLabelProps) {
   // With one section, `sourceRef` already says where every quote comes from.
   const hasSeveralSections = quotes.some(({ heading }) => heading !== quotes[0].heading);
   return (
     <>
       {quotes.map(({ heading, blocks }, index) => (
         <View key={index} style={styles.quote}>
-          {hasSeveralSections && <SourceLine source={source} heading={heading} />}
+          {hasSeveralSections && <SourceLine source={label.source} heading={heading} />}
           <LabelBlocks blocks={blocks} />
         </View>
       ))}
@@ -64,7 +65,7 @@ function QuotedLabel({ label: { source, id }, quotes, sourceRef }: QuotedLabelPr
       <TextLink
         label="Open the full label"
         icon="document-text-outline"
-        onPress={() => router.push({ pathname: '/label/[source]/[id]', params: { source, id } })}
+        onPress={() => router.push(getStoredLabelHref(label))}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import { formatCount, type Formatter } from '@/domain/formatter';
+import { describeTakenCount } from '@/domain/doses/describeTakenCount';
+import type { Formatter } from '@/domain/formatter';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import type { LabelSummary } from '@/domain/label';
 import type { LocalDate, LocalTime } from '@/domain/wallClock';
@@ -47,7 +48,7 @@ function renderItem(item: ListedItem, formatter: Formatter): Html {
       <td>
         ${describeNonBreakingSchedule(item, formatter)}
         ${renderDetail(describeDates(item, formatter))}
-        ${renderDetail(course && `${course.takenCount} of ${formatCount(course.doseCount, 'dose')} taken`)}
+        ${renderDetail(course && describeTakenCount(course))}
       </td>
     </tr>
     ${

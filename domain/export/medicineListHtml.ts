@@ -1,4 +1,5 @@
 import type { Formatter } from '@/domain/formatter';
+import { groupItemsBySchedule } from '@/domain/items/groupItemsBySchedule';
 
 import { html, type Html } from './html';
 import { renderItemTable } from './itemTable';
@@ -23,10 +24,11 @@ function renderItemSections(items: ListedItem[], formatter: Formatter): Html {
     return html`<h2>Medicines and supplements</h2>
       <p>None recorded in the app.</p>`;
   }
+  const { scheduled, asNeeded, finished } = groupItemsBySchedule(items);
   const sections: [string, ListedItem[]][] = [
-    ['On a schedule', items.filter(({ isAsNeeded, course }) => !isAsNeeded && !course?.isFinished)],
-    ['As needed', items.filter(({ isAsNeeded }) => isAsNeeded)],
-    ['Ended courses', items.filter(({ course }) => course?.isFinished)],
+    ['On a schedule', scheduled],
+    ['As needed', asNeeded],
+    ['Ended courses', finished],
   ];
   return html`${sections.map(
     ([title, sectionItems]) =>

@@ -1,17 +1,12 @@
+import { formatDuration } from '@/domain/formatter';
+
 import type { HealthMetric } from './metrics';
 
 const formatNumber = (value: number) => Math.round(value).toLocaleString('en-US');
 
-function formatDuration(minutes: number): string {
-  const hourCount = Math.floor(Math.round(minutes) / 60);
-  const minuteCount = Math.round(minutes) % 60;
-  if (hourCount === 0) return `${minuteCount} min`;
-  return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount} min`;
-}
-
-/** Returns "7,420", "7 h 10 min" or "68 bpm". */
+/** Returns "7,420", "7 hr 10 min" or "68 bpm". */
 export function formatMetricValue(metric: HealthMetric, value: number): string {
-  if (metric === 'sleep') return formatDuration(value);
+  if (metric === 'sleep') return formatDuration(Math.round(value));
   return metric === 'steps' ? formatNumber(value) : `${formatNumber(value)} bpm`;
 }
 

@@ -21,7 +21,7 @@ test('acceptance 10: Health Week shows the paywall, then charts after purchase a
   await expect(getChart(page, 'Steps')).toHaveAccessibleName(
     'Steps chart. Tuesday: 6,240. Wednesday: 8,410. Thursday: 10,180. Friday: no data. Saturday: 7,390. Sunday: 8,920. Monday: 1,310',
   );
-  await expect(getChart(page, 'Sleep')).toHaveAccessibleName(/Tuesday: 7 h 5 min/);
+  await expect(getChart(page, 'Sleep')).toHaveAccessibleName(/Tuesday: 7 hr 5 min/);
   await expect(getChart(page, 'Heart rate')).toHaveAccessibleName(/Monday: 67 bpm/);
   await expect(getText(page, /phone owner’s data/)).toBeVisible();
 });

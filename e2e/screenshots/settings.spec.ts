@@ -55,6 +55,7 @@ test('restore', async ({ page, saveScreenshot }) => {
   await getDialogButton(page, 'Restore').click();
   await getDialogButton(page, 'Only on this phone').click();
   await openSettings(page, 'Export and restore');
+  await getText(page, 'Backup restored').waitFor({ state: 'hidden' });
   await saveScreenshot('settings-export-family', { height: 1150 });
   await chooseBackup(page, backup);
   await saveScreenshot('restore-question');

@@ -21,7 +21,7 @@ function describeContents(summary: BackupSummary, formatter: Formatter): string 
   const { exportedAt, profileNames, itemCount, allergyCount, recordedDoseCount } = summary;
   const date = formatter.formatInstantDate(exportedAt, 'withYear');
   return [
-    `Saved ${date}, ${formatter.formatInstantTime(exportedAt)}`,
+    `${date}, ${formatter.formatInstantTime(exportedAt)}`,
     `• ${profileNames.join(', ')}`,
     `• ${formatCount(itemCount, 'medicine')}`,
     `• ${formatCount(allergyCount, 'allergy', 'allergies')}`,
