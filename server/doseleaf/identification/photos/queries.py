@@ -1,12 +1,12 @@
 """Builds name queries from a photo's evidence. Only known words and amounts go into them."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 
 from doseleaf.identification.names.amounts import Amount
 from doseleaf.identification.names.word_classes import FORM_BY_WORD, MODIFIER_WORDS
 from doseleaf.identification.photos.evidence import Evidence
 from doseleaf.identification.photos.package_words import PACKAGING_WORDS
-from doseleaf.identification.photos.scoring import ScoredCandidate
+from doseleaf.identification.photos.scoring import ScoredCandidate, list_strengths
 
 MAX_KEYWORD_COUNT = 4
 MAX_WORD_COUNT = 10
@@ -38,7 +38,7 @@ def build_candidate_query(best: ScoredCandidate, evidence: Evidence) -> str:
     words = [*best.printed_name_words, *best.printed_maker_words]
     if evidence.keywords.keys().isdisjoint(words):
         words = [*best.printed_generic_words, *words]
-    return _format_query(words, evidence)
+    return _format_query(words, evidence, list_strengths(best.candidate))
 
 
 def _list_modifiers(evidence: Evidence) -> list[str]:
@@ -47,9 +47,13 @@ def _list_modifiers(evidence: Evidence) -> list[str]:
     return [word for word in words if word in MODIFIER_WORDS or word in FORM_BY_WORD]
 
 
-def _format_query(words: Iterable[str], evidence: Evidence) -> str:
+def _format_query(
+    words: Iterable[str], evidence: Evidence, preferred_amounts: Collection[Amount] = ()
+) -> str:
+    """Ends in the most prominent amount, or the most prominent of `preferred_amounts`."""
     text = " ".join(list(dict.fromkeys(words))[:MAX_WORD_COUNT])[:MAX_WORD_TEXT_LENGTH]
     amounts = [amount for line in evidence.name_lines for amount in line.amounts]
+    amounts.sort(key=lambda amount: amount not in preferred_amounts)
     return " ".join([text, *map(_format_amount, amounts[:1])])
 
 

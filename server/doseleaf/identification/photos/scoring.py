@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from doseleaf.identification.names.amounts import (
+    Amount,
     find_strengths,
     remove_amounts,
 )
@@ -83,9 +84,13 @@ def score_candidate(candidate: Candidate, evidence: Evidence) -> ScoredCandidate
     )
 
 
+def list_strengths(candidate: Candidate) -> list[Amount]:
+    return find_strengths(f"{candidate.product_name} ; {candidate.strength or ''}")
+
+
 def compare_strength(candidate: Candidate, evidence: Evidence) -> int:
     """Returns 1 if the photo shows the candidate's strength, -1 if only others, else 0."""
-    strengths = find_strengths(f"{candidate.product_name} ; {candidate.strength or ''}")
+    strengths = list_strengths(candidate)
     units = {strength.unit for strength in strengths}
     printed = {amount for line in evidence.lines for amount in line.amounts if amount.unit in units}
     if not printed:

@@ -19,10 +19,12 @@ _LETTER_IN_NUMBER = re.compile(r"(?<=\d)[Oo]{1,3}(?= ?m[cg])", re.IGNORECASE)
 _HYPHEN_IN_STRENGTH = re.compile(r"(?<=\d)-(?=[\d.]{1,6} ?m[cg])", re.IGNORECASE)
 _AMOUNT_START = re.compile(r"(?<=[A-Za-z]{3})(?=\d)")
 _AMOUNT_END = re.compile(r"(\d ?(?:mg|mcg))(?=[a-z])", re.IGNORECASE)
+_BARE_VITAMIN = re.compile(r"^(?=(?:B-?6|B-?12|D-?3|K-?2)\b)")
 
 
 def repair_text(text: str, vocabulary: Vocabulary) -> str:
-    """Restores lookalike characters, and the spaces that a change of case or a number implies."""
+    """Restores lookalike characters, implied spaces, and the word "Vitamin" before "D3"."""
+    text = _BARE_VITAMIN.sub("Vitamin ", text)
     text = _LETTER_IN_NUMBER.sub(lambda match: "0" * len(match[0]), text)
     text = _DIGIT_IN_WORD.sub(lambda match: match[0].translate(_LETTERS_BY_DIGIT), text)
     text = _HYPHEN_IN_STRENGTH.sub("/", text)

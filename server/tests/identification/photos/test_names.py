@@ -53,6 +53,10 @@ def test_keeps_the_number_of_a_vitamin(server):
     assert server.list_values(("Vitamin", 50), ("B12", 120))[0] == "Vitamin B-12"
 
 
+def test_finds_a_vitamin_by_its_letter_and_number(server):
+    assert server.list_values(("B12", 120))[0] == "Vitamin B-12"
+
+
 def test_ranks_a_combination_with_an_unprinted_ingredient_last(server):
     assert server.list_values(("Acetaminophen", 90))[-1] == "Oxycodone and Acetaminophen"
 
@@ -78,6 +82,12 @@ def test_searches_past_a_larger_word_that_names_no_product(server):
 
 def test_lists_both_of_two_products(server):
     assert {"Calmol", "Flexava"} <= {*server.list_values(("Calmol", 90), ("Flexava", 60))}
+
+
+def test_the_query_does_not_take_the_strength_of_a_second_product(server):
+    result = server.identify_lines(("Calmol", 90), ("Flexava 200 mg", 40), ("500 mg", 30))
+
+    assert result["query"] == "calmol 500 mg"
 
 
 def test_a_drug_facts_panel_is_searched_by_its_active_ingredient(server):
