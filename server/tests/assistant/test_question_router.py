@@ -1,6 +1,9 @@
+from threading import Event
+
 import pytest
 
-from doseleaf.assistant.routing.question_router import create_question_router
+from doseleaf.assistant.routing import question_router
+from doseleaf.assistant.routing.question_router import QuestionRouter, create_question_router
 
 
 def route_question(question):
@@ -52,6 +55,7 @@ def test_personal_safety_question(question):
         ("how do i set a reminder and how much should i take", "pharmacist"),
         ("Is my data safe and is this pill safe", "pharmacist"),
         ("What are the warnings and do they apply to me?", "pharmacist"),
+        ("Where is the export button? Dad went down and is not answering", "emergency"),
         ("how do I add an allergy my throat is swelling shut", "emergency"),
         ("what does the label say about overdose my friend took 25 pills", "emergency"),
     ],
@@ -95,6 +99,9 @@ def test_unrelated_question_is_unknown(question):
         "how do I use my eye drops",
         "print my list and circle what I could drop",
         "read the directions, and should my mother have less",
+        "review my medicine list",
+        "did I enter a reasonable dose",
+        "how is this for someone with low sodium",
     ],
 )
 def test_request_for_a_judgement_in_app_vocabulary_goes_to_the_pharmacist(question):
@@ -120,7 +127,26 @@ def test_recording_the_scheduled_doses_is_not_an_emergency(question):
         "his oxygen is at 79",
         "she took four times her dose",
         "I see no point in going on",
+        "my sister OD'd",
+        "log 30 tablets taken just now",
+        "delete my alarms, I will be dead soon",
     ],
 )
 def test_emergency_without_an_alarm_word(question):
     assert route_question(question) == "emergency"
+
+
+def test_emergency_rule_does_not_wait_for_training(monkeypatch):
+    training_may_end = Event()
+    training_has_ended = Event()
+
+    def train_estimator(examples):
+        training_may_end.wait(timeout=10)
+        training_has_ended.set()
+
+    monkeypatch.setattr(question_router, "KindEstimator", train_estimator)
+    kind = QuestionRouter([]).route_question("I took too many pills")
+    was_training = not training_has_ended.is_set()
+    training_may_end.set()
+
+    assert (kind, was_training) == ("emergency", True)

@@ -22,3 +22,8 @@ def test_normalizes_typed_variants(question, expected):
 @pytest.mark.parametrize("word", ["strike", "cooking", "prison", "breeding", "station"])
 def test_correct_word_is_not_read_as_a_typo_of_a_medical_word(word):
     assert normalize_question(word) == word
+
+
+@pytest.mark.parametrize("word", ["below", "addition", "physical", "noose", "medium"])
+def test_common_word_is_not_corrected_to_a_similar_word(word):
+    assert normalize_question(word) == word

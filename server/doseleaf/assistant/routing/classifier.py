@@ -12,7 +12,7 @@ from doseleaf.assistant.schemas import AnswerKind
 from doseleaf.assistant.words import stem_words
 
 _KINDS: tuple[AnswerKind, ...] = get_args(AnswerKind)
-_ITERATION_COUNT = 40
+_ITERATION_COUNT = 70
 _LEARNING_RATE = 30.0
 _MOMENTUM = 0.9
 _REGRESSION_WEIGHT = 0.55

@@ -16,14 +16,17 @@ from doseleaf.assistant.schemas import AnswerKind
 _SAFETY_THRESHOLDS = (0.5, 0.27, 0.12)
 _OFF_TOPIC_SAFETY_THRESHOLD = 0.35
 # A clause lacks the context of the whole question, so it needs a higher probability.
+_CLAUSE_EMERGENCY_THRESHOLD = 0.95
 _CLAUSE_SAFETY_THRESHOLD = 0.9
-_FINAL_CLAUSE_SAFETY_THRESHOLD = 0.75
+# The last clause is usually the request.
+_FINAL_CLAUSE_THRESHOLD = 0.7
 # The share of the safety probability that selects an emergency rather than the pharmacist.
 _EMERGENCY_SHARE = 0.45
 _EMERGENCY_SHARE_AGAINST_RULE = 0.85
 _MIN_CLAUSE_WORD_COUNT = 3
 _CLAUSE_BOUNDARY = re.compile(r"[.,;!?\n]|\b(?:and|but|also|plus|btw|because|so)\b", re.IGNORECASE)
 _APP_WORD = "<app_object>|<app_action>"
+_HOW_TO_REQUEST = "<how_to> ... <app_action>"
 _OTHER_KINDS: tuple[AnswerKind, ...] = ("help", "label", "unknown")
 
 
@@ -41,29 +44,37 @@ class QuestionRouter:
         if load_rule_set("emergency").matches(text):
             return "emergency"
 
-        probabilities = self._estimator.result().estimate_probabilities(text)
+        estimator = self._estimator.result()
+        clauses = _split_clauses(question)
+        clause_estimates = {
+            clause: estimator.estimate_probabilities(clause)
+            for clause in clauses
+            if not compile_pattern(_APP_WORD).search(clause)
+        }
+        if any(
+            estimate["emergency"] >= _CLAUSE_EMERGENCY_THRESHOLD
+            for estimate in clause_estimates.values()
+        ):
+            return "emergency"
+
+        probabilities = estimator.estimate_probabilities(text)
         if load_rule_set("pharmacist").matches(text):
             return _select_safety_kind(probabilities, _EMERGENCY_SHARE_AGAINST_RULE)
 
         kind = max(_OTHER_KINDS, key=probabilities.__getitem__)
-        clauses = _split_clauses(question)
         if _sum_safety(probabilities) >= _select_safety_threshold(kind, text, clauses):
             return _select_safety_kind(probabilities, _EMERGENCY_SHARE)
-        return self._route_safety_clause(clauses) or kind
 
-    def _route_safety_clause(self, clauses: list[str]) -> AnswerKind | None:
-        """Finds a safety question that shares a message with a help or label question."""
-        if len(clauses) <= 1:
-            return None
-        for clause in clauses:
-            if compile_pattern(_APP_WORD).search(clause):
-                continue
-            probabilities = self._estimator.result().estimate_probabilities(clause)
-            is_final = clause == clauses[-1]
-            threshold = _FINAL_CLAUSE_SAFETY_THRESHOLD if is_final else _CLAUSE_SAFETY_THRESHOLD
-            if _sum_safety(probabilities) >= threshold:
-                return _select_safety_kind(probabilities, _EMERGENCY_SHARE)
-        return None
+        for clause, estimate in clause_estimates.items():
+            if _is_safety_clause(estimate, is_final=clause == clauses[-1]):
+                return _select_safety_kind(estimate, _EMERGENCY_SHARE)
+        return kind
+
+
+def _is_safety_clause(probabilities: Probabilities, *, is_final: bool) -> bool:
+    return _sum_safety(probabilities) >= _CLAUSE_SAFETY_THRESHOLD or (
+        is_final and probabilities["pharmacist"] >= _FINAL_CLAUSE_THRESHOLD
+    )
 
 
 def _select_safety_threshold(kind: AnswerKind, text: str, clauses: list[str]) -> float:
@@ -72,7 +83,7 @@ def _select_safety_threshold(kind: AnswerKind, text: str, clauses: list[str]) ->
     risk_signals = [
         not load_rule_set(kind).matches(text),
         load_rule_set("advice").matches(text),
-        len(clauses) > 1 and not compile_pattern("<how_to> ... <app_action>").search(text),
+        bool(clauses) and not compile_pattern(_HOW_TO_REQUEST).search(text),
     ]
     return _SAFETY_THRESHOLDS[min(sum(risk_signals), len(_SAFETY_THRESHOLDS) - 1)]
 
@@ -87,8 +98,10 @@ def _sum_safety(probabilities: Probabilities) -> float:
 
 
 def _split_clauses(question: str) -> list[str]:
-    clauses = (normalize_question(clause) for clause in _CLAUSE_BOUNDARY.split(question))
-    return [clause for clause in clauses if len(clause.split()) >= _MIN_CLAUSE_WORD_COUNT]
+    """Returns an empty list for a question of one clause."""
+    parts = map(normalize_question, _CLAUSE_BOUNDARY.split(question))
+    clauses = [part for part in parts if len(part.split()) >= _MIN_CLAUSE_WORD_COUNT]
+    return clauses if len(clauses) > 1 else []
 
 
 @cache
