@@ -11,6 +11,12 @@ export async function startWithItems(page: Page, ...items: (ItemEntry & { name: 
   await completeOnboarding(page);
   for (const item of items) await addItem(page, item);
   await openTab(page, 'Today');
+  // A covered tab shows its earlier content until it has reloaded.
+  await expect(
+    getNextDoseCard(page)
+      .or(getButton(page, /^Log dose/))
+      .first(),
+  ).toBeVisible();
 }
 
 /** Moves the clock to HH:mm in New York, on the first Monday unless `date` is given. */

@@ -11,6 +11,7 @@ export interface ItemOverview extends Item {
   course: CourseProgress | null;
   /** Null when the supply is not tracked. */
   supply: Supply | null;
+  /** Loaded for an as-needed item only. */
   lastTakenAt: Date | null;
 }
 
@@ -24,7 +25,8 @@ export async function selectItemOverviews(
     const { item, counts } = state;
     const course = getCourseProgress(state, counts, now);
     const supply = getSupply(item, course?.remainingCount ?? null);
-    const lastTakenAt = (await selectLastTakenEvent(connection, item.id))?.actedAt ?? null;
+    const lastEvent = item.isAsNeeded ? await selectLastTakenEvent(connection, item.id) : null;
+    const lastTakenAt = lastEvent?.actedAt ?? null;
     overviews.push({ ...item, course, supply, lastTakenAt });
   }
   const getRank = ({ course }: ItemOverview) => (course?.isFinished ? 1 : 0);
