@@ -19,13 +19,13 @@ const fixedColors = {
   camera: '#141B23',
   cameraScrim: 'rgba(0, 0, 0, 0.55)',
   backdrop: 'rgba(0, 0, 0, 0.5)',
-  toast: '#1A252F',
   switchThumb: '#FFFFFF',
 };
 
 const light = {
   ...fixedColors,
   header: '#2C3E50',
+  toast: '#1A252F',
   background: '#F4F5F7',
   surface: '#FFFFFF',
   fill: '#E9ECF0',
@@ -54,6 +54,7 @@ export type Colors = typeof light;
 const dark: Colors = {
   ...fixedColors,
   header: '#223142',
+  toast: '#3A4959',
   background: '#10161D',
   surface: '#1B242E',
   fill: '#2A3541',

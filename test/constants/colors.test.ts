@@ -25,6 +25,7 @@ test.each(Object.entries(colorSchemes))('%s text has a contrast of 4.5 or more',
     [colors.onPrimary, primary],
     [colors.onSelected, colors.selected],
     [colors.onHeaderMuted, header],
+    [colors.headerSuccess, colors.toast],
     ...Object.values(colors.tones).flatMap((tone) => [
       [tone.text, tone.tint],
       [tone.text, surface],
