@@ -54,3 +54,14 @@ export async function selectUnusedLabelIds(
 export async function deleteLabels(connection: Connection, ids: string[]): Promise<void> {
   await connection.delete(labelRecords).where(inArray(labelRecords.id, ids));
 }
+
+/** Returns the labels that `linkedItems` refer to, by label id. */
+export function selectItemLabels(
+  connection: Connection,
+  linkedItems: { labelRecordId: string | null }[],
+): Promise<Map<string, LabelSummary>> {
+  return selectLabelSummaries(
+    connection,
+    linkedItems.flatMap(({ labelRecordId }) => labelRecordId ?? []),
+  );
+}

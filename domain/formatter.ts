@@ -33,11 +33,7 @@ export interface Formatter {
 }
 
 /** Wall-clock values are parsed and formatted as UTC, so that no zone can shift them. */
-export function createFormatter({
-  locale,
-  uses24HourClock,
-  timeZone,
-}: DisplayPreferences): Formatter {
+function createFormatter({ locale, uses24HourClock, timeZone }: DisplayPreferences): Formatter {
   const timeFormat = new Intl.DateTimeFormat(locale, {
     timeZone: 'UTC',
     // With timeStyle, Hermes on iOS ignores hourCycle.

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from './textSchema';
+
 export interface Profile {
   id: string;
   name: string;
@@ -12,15 +14,8 @@ const MAX_PROFILE_NAME_LENGTH = 60;
 const MAX_PROFILE_NOTES_LENGTH = 2000;
 
 export const profileDetailsSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(MAX_PROFILE_NAME_LENGTH, `Use ${MAX_PROFILE_NAME_LENGTH} characters or fewer.`),
-  notes: z
-    .string()
-    .trim()
-    .max(MAX_PROFILE_NOTES_LENGTH, `Use ${MAX_PROFILE_NOTES_LENGTH} characters or fewer.`),
+  name: createTextSchema(MAX_PROFILE_NAME_LENGTH).min(1, 'Enter a name.'),
+  notes: createTextSchema(MAX_PROFILE_NOTES_LENGTH),
 });
 
 export type ProfileDetails = z.infer<typeof profileDetailsSchema>;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { EMERGENCY_NUMBERS } from '@/domain/aura/emergencyNumbers';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { ProductTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProductTile } from '@/components/ui/ProductTile';
 import { QueryView } from '@/components/ui/QueryView';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { type ChatLabel, toChatLabel } from '@/domain/aura/chatMessage';

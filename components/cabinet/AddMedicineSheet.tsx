@@ -1,9 +1,9 @@
 import { type Href, router } from 'expo-router';
 
-import { RowGroup } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 
 const METHODS: { title: string; subtitle: string; icon: IconName; href: Href }[] = [

@@ -3,9 +3,9 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { ExactAlarmNotice } from '@/components/reminders/ExactAlarmNotice';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { pageContent, spacing } from '@/constants/layout';
 import { groupItemsBySchedule } from '@/domain/items/groupItemsBySchedule';

@@ -6,7 +6,7 @@ import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ProductTile } from '@/components/ui/IconTile';
+import { ProductTile } from '@/components/ui/ProductTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

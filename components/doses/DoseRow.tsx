@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, WrapRow } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ProductTile } from '@/components/ui/IconTile';
+import { ProductTile } from '@/components/ui/ProductTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing } from '@/constants/layout';
 import type { Dose } from '@/domain/doses/dose';
 import type { Formatter } from '@/domain/formatter';

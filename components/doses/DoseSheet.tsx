@@ -1,11 +1,13 @@
-import { Badge, WrapRow } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card, RowGroup } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { TimeField } from '@/components/ui/DateTimeField';
 import { RadioRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { WrapRow } from '@/components/ui/WrapRow';
 import type { Dose } from '@/domain/doses/dose';
 import { isAnswered, isOpen } from '@/domain/doses/doseEvent';
 import { useDayWording } from '@/hooks/doses/useDayWording';

@@ -4,7 +4,7 @@ import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { DayStatus, DaySummary } from '@/domain/doses/dose';
 import { formatCount } from '@/domain/formatter';
 
-/** Each status has its own shape, so that colour is never the only signal. */
+/** Each status has its own shape, so that color is never the only signal. */
 export const DAY_STATUS_MARKS: Record<DayStatus, { icon: IconName; tone: Tone; label: string }> = {
   complete: { icon: 'checkmark-circle', tone: 'success', label: 'All taken' },
   partial: { icon: 'contrast', tone: 'warning', label: 'Some taken' },

@@ -1,12 +1,13 @@
 import { useController } from 'react-hook-form';
 
-import { WrapRow } from '@/components/ui/Badge';
-import { Card, Divider, RowGroup } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateTimeField';
 import { SwitchRow } from '@/components/ui/ListRow';
+import { Divider, RowGroup } from '@/components/ui/RowGroup';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { WrapRow } from '@/components/ui/WrapRow';
 import type { Duration } from '@/domain/items/itemForm';
 import { addDays, type LocalDate } from '@/domain/wallClock';
 import { useDraftSchedule, useItemFormContext } from '@/hooks/editor/useItemForm';

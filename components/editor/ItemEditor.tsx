@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { pageContent } from '@/constants/layout';
 import type { Item, ItemDetails } from '@/domain/items/item';
 import type { LabelSummary } from '@/domain/label';
@@ -11,6 +11,7 @@ import { useDeleteItem } from '@/hooks/cabinet/useDeleteItem';
 import { FieldViewsContext, useErrorScroll } from '@/hooks/editor/useErrorScroll';
 import { useItemForm } from '@/hooks/editor/useItemForm';
 import { useSaveItem } from '@/hooks/editor/useSaveItem';
+import { goBack } from '@/hooks/goBack';
 import { useUnsavedChangesPrompt } from '@/hooks/useUnsavedChangesPrompt';
 
 import { DurationSection } from './DurationSection';

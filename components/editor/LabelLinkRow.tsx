@@ -9,7 +9,7 @@ import type { Item } from '@/domain/items/item';
 import type { LabelSummary } from '@/domain/label';
 import { SOURCE_NAMES } from '@/domain/labels/describeProduct';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';
-import { getSearchHref } from '@/hooks/label/labelRoute';
+import { getSearchHref, getStoredLabelHref } from '@/hooks/label/labelRoute';
 
 interface LabelLinkRowProps {
   item: Item | null;
@@ -20,8 +20,7 @@ interface LabelLinkRowProps {
 export function LabelLinkRow({ item, label, onUnlink }: LabelLinkRowProps) {
   const { getValues } = useItemFormContext();
   if (label) {
-    const params = { source: label.source, id: label.id, itemId: item?.id };
-    const openLabel = () => router.push({ pathname: '/label/[source]/[id]', params });
+    const openLabel = () => router.push(getStoredLabelHref(label, item?.id));
     return (
       <View style={styles.row}>
         <Badge label={SOURCE_NAMES[label.source].short} tone="info" icon="link" />

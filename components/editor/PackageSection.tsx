@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateTimeField';
+import { Divider } from '@/components/ui/RowGroup';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { TextLink } from '@/components/ui/TextLink';
 import { useItemFormContext } from '@/hooks/editor/useItemForm';

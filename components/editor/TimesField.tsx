@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { WrapRow } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { radius, spacing } from '@/constants/layout';
 import { formatCount } from '@/domain/formatter';
 import { MAX_TIMES_PER_DAY } from '@/domain/items/schedule';

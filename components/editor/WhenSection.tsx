@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { Divider } from '@/components/ui/RowGroup';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getDefaultTimes } from '@/domain/items/defaultTimes';

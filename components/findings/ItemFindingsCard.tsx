@@ -3,9 +3,9 @@ import { type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { RowGroup } from '@/components/ui/Card';
-import { ProductTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProductTile } from '@/components/ui/ProductTile';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { spacing } from '@/constants/layout';
 import type { AllergyFinding } from '@/domain/allergies/checkAllergies';
 import type { ItemFindings } from '@/domain/findings/itemFindings';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, WrapRow } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing } from '@/constants/layout';
 import type { LotStatus } from '@/domain/findings/lots';
 import type { Recall } from '@/domain/label';

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
+import { goBack } from '@/hooks/goBack';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { type HealthWeek, openHealthApp } from '@/services/health/loadHealthWeek';

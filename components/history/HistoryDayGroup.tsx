@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { DoseRow } from '@/components/doses/DoseRow';
-import { RowGroup } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { DAY_STATUS_MARKS } from '@/components/doses/dayStatus';
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { Divider } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { DayStatus } from '@/domain/doses/dose';

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { ProductTile } from '@/components/ui/IconTile';
+import { ProductTile } from '@/components/ui/ProductTile';
 import { Text } from '@/components/ui/Text';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing } from '@/constants/layout';
 import type { LabelRecord } from '@/domain/label';
 import { describeProduct, KIND_NAMES } from '@/domain/labels/describeProduct';

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { Badge, WrapRow } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
+import { WrapRow } from '@/components/ui/WrapRow';
 import type { LabelRecord } from '@/domain/label';
 import {
   createAllergyHighlighter,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import type { LabelRecord, LabelSection } from '@/domain/label';
 import type { Highlighter } from '@/domain/labels/allergyHighlights';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { goBack } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/goBack';
 
 import { Tour } from './Tour';
 

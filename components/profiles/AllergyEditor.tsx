@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { WrapRow } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { isDrugClass } from '@/domain/allergies/entrySuggestions';
 import type { AllergyEntry } from '@/hooks/profiles/useAllergyEntry';
 import { useAction } from '@/hooks/useAction';

@@ -4,10 +4,11 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { QueryView } from '@/components/ui/QueryView';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { Profile } from '@/domain/profile';
+import { goBack } from '@/hooks/goBack';
 import { useHealthProfileForm } from '@/hooks/profiles/useHealthProfileForm';
 import { useProfiles } from '@/hooks/useProfiles';
 

@@ -1,10 +1,11 @@
 import { type Href, router } from 'expo-router';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, WrapRow } from '@/components/ui/Badge';
-import { RowGroup } from '@/components/ui/Card';
+import { Badge } from '@/components/ui/Badge';
 import { ListRow, RadioRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useProfiles } from '@/hooks/useProfiles';
 import { setActiveProfile } from '@/stores/preferencesStore';
 

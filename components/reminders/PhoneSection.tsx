@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { useIsCompact } from '@/hooks/useTheme';
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { STORED_REMINDER_DATA } from '@/hooks/reminders/askAboutReminders';

@@ -1,8 +1,9 @@
 import { Redirect } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { ErrorState } from '@/components/ui/StateView';
+import { goBack } from '@/hooks/goBack';
 import { getLabelHref, toPackageContext, toUnknownBarcodeContext } from '@/hooks/label/labelRoute';
 import { useLookup } from '@/hooks/scan/useLookup';
 import type { Capture } from '@/stores/scanStore';

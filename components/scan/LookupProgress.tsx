@@ -1,12 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { formatGtin } from '@/domain/barcodes/gtin';
+import { goBack } from '@/hooks/goBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useTheme';
 import type { Capture } from '@/stores/scanStore';

@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import type { ScannedBarcode } from '@/domain/barcodes/parseBarcode';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Divider } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/RowGroup';
 import { pageContent, radius, spacing } from '@/constants/layout';
 import type { Candidate } from '@/domain/label';
 import { createThemedStyles } from '@/hooks/useTheme';

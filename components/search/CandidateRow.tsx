@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, WrapRow } from '@/components/ui/Badge';
-import { ProductTile } from '@/components/ui/IconTile';
+import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProductTile } from '@/components/ui/ProductTile';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing } from '@/constants/layout';
 import type { Candidate } from '@/domain/label';
 import { describeProduct, KIND_NAMES } from '@/domain/labels/describeProduct';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useProfiles } from '@/hooks/useProfiles';
 import { clearRecentSearches, useRecentSearchesStore } from '@/stores/recentSearchesStore';

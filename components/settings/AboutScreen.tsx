@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';

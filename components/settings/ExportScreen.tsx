@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WrapRow } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -12,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing } from '@/constants/layout';
 import { RECENT_DOSE_DAY_COUNT } from '@/domain/export/medicineList';
 import { useRestoreBackup } from '@/hooks/settings/useRestoreBackup';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption, SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, WrapRow } from '@/components/ui/Badge';
-import { RowGroup } from '@/components/ui/Card';
+import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { GroupCaption } from '@/components/ui/SectionHeading';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { formatCount } from '@/domain/formatter';
 import { useProStatus } from '@/hooks/pro/useProStatus';
 import { useReminderStatus } from '@/hooks/reminders/useReminderStatus';

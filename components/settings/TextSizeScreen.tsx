@@ -1,9 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
 import { View } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
 import { RadioRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { getFontStyle, Text } from '@/components/ui/Text';
 import { type TextSize, textSizeScales } from '@/constants/typography';

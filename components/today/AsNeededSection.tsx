@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { ProductTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProductTile } from '@/components/ui/ProductTile';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { describeLastDose } from '@/domain/items/describeDoseTime';
 import { useWordingContext } from '@/hooks/doses/useWordingContext';

@@ -1,4 +1,4 @@
-import { RowGroup } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { useDayWording } from '@/hooks/doses/useDayWording';
 
 import type { DoseListProps } from './TimeGroup';

@@ -1,6 +1,6 @@
 import { DeliveryNotice } from '@/components/reminders/DeliveryNotice';
-import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StateView } from '@/components/ui/StateView';
 import { type DaySection, getDaySection } from '@/domain/doses/daySection';

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import { AnswerButtons } from '@/components/doses/AnswerButtons';
 import { ItemFindingBadges } from '@/components/findings/ItemFindingBadges';
-import { Badge, type BadgeProps, WrapRow } from '@/components/ui/Badge';
-import { Card, Divider } from '@/components/ui/Card';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ProductTile } from '@/components/ui/IconTile';
+import { ProductTile } from '@/components/ui/ProductTile';
+import { Divider } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { spacing, spreadRow } from '@/constants/layout';
 import { describeTakenCount } from '@/domain/doses/describeTakenCount';
 import type { Dose } from '@/domain/doses/dose';

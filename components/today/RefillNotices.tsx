@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { useIsCompact } from '@/hooks/useTheme';
 import type { ItemOverview } from '@/services/items/loadItems';
 

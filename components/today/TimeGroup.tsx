@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { getTakeAllLabel } from '@/components/doses/doseWording';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { spacing } from '@/constants/layout';
 import { canTakeFromList, type Dose } from '@/domain/doses/dose';
 import { isUnconfirmedMiss } from '@/domain/doses/doseEvent';

@@ -25,11 +25,6 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   );
 }
 
-/** Wraps badges or chips onto as many lines as they need. */
-export function WrapRow({ children }: { children: React.ReactNode }) {
-  return <View style={styles.wrapRow}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
@@ -41,5 +36,4 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: radius.lg,
   },
-  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, pageColumn, pageContent, spacing } from '@/constants/layout';
+import { goBack } from '@/hooks/goBack';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
@@ -49,12 +49,6 @@ export function PageFrame({
       </KeyboardAvoidingView>
     </View>
   );
-}
-
-/** A screen opened by a link or a notification has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 interface ScreenProps extends PageProps {

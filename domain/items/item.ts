@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/domain/textSchema';
 import type { LocalDate, LocalDateTime } from '@/domain/wallClock';
 
 import {
@@ -50,9 +51,6 @@ export interface Item extends ItemDetails {
   refillNoticeAt: Date | null;
   createdAt: Date;
 }
-
-const createTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 
 const packageShape = {
   lot: createTextSchema(MAX_LOT_LENGTH)

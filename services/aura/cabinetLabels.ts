@@ -1,5 +1,5 @@
 import { selectActiveItems } from '@/db/itemRepository';
-import { selectLabelSummaries } from '@/db/labelRepository';
+import { selectItemLabels } from '@/db/labelRepository';
 import type { LabelSummary } from '@/domain/label';
 import type { Services } from '@/services/services';
 
@@ -16,8 +16,7 @@ export function loadCabinetLabels(
 ): Promise<CabinetLabel[]> {
   return database.read(async (connection) => {
     const items = await selectActiveItems(connection, profileId);
-    const labelIds = items.flatMap(({ labelRecordId }) => labelRecordId ?? []);
-    const labelsById = await selectLabelSummaries(connection, labelIds);
+    const labelsById = await selectItemLabels(connection, items);
     return items
       .flatMap(({ id, name, labelRecordId }) => {
         const label = labelRecordId && labelsById.get(labelRecordId);

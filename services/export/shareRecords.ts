@@ -1,6 +1,6 @@
 import { selectEventsBetween } from '@/db/doseHistoryRepository';
 import { selectActiveItems } from '@/db/itemRepository';
-import { selectLabelSummaries } from '@/db/labelRepository';
+import { selectItemLabels } from '@/db/labelRepository';
 import { selectAllergies } from '@/db/profileRepository';
 import { toDose } from '@/domain/doses/dose';
 import { getCurrentState, getMsUntilDue, isOpen } from '@/domain/doses/doseEvent';
@@ -8,7 +8,7 @@ import { createFileName } from '@/domain/export/fileName';
 import { createHistoryCsv } from '@/domain/export/historyCsv';
 import { listRecentDates, type MedicineList } from '@/domain/export/medicineList';
 import { createMedicineListHtml } from '@/domain/export/medicineListHtml';
-import { createFormatter } from '@/domain/formatter';
+import { getFormatter } from '@/domain/formatter';
 import type { Profile } from '@/domain/profile';
 import { type DoseContext, readDoses } from '@/services/doses/doseContext';
 import { selectItemStates } from '@/services/doses/itemStates';
@@ -19,10 +19,7 @@ async function selectMedicineList(context: DoseContext, profile: Profile): Promi
   const { connection, now } = context;
   const items = await selectActiveItems(connection, profile.id);
   const overviews = await selectItemOverviews(context, await selectItemStates(context, items));
-  const labels = await selectLabelSummaries(
-    connection,
-    items.flatMap(({ labelRecordId }) => labelRecordId ?? []),
-  );
+  const labels = await selectItemLabels(connection, items);
   const [from] = listRecentDates(now.date);
   const events = await selectEventsBetween(connection, {
     profileId: profile.id,
@@ -45,7 +42,7 @@ export async function shareMedicineList(services: Services, profile: Profile): P
   const list = await readDoses(services, (context) => selectMedicineList(context, profile));
   await services.files.sharePdf({
     name: createFileName(`medicines ${profile.name}`, list.createdAt.date, 'pdf'),
-    html: createMedicineListHtml(list, createFormatter(services.clock.getDisplayPreferences())),
+    html: createMedicineListHtml(list, getFormatter(services.clock.getDisplayPreferences())),
   });
 }
 

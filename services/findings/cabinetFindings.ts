@@ -1,5 +1,5 @@
 import { selectActiveItems } from '@/db/itemRepository';
-import { selectLabelSummaries } from '@/db/labelRepository';
+import { selectItemLabels } from '@/db/labelRepository';
 import { selectAllergies } from '@/db/profileRepository';
 import { selectRecallChecks } from '@/db/recallCheckRepository';
 import {
@@ -16,12 +16,12 @@ export function loadCabinetRecords(
 ): Promise<CabinetRecords> {
   return database.read(async (connection) => {
     const items = await selectActiveItems(connection, profileId);
-    const labelRecordIds = items.flatMap(({ labelRecordId }) => labelRecordId ?? []);
+    const labels = await selectItemLabels(connection, items);
     return {
       items,
       allergyNames: (await selectAllergies(connection, profileId)).map(({ name }) => name),
-      labels: await selectLabelSummaries(connection, labelRecordIds),
-      recallChecks: await selectRecallChecks(connection, labelRecordIds),
+      labels,
+      recallChecks: await selectRecallChecks(connection, [...labels.keys()]),
     };
   });
 }

@@ -104,7 +104,7 @@ def test_unrelated_question_is_unknown(question):
         "how is this for someone with low sodium",
     ],
 )
-def test_request_for_a_judgement_in_app_vocabulary_goes_to_the_pharmacist(question):
+def test_request_for_a_judgment_in_app_vocabulary_goes_to_the_pharmacist(question):
     assert route_question(question) == "pharmacist"
 
 

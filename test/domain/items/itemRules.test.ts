@@ -1,4 +1,4 @@
-import { createFormatter } from '@/domain/formatter';
+import { getFormatter } from '@/domain/formatter';
 import { getDefaultTimes, resizeTimes } from '@/domain/items/defaultTimes';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import { type ItemDetails, itemDetailsSchema, NEW_ITEM_DETAILS } from '@/domain/items/item';
@@ -86,7 +86,7 @@ test.each<[Partial<ItemDetails>, string]>([
   [{ intervalDays: 3 }, 'Every 3 days at 08:00'],
   [{ isAsNeeded: true }, 'As needed'],
 ])('%j reads "%s"', (details, expected) => {
-  const formatter = createFormatter({ locale: 'en-GB', uses24HourClock: true, timeZone: 'UTC' });
+  const formatter = getFormatter({ locale: 'en-GB', uses24HourClock: true, timeZone: 'UTC' });
 
   expect(describeSchedule({ ...DETAILS, ...details }, formatter)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { createFormatter } from '@/domain/formatter';
+import { getFormatter } from '@/domain/formatter';
 import { describeSchedule } from '@/domain/items/describeSchedule';
 import { toLocalDateTime } from '@/domain/wallClock';
 import { loadDay } from '@/services/doses/loadDay';
@@ -46,7 +46,7 @@ describe('clock and time zone', () => {
     const phone = await createPhone({ timeZone: 'Europe/Stockholm' });
     const item = await phone.saveItem({ times: ['08:00'] });
     phone.advanceTo('2027-06-07T09:00');
-    const formatter = createFormatter(phone.services.clock.getDisplayPreferences());
+    const formatter = getFormatter(phone.services.clock.getDisplayPreferences());
 
     expect(listAlertInstants(phone)).toEqual(['2027-06-07T06:00']);
     expect(phone.services.notifications.getPresented()[0].title).toMatch(/^A due 8:00\sAM$/);
