@@ -16,7 +16,7 @@ const PREVIEW_LENGTH = 300;
 
 const CLASS_MEANINGS: Record<string, string | undefined> = {
   'Class I': 'FDA’s most serious class: use could cause serious harm.',
-  'Class II': 'In FDA’s words, use may cause temporary or reversible harm.',
+  'Class II': 'FDA’s middle class: use may cause temporary or reversible harm.',
   'Class III': 'FDA’s least serious class.',
 };
 
