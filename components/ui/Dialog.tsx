@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useIsCompact } from '@/hooks/useTheme';
 import type { OpenDialog } from '@/stores/overlayStore';
 
 import { Button } from './Button';
@@ -13,6 +13,7 @@ import { Text } from './Text';
 export function Dialog({ dialog }: { dialog: OpenDialog }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   useAnnouncement(dialog.title);
 
   useEffect(() => {
@@ -34,11 +35,15 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
         onAccessibilityEscape={() => dialog.close()}
         style={styles.card}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading">
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          <Text role="heading" variant={isCompact ? 'bodyStrong' : 'heading'}>
             {dialog.title}
           </Text>
-          {!!dialog.message && <Text isSecondary>{dialog.message}</Text>}
+          {!!dialog.message && (
+            <Text variant={isCompact ? 'small' : 'body'} isSecondary>
+              {dialog.message}
+            </Text>
+          )}
         </ScrollView>
         <View style={styles.choices}>
           {dialog.choices.map((choice, index) => (
@@ -46,6 +51,7 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
               key={choice.label}
               label={choice.label}
               variant={choice.variant}
+              size={isCompact ? 'small' : 'regular'}
               onPress={() => dialog.close(index)}
             />
           ))}
@@ -67,7 +73,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 360,
+    borderColor: colors.tones.neutral.border,
     borderRadius: radius.lg,
+    borderWidth: 1,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },

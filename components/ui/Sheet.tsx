@@ -82,6 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.header,
     borderTopRightRadius: radius.header,
     backgroundColor: colors.background,
+    // In dark mode the backdrop alone does not show the sheet's edge.
+    boxShadow: `0 0 0 1px ${colors.tones.neutral.border}`,
   },
   header: {
     flexDirection: 'row',
