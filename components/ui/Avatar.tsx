@@ -1,25 +1,13 @@
-import { View } from 'react-native';
-
-import { radius } from '@/constants/layout';
 import { useColors } from '@/hooks/useTheme';
 
 import { Text } from './Text';
+import { Tile } from './Tile';
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
   const colors = useColors();
   const [initial = ''] = name;
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.pill,
-        backgroundColor: colors.headerSuccess,
-      }}
-    >
+    <Tile size={size} backgroundColor={colors.headerSuccess} isRound>
       <Text
         allowFontScaling={false}
         variant="bodyStrong"
@@ -28,6 +16,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
       >
         {initial.toUpperCase()}
       </Text>
-    </View>
+    </Tile>
   );
 }
