@@ -1,19 +1,11 @@
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { NEW_ITEM_DETAILS } from '@/domain/items/item';
-import { ServicesContext } from '@/hooks/useServices';
 import { saveItem } from '@/services/items/saveItem';
 import { createProfile } from '@/services/profiles/profiles';
 import { createTestServices } from '@/test/support/createTestServices';
-
-// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
-
-const WAIT_OPTIONS = { timeout: 20_000 };
+import { renderRoutes, WAIT_OPTIONS } from '@/test/support/renderRoutes';
 
 afterEach(() => jest.useRealTimers());
 
@@ -27,10 +19,7 @@ async function renderScreen(initialUrl: string) {
     details: { ...NEW_ITEM_DETAILS, name: 'Iron' },
   });
   await services.notifications.requestPermission();
-  renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
+  renderRoutes(services, initialUrl);
   return services;
 }
 

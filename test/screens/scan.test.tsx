@@ -1,18 +1,16 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { ServicesContext } from '@/hooks/useServices';
 import { createProfile } from '@/services/profiles/profiles';
 import { createIdentification } from '@/test/support/createIdentification';
 import { createLabel } from '@/test/support/createLabel';
 import { createTestServices } from '@/test/support/createTestServices';
+import { renderRoutes, WAIT_OPTIONS } from '@/test/support/renderRoutes';
 
 jest.mock('expo-camera', () => ({
   ...jest.requireActual('expo-camera'),
   CameraView: 'CameraView',
   useCameraPermissions: () => [{ status: 'granted' }, jest.fn(), jest.fn()],
 }));
-
-const WAIT_OPTIONS = { timeout: 20_000 };
 
 afterEach(() => jest.useRealTimers());
 
@@ -21,10 +19,7 @@ const queryCamera = () => screen.root.findAll((node) => String(node.type) === 'C
 async function renderScan() {
   const services = await createTestServices();
   await createProfile(services, { name: 'Sam', allergyNames: ['lactose'] });
-  renderRouter('./app', {
-    initialUrl: '/scan',
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
+  renderRoutes(services, '/scan');
   await screen.findByText('Aim at the barcode', {}, WAIT_OPTIONS);
   return services;
 }
